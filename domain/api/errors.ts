@@ -12,6 +12,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   model_unavailable: 503,
   /** Generation continues in the background; a retry can return the cached result. */
   generation_timeout: 504,
+  /** Kroger rejected the authorization code or its PKCE verifier. */
+  store_sign_in_failed: 400,
   /** The customer's access token or refresh token was rejected. */
   store_session_expired: 401,
   /** Kroger is not configured, rejected the server's credentials, or failed before any change. */
