@@ -1,0 +1,28 @@
+import type { Unit } from '@/domain/recipe/units';
+import type { IngredientCategory, IngredientRow } from './ingredientRow';
+import type { IngredientTable } from './ingredientTable';
+import { convertToGrams } from './unitConversion';
+
+/** Returns NaN when `values` is empty. */
+export function calculateMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((a, b) => a - b);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return ((sortedValues[Math.floor(middleIndex)] ?? NaN) + (sortedValues[Math.ceil(middleIndex)] ?? NaN)) / 2;
+}
+
+/** Returns the median of `selectValue` over `category`, or over the whole table when it is null for every row there. */
+export function calculateCategoryMedian(
+  table: IngredientTable,
+  category: IngredientCategory,
+  selectValue: (row: IngredientRow) => number | null,
+): number {
+  const selectValues = (rows: readonly IngredientRow[]) => rows.flatMap((row) => selectValue(row) ?? []);
+  const categoryValues = selectValues(table.rows.filter((row) => row.category === category));
+  return calculateMedian(categoryValues.length > 0 ? categoryValues : selectValues(table.rows));
+}
+
+export const calculateMedianUnitGrams = (
+  table: IngredientTable,
+  category: IngredientCategory,
+  unit: Unit,
+): number => calculateCategoryMedian(table, category, (row) => convertToGrams(row, 1, unit));
