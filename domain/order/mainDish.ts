@@ -1,0 +1,54 @@
+import { cleanDishName } from '../recipe/dishName';
+import { capitalizeFirstLetter, normalizeText } from '../text';
+import type { ParsedItem } from './types';
+import { COURSE_PATTERNS, PROTEIN_CHOICE_PATTERN, PROTEIN_PATTERN, type Course } from './vocabulary/food';
+
+const MAX_DISH_NAME_LENGTH = 80;
+const COURSE_RANKS: Record<Course, number> = { main: 4, side: 3, dessert: 2, drink: 1, extra: 0 };
+
+/** Classifies by the head noun, which is last in "Beer Battered Fish" and precedes "with" in "Ribs with Fries". */
+function classifyCourse(printedName: string): Course {
+  const name = normalizeText(cleanDishName(printedName).replace(/\(.*\)/, ''));
+  if (/^(?:extra|add) (?!crispy|spicy)/.test(name)) return 'extra';
+  if (/^side\b|\bside$/.test(name)) return 'side';
+  const headPhrase = name.split(/ (?:with|w|in|over|on|con|de) /)[0] ?? name;
+  const course = COURSE_PATTERNS.find(([, pattern]) => pattern.test(headPhrase))?.[0] ?? 'main';
+  // "Fish and Chips" and "Shrimp Garlic Sauce" end like a side or a sauce.
+  const isProteinDish = PROTEIN_PATTERN.test(headPhrase) && (course === 'extra' || / and /.test(headPhrase));
+  return isProteinDish ? 'main' : course;
+}
+
+/** Returns the index of the item to preselect: the best course, then the highest unit price. -1 without items. */
+export function selectMainItemIndex(items: readonly ParsedItem[]): number {
+  const rankedItems = items
+    .map((item, index) => ({
+      index,
+      rank: COURSE_RANKS[classifyCourse(item.name)],
+      unitPriceCents: (item.lineTotalCents ?? 0) / Math.max(1, item.quantity),
+    }))
+    .sort((left, right) => right.rank - left.rank || right.unitPriceCents - left.unitPriceCents);
+  return rankedItems[0]?.index ?? -1;
+}
+
+function findProteinChoice(modifiers: readonly string[]): string | undefined {
+  return modifiers
+    .filter((modifier) => !/^["“]|^(?:special |item )?(?:note|instruction|request)/i.test(modifier))
+    .flatMap((modifier) => modifier.split(/[,·•]/))
+    .map((modifier) => normalizeText(modifier.replace(/^.*:|\(.*\)|[+$£€]+ ?[\d.]+/g, '')))
+    .map((modifier) => PROTEIN_CHOICE_PATTERN.exec(modifier)?.[1])
+    .find(Boolean);
+}
+
+/** Returns the name to request a recipe for: "Pad Thai" with the modifier "Tofu" becomes "Tofu Pad Thai". */
+export function buildDishName(item: Pick<ParsedItem, 'name' | 'modifiers'>): string {
+  const cleanName = cleanDishName(item.name);
+  const acceptsProtein =
+    cleanName !== '' &&
+    !PROTEIN_PATTERN.test(normalizeText(cleanName)) &&
+    COURSE_RANKS[classifyCourse(item.name)] >= COURSE_RANKS.side;
+  const protein = acceptsProtein ? findProteinChoice(item.modifiers) : undefined;
+  const dishName = protein ? `${protein.replace(/\w+/g, capitalizeFirstLetter)} ${cleanName}` : cleanName;
+  if (dishName.length <= MAX_DISH_NAME_LENGTH) return dishName;
+  const wordEndIndex = dishName.lastIndexOf(' ', MAX_DISH_NAME_LENGTH);
+  return dishName.slice(0, wordEndIndex > 0 ? wordEndIndex : MAX_DISH_NAME_LENGTH);
+}

@@ -1,0 +1,78 @@
+/** Food vocabulary. Every pattern applies to the output of `normalizeText`. */
+import { createSearchPattern, joinTerms } from './terms';
+
+export type Course = 'main' | 'side' | 'dessert' | 'drink' | 'extra';
+
+const createHeadNounPattern = (terms: string) => new RegExp(`\\b${joinTerms(terms)}(?:e?s)?$`);
+
+/** The first match decides, so the main dishes that end like another course come first. */
+export const COURSE_PATTERNS: readonly (readonly [Course, RegExp])[] = [
+  [
+    'main',
+    createHeadNounPattern(`fried rice, chicken rice, curry rice, crab cake, fish cake, pot pie, shepherds pie,
+      cottage pie, meat pie, pizza pie, stir fry, asada fries`),
+  ],
+  [
+    'drink',
+    createHeadNounPattern(`tea, coffee, latte, espresso, cappuccino, americano, mocha, macchiato, frappe,
+      frappuccino, cold brew, chai, matcha, boba, soda, pop, cola, (?:coke|pepsi|sprite|fanta|gatorade)(?: \\w+){0,2},
+      dr pepper, (?:mountain|mtn) dew, 7 ?up, jarritos?(?: \\w+)?, red bull, snapple, powerade, zero sugar, water,
+      topo chico, pellegrino, perrier, dasani, juice, \\w*(?:lemon|lime)ade, smoothie, (?:milk)?shake, malt, float,
+      lassi, horchata, agua(?: fresca)?, jamaica, refresco, refresher, slush(?:ie|y)?, punch, kombucha, milk,
+      hot chocolate, drink, beverage, beer, ale, ipa, lager, cider, wine, sake, soju, margarita, mojito, sangria,
+      arnold palmer, bottle, can`),
+  ],
+  [
+    'dessert',
+    createHeadNounPattern(`\\w*(?:cheese|cup|short)cake, cake, cookie, brownie, pie, (?:cake|pie) slice, ice cream,
+      gelato, sorbet, sundae, mcflurry, frosty, blizzard, pudding, custard, flan, churro, tiramisu, cannoli, baklava,
+      mochi, do(?:ugh)?nut, cobbler, tart, mousse, brulee, gulab jamun, kheer, ras ?malai, tres leche, sopapilla,
+      mango sticky rice, cinnamon (?:roll|twist), muffin, macaron, dessert`),
+  ],
+  [
+    'extra',
+    createHeadNounPattern(`sauce, dressing, ranch, ketchup, mayo, mustard, aioli, salsa, chutney, raita, gravy, syrup,
+      sour cream, dip, (?:sauce|dipping) (?:cup|tub), packet, utensil, cutlery, napkin, chopstick, straw, bag`),
+  ],
+  [
+    'side',
+    createHeadNounPattern(`fries, chip, tot, wedge, onion ring, hash ?brown, rice, bean, naan, roti, paratha,
+      papp?add?[ou]m, poppadom, pita, tortilla, \\w*bread, breadstick, toast, biscuit, knot, \\w*slaw, guac(?:amole)?,
+      queso, hummus, edamame, kimchi, pickle, corn, elote, potato, (?:egg|spring|summer) ?roll, rangoon, samosa,
+      pakora, bhaji, gyoza, pot ?sticker, (?:mozzarella|cheese) stick, hush ?pupp(?:y|ie),
+      (?:miso|egg drop|sour|wonton) soup, (?:house|garden|green|seaweed|potato|cucumber|^caesar) salad`),
+  ],
+];
+
+const PROTEIN =
+  joinTerms(`chicken, beef, steak, pork belly, pork, shrimp, prawns?, tofu, lamb, goat, duck, turkey, fish,
+  salmon, tuna, crab, lobster, squid, scallops?, seafood, paneer, tempeh, falafel, brisket, carnitas, barbacoa,
+  carne asada, al pastor, chorizo, sofritas, vegetables?, veggies?, vegetarian, vegan`);
+
+export const PROTEIN_PATTERN = new RegExp(`\\b${PROTEIN}\\b`);
+
+/** A whole modifier that selects the dish's protein, which is group 1. */
+export const PROTEIN_CHOICE_PATTERN = new RegExp(
+  `^(?:(?:with|w|sub|substitute|choice of (?:protein|meat)|protein) )?` +
+    `(?:(?:grilled|fried|crispy|steamed|roast(?:ed)?|shredded|ground|sliced|soft|organic|mixed|jumbo|king) )?(${PROTEIN})$`,
+);
+
+const OPTION_WORD =
+  joinTerms(`${PROTEIN}, small, medium, large, regular, half, full, mild, hot, spicy, spice, sweet,
+  thin, thick, crust, hand, tossed, white, brown, steamed, grilled, rice, corn, flour, tortillas?, rare, well, done,
+  iced?, level, size, \\d+, fl, oz, floz, pieces?, pcs?`);
+
+/** Text that reads as an option of a dish more than as a dish. */
+export const OPTION_PATTERN = new RegExp(`^(?:${OPTION_WORD}(?: |$)){1,4}$`);
+
+/** Text that can only be an instruction about a dish. */
+export const INSTRUCTION_PATTERN =
+  createSearchPattern(`^no(?! \\d| bake), ^add, ^extra(?! large| crispy), ^without, ^with,
+  ^sub(?! sandwich| combo), ^substitute, ^less, ^easy, ^hold, ^make it, ^choice, ^choose, ^select, ^notes?,
+  ^special (?:instructions?|requests?), on (?:the )?side, please, (?:choice|mods|options?|level)$`);
+
+export const RESTAURANT_WORD_PATTERN =
+  createSearchPattern(`kitchen, grille?, cafe, restaurante?, ristorante, bistro,
+  diner, deli, bar, pub, tavern, \\w*house, pizzeria, pizza, taqueria, cantina, trattoria, osteria, bakery, eatery, bbq,
+  barbecue, sushi, ramen, noodles?, pho, thai, wok, garden, palace, express, shack, hut, burgers?, tacos?, wings?,
+  cuisine, curry, tandoor, poke, chicken, coffee, tea, bagels?, subs, co, company, bros, brothers, shop, market, joint`);
