@@ -7,6 +7,12 @@ const SPELLING_VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:bbq|barbeque)\b/g, 'barbecue'],
   [/\byoghurt\b/g, 'yogurt'],
   [/\bbread crumb/g, 'breadcrumb'],
+  [/\b5 spice\b/g, 'five spice'],
+  // "fat" alone is a food: duck fat is not duck.
+  [/\b(?:(?:low|reduced|non) fat|fat free)\b/g, 'lowfat'],
+  [/\bfull fat\b/g, 'fullfat'],
+  [/\bno salt added\b/g, 'unsalted'],
+  [/\b(?:skin|tail|shell) (?:on|off)\b/g, ''],
 ];
 /** Words that select a different product even when they appear in a note: "ginger, ground", "garlic (powder)". */
 const FORM_ADJECTIVE_PATTERN = /^(fresh|dried|ground|canned|frozen|breaded|battered|pickled|smoked|candied)$/;

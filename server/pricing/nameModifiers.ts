@@ -11,8 +11,8 @@ const UNIVERSAL_MODIFIERS = `
   beaten whisked melted softened sifted packed divided squeezed thawed shaved soaked cut finely thinly roughly
   coarsely freshly lightly firmly loosely very large medium small big jumbo extra thin thick fine coarse size
   sized boneless skinless seedless lean ripe raw uncooked plain regular organic natural pure good quality
-  cold chilled warm warmed lukewarm room temperature optional mild sharp low reduced less lower sodium fat
-  full lowfat nonfat lite unsalted salted unsweetened unseasoned store bought storebought prepared style
+  cold chilled warm warmed lukewarm room temperature optional mild sharp low reduced less lower sodium
+  fullfat lowfat nonfat lite unsalted unsweetened unseasoned store bought storebought prepared style
   your favorite any of a the piece inch pinch dash handful bunch package packet bag box block bottle jar`;
 
 /** Each word leaves the food unchanged only in the listed categories: dried oregano is oregano, dried shrimp is not shrimp. */
@@ -31,7 +31,8 @@ const MODIFIER_GROUPS: [words: string, categories: readonly IngredientCategory[]
   ['cooked precooked fully', ['deli', 'prepared', 'canned']],
   ['light', ['dairy', 'cheese', 'canned', 'condiment', 'oil', 'baking', 'beverage', 'sauce']],
   ['baby floret wedge stalk head sprig stem knob', ['produce', 'herb']],
-  ['leaf', ['produce', 'herb', 'spice']],
+  ['leaf', ['herb', 'spice']],
+  ['salted', ['dairy', 'nut']],
   ['fillet filet', MEAT_CATEGORIES],
   ['slice', ['produce', 'cheese', 'deli', 'bakery', 'canned', 'condiment']],
 ];

@@ -1,0 +1,266 @@
+defaults: { category: condiment }
+ingredients:
+  soy-sauce:
+    aliases: [shoyu]
+    group: pantry
+    allergens: [wheat, soy]
+    grams: { cup: 255 }
+    package: { size: 15 fl oz, price: 2.69, source: estimate, date: 2026-11 }
+  dark-soy-sauce:
+    aliases: [black soy sauce]
+    allergens: [wheat, soy]
+    grams: { cup: 280 }
+    package: { size: 16.9 fl oz, price: 3.99, source: estimate, date: 2026-11 }
+  sweet-soy-sauce:
+    aliases: [kecap manis]
+    allergens: [wheat, soy]
+    grams: { cup: 320 }
+    package: { size: 20 fl oz, price: 4.99, source: estimate, date: 2026-11 }
+  tamari:
+    aliases: [tamari soy sauce, gluten-free soy sauce]
+    allergens: [soy]
+    grams: { cup: 270 }
+    package: { size: 10 fl oz, price: 4.19, source: estimate, date: 2026-11 }
+  fish-sauce:
+    aliases: [Thai fish sauce, nam pla]
+    allergens: [fish]
+    grams: { cup: 288 }
+    package: { size: 6.76 fl oz, price: 3.29, source: estimate, date: 2026-11 }
+  oyster-sauce:
+    allergens: [shellfish, wheat, soy]
+    grams: { cup: 288 }
+    package: { size: 9 oz, price: 3.29, source: estimate, date: 2026-11 }
+  hoisin-sauce:
+    aliases: [hoisin]
+    allergens: [wheat, soy, sesame]
+    grams: { cup: 280 }
+    package: { size: 8.5 oz, price: 2.99, source: estimate, date: 2026-11 }
+  white-miso:
+    aliases: [miso, miso paste, white miso paste, yellow miso]
+    allergens: [soy]
+    grams: { cup: 275 }
+    package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
+  red-miso:
+    aliases: [red miso paste]
+    allergens: [soy]
+    grams: { cup: 275 }
+    package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
+  gochujang:
+    aliases: [Korean chile paste, gochujang paste, Korean red pepper paste]
+    allergens: [wheat, soy]
+    grams: { cup: 310 }
+    package: { size: 7.5 oz, price: 4.29, source: estimate, date: 2026-11 }
+  doubanjiang:
+    aliases: [chile bean paste, chile bean sauce, spicy bean paste, broad bean paste]
+    allergens: [wheat, soy]
+    grams: { cup: 280 }
+    package: { size: 8 oz, price: 3.99, source: estimate, date: 2026-11 }
+  fermented-black-beans:
+    aliases: [douchi]
+    allergens: [soy]
+    grams: { cup: 150 }
+    package: { size: 8 oz, price: 2.99, source: estimate, date: 2026-11 }
+  tamarind-paste:
+    aliases: [tamarind concentrate, tamarind, tamarind pulp]
+    grams: { cup: 260 }
+    package: { size: 8 oz, price: 4.49, source: estimate, date: 2026-11 }
+  shrimp-paste:
+    aliases: [belacan]
+    allergens: [shellfish]
+    grams: { cup: 280 }
+    package: { size: 7 oz, price: 3.99, source: estimate, date: 2026-11 }
+  thai-chili-paste:
+    name: Thai roasted chili paste
+    aliases: [nam prik pao, Thai chili jam]
+    allergens: [fish, shellfish, soy]
+    grams: { cup: 290 }
+    package: { size: 4 oz, price: 4.29, source: estimate, date: 2026-11 }
+  sriracha:
+    aliases: [sriracha sauce, sriracha hot sauce]
+    grams: { cup: 270 }
+    package: { size: 17 oz, price: 4.49, source: estimate, date: 2026-11 }
+  chili-garlic-sauce:
+    aliases: [sambal oelek, sambal, garlic chili sauce]
+    grams: { cup: 260 }
+    package: { size: 8 oz, price: 3.19, source: estimate, date: 2026-11 }
+  chili-crisp:
+    aliases: [chili crunch]
+    allergens: [peanuts, soy, sesame]
+    grams: { cup: 220 }
+    package: { size: 7.4 oz, price: 4.99, source: estimate, date: 2026-11 }
+  chili-oil:
+    aliases: [hot chili oil]
+    allergens: [soy, sesame]
+    grams: { cup: 218 }
+    package: { size: 5 fl oz, price: 3.49, source: estimate, date: 2026-11 }
+  hot-sauce:
+    aliases:
+      [
+        cayenne pepper sauce,
+        Louisiana hot sauce,
+        Frank's RedHot,
+        Tabasco,
+        Tabasco sauce,
+        cayenne hot sauce,
+        hot pepper sauce,
+      ]
+    grams: { cup: 240 }
+    package: { size: 12 fl oz, price: 3.19, source: estimate, date: 2026-11 }
+  worcestershire-sauce:
+    name: Worcestershire sauce
+    aliases: [Worcestershire]
+    allergens: [fish]
+    grams: { cup: 275 }
+    package: { size: 10 fl oz, price: 1.99, source: estimate, date: 2026-11 }
+  ketchup:
+    aliases: [tomato ketchup, catsup]
+    group: pantry
+    grams: { cup: 272 }
+    package: { size: 20 oz, price: 2.49, source: estimate, date: 2026-11 }
+  yellow-mustard:
+    aliases: [mustard]
+    group: pantry
+    grams: { cup: 250 }
+    package: { size: 14 oz, price: 1.49, source: estimate, date: 2026-11 }
+  dijon-mustard:
+    name: Dijon mustard
+    aliases: [Dijon, whole-grain mustard]
+    grams: { cup: 250 }
+    package: { size: 12 oz, price: 2.49, source: estimate, date: 2026-11 }
+  mayonnaise:
+    aliases: [mayo]
+    group: pantry
+    allergens: [egg, soy]
+    grams: { cup: 220 }
+    package: { size: 30 fl oz, price: 4.99, source: estimate, date: 2026-11 }
+  japanese-mayonnaise:
+    name: Japanese mayonnaise
+    aliases: [Kewpie, Kewpie mayo, Kewpie mayonnaise, Japanese mayo]
+    allergens: [egg, soy]
+    grams: { cup: 225 }
+    package: { size: 12 fl oz, price: 5.49, source: estimate, date: 2026-11 }
+  white-vinegar:
+    aliases: [vinegar, distilled vinegar, distilled white vinegar]
+    group: pantry
+    grams: { cup: 238 }
+    package: { size: 32 fl oz, price: 1.99, source: estimate, date: 2026-11 }
+  apple-cider-vinegar:
+    aliases: [cider vinegar]
+    group: pantry
+    grams: { cup: 239 }
+    package: { size: 32 fl oz, price: 2.89, source: estimate, date: 2026-11 }
+  rice-vinegar:
+    aliases: [rice wine vinegar]
+    grams: { cup: 239 }
+    package: { size: 12 fl oz, price: 2.69, source: estimate, date: 2026-11 }
+  red-wine-vinegar:
+    grams: { cup: 239 }
+    package: { size: 12.7 fl oz, price: 2.59, source: estimate, date: 2026-11 }
+  white-wine-vinegar:
+    grams: { cup: 239 }
+    package: { size: 12.7 fl oz, price: 2.79, source: estimate, date: 2026-11 }
+  balsamic-vinegar:
+    grams: { cup: 255 }
+    package: { size: 16.9 fl oz, price: 3.99, source: estimate, date: 2026-11 }
+  black-vinegar:
+    name: Chinese black vinegar
+    aliases: [Chinkiang vinegar]
+    allergens: [wheat]
+    grams: { cup: 245 }
+    package: { size: 18.6 fl oz, price: 3.99, source: estimate, date: 2026-11 }
+  mirin:
+    aliases: [sweet rice wine]
+    grams: { cup: 280 }
+    package: { size: 10 fl oz, price: 4.49, source: estimate, date: 2026-11 }
+  honey:
+    group: pantry
+    grams: { cup: 339 }
+    package: { size: 12 oz, price: 4.49, source: estimate, date: 2026-11 }
+  maple-syrup:
+    grams: { cup: 315 }
+    package: { size: 12 fl oz, price: 7.99, source: estimate, date: 2026-11 }
+  pancake-syrup:
+    grams: { cup: 315 }
+    package: { size: 24 fl oz, price: 2.99, source: estimate, date: 2026-11 }
+  molasses:
+    grams: { cup: 337 }
+    package: { size: 12 fl oz, price: 3.99, source: estimate, date: 2026-11 }
+  corn-syrup:
+    grams: { cup: 341 }
+    package: { size: 16 fl oz, price: 3.49, source: estimate, date: 2026-11 }
+  orange-marmalade:
+    aliases: [marmalade]
+    grams: { cup: 320 }
+    package: { size: 18 oz, price: 3.49, source: estimate, date: 2026-11 }
+  apricot-jam:
+    aliases: [apricot preserves]
+    grams: { cup: 320 }
+    package: { size: 18 oz, price: 3.49, source: estimate, date: 2026-11 }
+  dill-pickles:
+    name: dill pickle chips
+    aliases: [pickles, pickle chips, dill pickle spears]
+    grams: { cup: 240, slice: 9, each: 9 }
+    package: { size: 16 oz, price: 2.79, source: estimate, date: 2026-11 }
+  pickle-juice:
+    aliases: [pickle brine, dill pickle juice, dill pickle brine]
+    grams: { cup: 240 }
+    package: { size: 16 oz, price: 2.79, source: estimate, date: 2026-11 }
+  sweet-relish:
+    name: sweet pickle relish
+    aliases: [relish, pickle relish, dill relish]
+    grams: { cup: 245 }
+    package: { size: 10 oz, price: 1.89, source: estimate, date: 2026-11 }
+  pickled-jalapenos:
+    name: pickled jalapeños
+    aliases: [jarred jalapeños, nacho jalapeños, canned jalapeños]
+    grams: { cup: 210, slice: 4 }
+    package: { size: 12 oz, price: 2.19, source: estimate, date: 2026-11 }
+  pepperoncini:
+    aliases: [banana peppers, pepperoncini peppers]
+    grams: { cup: 210, each: 18 }
+    package: { size: 16 oz, price: 2.89, source: estimate, date: 2026-11 }
+  kalamata-olives:
+    name: Kalamata olives
+    aliases: [Greek olives]
+    grams: { cup: 140, each: 4 }
+    package: { size: 6 oz, price: 3.69, source: estimate, date: 2026-11 }
+  green-olives:
+    grams: { cup: 140, each: 4 }
+    package: { size: 5.75 oz, price: 2.29, source: estimate, date: 2026-11 }
+  capers:
+    grams: { cup: 200 }
+    package: { size: 3.5 oz, price: 2.39, source: estimate, date: 2026-11 }
+  kimchi:
+    aliases: [napa cabbage kimchi, cabbage kimchi]
+    allergens: [fish, shellfish]
+    grams: { cup: 170 }
+    package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
+  sauerkraut:
+    grams: { cup: 220 }
+    package: { size: 14.5 oz, price: 1.6, source: estimate, date: 2026-11 }
+  pickled-ginger:
+    aliases: [sushi ginger, gari, beni shoga]
+    grams: { cup: 200 }
+    package: { size: 6 oz, price: 3.49, source: estimate, date: 2026-11 }
+  wasabi:
+    aliases: [wasabi paste]
+    allergens: [milk, soy]
+    grams: { cup: 250 }
+    package: { size: 1.5 oz, price: 2.69, source: estimate, date: 2026-11 }
+  horseradish:
+    name: prepared horseradish
+    grams: { cup: 240 }
+    package: { size: 5.25 oz, price: 2.69, source: estimate, date: 2026-11 }
+  anchovy-paste:
+    allergens: [fish]
+    grams: { cup: 240 }
+    package: { size: 2 oz, price: 2.79, source: estimate, date: 2026-11 }
+  liquid-smoke:
+    allergens: [soy]
+    grams: { cup: 240 }
+    package: { size: 4 fl oz, price: 2.19, source: estimate, date: 2026-11 }
+  chicken-bouillon:
+    aliases: [bouillon, chicken bouillon powder, chicken bouillon cube, bouillon cube, chicken base]
+    allergens: [wheat, soy]
+    grams: { cup: 190, each: 4 }
+    package: { size: 7.9 oz, price: 2.99, source: estimate, date: 2026-11 }

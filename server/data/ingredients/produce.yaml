@@ -1,0 +1,372 @@
+defaults: { category: produce }
+ingredients:
+  onion:
+    aliases: [yellow onion, brown onion, Spanish onion]
+    grams: { each: 200, cup: 178, slice: 20 }
+    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
+  white-onion:
+    grams: { each: 240, cup: 178, slice: 20 }
+    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
+  red-onion:
+    aliases: [purple onion]
+    grams: { each: 220, cup: 178, slice: 15 }
+    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+  sweet-onion:
+    aliases: [Vidalia onion]
+    grams: { each: 330, cup: 178, slice: 25 }
+    package: { size: 1 each, price: 1.1, source: estimate, date: 2026-11 }
+  shallot:
+    grams: { each: 45, cup: 180 }
+    package: { size: 1 each, price: 0.45, source: estimate, date: 2026-11 }
+  scallion:
+    aliases: [green onion, spring onion, scallion greens, scallion whites, green onion tops]
+    grams: { each: 15, stalk: 15, cup: 100, bunch: 110 }
+    package: { size: 1 bunch, price: 1.19, source: estimate, date: 2026-11 }
+  leek:
+    grams: { each: 200, stalk: 200, cup: 200 }
+    package: { size: 1 each, price: 1.5, source: estimate, date: 2026-11 }
+  garlic:
+    aliases: [garlic clove, clove garlic, garlic bulb]
+    grams: { clove: 4, each: 4, head: 50, cup: 156 }
+    package: { size: 1 head, price: 0.69, source: estimate, date: 2026-11 }
+  ginger:
+    name: fresh ginger
+    aliases: [ginger root]
+    grams: { cup: 105, slice: 4, each: 30 }
+    package: { size: 3 oz, price: 0.85, source: estimate, date: 2026-11 }
+  galangal:
+    name: fresh galangal
+    aliases: [galangal root]
+    grams: { cup: 105, slice: 4, each: 30 }
+    package: { size: 3 oz, price: 2.25, source: estimate, date: 2026-11 }
+  lemongrass:
+    grams: { stalk: 35, each: 35, cup: 140 }
+    package: { size: 3 stalk, price: 2.49, source: estimate, date: 2026-11 }
+  tomato:
+    aliases: [beefsteak tomato, vine tomato, slicing tomato, heirloom tomato, vine-ripened tomato]
+    grams: { each: 180, cup: 198, slice: 25 }
+    package: { size: 1 each, price: 0.9, source: estimate, date: 2026-11 }
+  roma-tomato:
+    name: Roma tomato
+    aliases: [plum tomato]
+    grams: { each: 90, cup: 198, slice: 12 }
+    package: { size: 1 each, price: 0.3, source: estimate, date: 2026-11 }
+  cherry-tomatoes:
+    aliases: [grape tomatoes]
+    grams: { each: 15, cup: 150 }
+    package: { size: 10 oz, price: 2.79, source: estimate, date: 2026-11 }
+  tomatillo:
+    grams: { each: 50, cup: 140 }
+    package: { size: 1 each, price: 0.25, source: estimate, date: 2026-11 }
+  green-bell-pepper:
+    aliases: [green pepper, bell pepper]
+    grams: { each: 180, cup: 180 }
+    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+  red-bell-pepper:
+    aliases: [red pepper, sweet red pepper, sweet pepper]
+    grams: { each: 180, cup: 180 }
+    package: { size: 1 each, price: 1.4, source: estimate, date: 2026-11 }
+  yellow-bell-pepper:
+    aliases: [yellow pepper, orange bell pepper]
+    grams: { each: 180, cup: 180 }
+    package: { size: 1 each, price: 1.5, source: estimate, date: 2026-11 }
+  jalapeno:
+    name: jalapeño
+    aliases: [jalapeño pepper, jalapeño chile]
+    grams: { each: 30, cup: 100, slice: 2 }
+    package: { size: 1 each, price: 0.13, source: estimate, date: 2026-11 }
+  serrano:
+    name: serrano chile
+    aliases: [serrano pepper, green chile, Indian green chile, green chile pepper]
+    grams: { each: 10, cup: 110 }
+    package: { size: 1 each, price: 0.07, source: estimate, date: 2026-11 }
+  poblano:
+    name: poblano pepper
+    aliases: [poblano chile]
+    grams: { each: 120, cup: 160 }
+    package: { size: 1 each, price: 0.7, source: estimate, date: 2026-11 }
+  anaheim-chile:
+    name: Anaheim chile
+    aliases: [Anaheim pepper, Hatch chile]
+    grams: { each: 70, cup: 160 }
+    package: { size: 1 each, price: 0.45, source: estimate, date: 2026-11 }
+  habanero:
+    aliases: [habanero pepper, habanero chile, Scotch bonnet, Scotch bonnet pepper]
+    grams: { each: 9, cup: 110 }
+    package: { size: 1 each, price: 0.15, source: estimate, date: 2026-11 }
+  thai-chile:
+    name: Thai chile
+    aliases:
+      [
+        bird's eye chile,
+        Thai bird chile,
+        Thai chile pepper,
+        Thai red chile,
+        red Thai chile,
+        Thai green chile,
+        Thai bird's eye chile,
+      ]
+    grams: { each: 2, cup: 110 }
+    package: { size: 2 oz, price: 1.49, source: estimate, date: 2026-11 }
+  fresno-chile:
+    name: Fresno chile
+    aliases: [red chile, Fresno pepper, red chile pepper, red jalapeño]
+    grams: { each: 20, cup: 100 }
+    package: { size: 1 each, price: 0.25, source: estimate, date: 2026-11 }
+  carrot:
+    grams: { each: 70, cup: 135 }
+    package: { size: 1 lb, price: 1.1, source: estimate, date: 2026-11 }
+  celery:
+    aliases: [celery rib, rib celery]
+    grams: { stalk: 50, each: 50, cup: 125, bunch: 680, head: 680 }
+    package: { size: 1 bunch, price: 2, source: estimate, date: 2026-11 }
+  cucumber:
+    grams: { each: 300, cup: 140, slice: 7 }
+    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+  english-cucumber:
+    name: English cucumber
+    aliases: [hothouse cucumber]
+    grams: { each: 350, cup: 135, slice: 6 }
+    package: { size: 1 each, price: 1.59, source: estimate, date: 2026-11 }
+  persian-cucumber:
+    name: Persian cucumber
+    aliases: [mini cucumber, Japanese cucumber]
+    grams: { each: 80, cup: 135, slice: 3 }
+    package: { size: 1 lb, price: 2.99, source: estimate, date: 2026-11 }
+  zucchini:
+    aliases: [courgette]
+    grams: { each: 200, cup: 130, slice: 10 }
+    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+  yellow-squash:
+    aliases: [summer squash]
+    grams: { each: 200, cup: 130 }
+    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+  butternut-squash:
+    grams: { each: 1100, cup: 170 }
+    package: { size: 1 each, price: 3.2, source: estimate, date: 2026-11 }
+  kabocha-squash:
+    aliases: [kabocha]
+    grams: { each: 1200, cup: 150, slice: 25 }
+    package: { size: 1 each, price: 4.5, source: estimate, date: 2026-11 }
+  eggplant:
+    aliases: [globe eggplant, aubergine]
+    grams: { each: 550, cup: 100, slice: 45 }
+    package: { size: 1 each, price: 2.1, source: estimate, date: 2026-11 }
+  chinese-eggplant:
+    name: Chinese eggplant
+    aliases: [Japanese eggplant, Asian eggplant]
+    grams: { each: 200, cup: 90 }
+    package: { size: 1 each, price: 1.15, source: estimate, date: 2026-11 }
+  broccoli:
+    aliases: [broccoli crown]
+    grams: { head: 340, each: 340, cup: 90, bunch: 600 }
+    package: { size: 1 head, price: 2.5, source: estimate, date: 2026-11 }
+  broccolini:
+    grams: { bunch: 225, cup: 90, stalk: 20 }
+    package: { size: 1 bunch, price: 3.29, source: estimate, date: 2026-11 }
+  chinese-broccoli:
+    name: Chinese broccoli
+    aliases: [gai lan]
+    grams: { bunch: 400, cup: 90, stalk: 40 }
+    package: { size: 1 bunch, price: 2.99, source: estimate, date: 2026-11 }
+  cauliflower:
+    grams: { head: 800, each: 800, cup: 120 }
+    package: { size: 1 head, price: 3.9, source: estimate, date: 2026-11 }
+  green-cabbage:
+    aliases: [cabbage, white cabbage, cabbage leaves]
+    grams: { head: 1000, each: 1000, cup: 90, leaf: 25 }
+    package: { size: 1 head, price: 1.9, source: estimate, date: 2026-11 }
+  red-cabbage:
+    aliases: [purple cabbage]
+    grams: { head: 850, each: 850, cup: 90, leaf: 25 }
+    package: { size: 1 head, price: 2.4, source: estimate, date: 2026-11 }
+  napa-cabbage:
+    aliases: [Chinese cabbage, napa cabbage leaves]
+    grams: { head: 1000, each: 1000, cup: 85, leaf: 40 }
+    package: { size: 1 head, price: 3.7, source: estimate, date: 2026-11 }
+  bok-choy:
+    name: baby bok choy
+    aliases: [pak choi]
+    grams: { each: 85, head: 85, cup: 80 }
+    package: { size: 12 oz, price: 2.29, source: estimate, date: 2026-11 }
+  brussels-sprouts:
+    name: Brussels sprouts
+    grams: { each: 20, cup: 98 }
+    package: { size: 1 lb, price: 3.2, source: estimate, date: 2026-11 }
+  iceberg-lettuce:
+    aliases: [lettuce, iceberg, iceberg lettuce leaves]
+    grams: { head: 600, each: 600, cup: 65, leaf: 15 }
+    package: { size: 1 head, price: 2.3, source: estimate, date: 2026-11 }
+  romaine-lettuce:
+    aliases: [romaine, romaine heart, romaine lettuce heart, romaine leaves, romaine lettuce leaves]
+    grams: { head: 400, each: 400, cup: 52, leaf: 18 }
+    package: { size: 1 head, price: 3, source: estimate, date: 2026-11 }
+  leaf-lettuce:
+    name: green leaf lettuce
+    aliases: [red leaf lettuce]
+    grams: { head: 340, each: 340, cup: 45, leaf: 15 }
+    package: { size: 1 head, price: 2.29, source: estimate, date: 2026-11 }
+  butter-lettuce:
+    aliases: [Bibb lettuce, Boston lettuce, butter lettuce leaves]
+    grams: { head: 170, each: 170, cup: 55, leaf: 10 }
+    package: { size: 1 head, price: 2.99, source: estimate, date: 2026-11 }
+  mixed-greens:
+    aliases: [spring mix, salad greens, mixed salad greens, mesclun]
+    grams: { cup: 30 }
+    package: { size: 5 oz, price: 3.29, source: estimate, date: 2026-11 }
+  spinach:
+    name: baby spinach
+    aliases: [spinach leaves]
+    grams: { cup: 30, bunch: 280 }
+    package: { size: 8 oz, price: 2.5, source: estimate, date: 2026-11 }
+  arugula:
+    aliases: [rocket]
+    grams: { cup: 22 }
+    package: { size: 5 oz, price: 3.29, source: estimate, date: 2026-11 }
+  kale:
+    aliases: [kale leaves, lacinato kale, curly kale]
+    grams: { bunch: 230, cup: 35, leaf: 20 }
+    package: { size: 1 bunch, price: 1.9, source: estimate, date: 2026-11 }
+  collard-greens:
+    aliases: [collards]
+    grams: { bunch: 350, cup: 55, leaf: 35 }
+    package: { size: 1 bunch, price: 2, source: estimate, date: 2026-11 }
+  bean-sprouts:
+    aliases: [mung bean sprouts]
+    grams: { cup: 100 }
+    package: { size: 8 oz, price: 1.89, source: estimate, date: 2026-11 }
+  snow-peas:
+    grams: { cup: 85, each: 4 }
+    package: { size: 8 oz, price: 3.29, source: estimate, date: 2026-11 }
+  snap-peas:
+    name: sugar snap peas
+    grams: { cup: 90, each: 5 }
+    package: { size: 8 oz, price: 3.29, source: estimate, date: 2026-11 }
+  green-beans:
+    aliases: [string beans, long beans]
+    grams: { cup: 120, each: 6 }
+    package: { size: 12 oz, price: 2.1, source: estimate, date: 2026-11 }
+  asparagus:
+    aliases: [asparagus spears]
+    grams: { bunch: 454, cup: 180, stalk: 20, each: 20 }
+    package: { size: 1 bunch, price: 3.4, source: estimate, date: 2026-11 }
+  okra:
+    grams: { cup: 115, each: 12 }
+    package: { size: 12 oz, price: 4, source: estimate, date: 2026-11 }
+  corn-on-the-cob:
+    aliases: [ear corn, fresh corn, corn cob]
+    grams: { each: 250, cup: 400 }
+    package: { size: 1 each, price: 0.7, source: estimate, date: 2026-11 }
+  mushrooms:
+    name: white mushrooms
+    aliases: [button mushrooms, white button mushrooms]
+    grams: { each: 20, cup: 75 }
+    package: { size: 8 oz, price: 2.3, source: estimate, date: 2026-11 }
+  cremini-mushrooms:
+    aliases: [baby bella mushrooms, crimini mushrooms, brown mushrooms]
+    grams: { each: 20, cup: 75 }
+    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+  shiitake-mushrooms:
+    aliases: [shiitake]
+    grams: { each: 18, cup: 70 }
+    package: { size: 5 oz, price: 3.99, source: estimate, date: 2026-11 }
+  portobello-mushroom:
+    aliases: [portobello, portobello cap, portobello mushroom cap, portabella mushroom]
+    grams: { each: 85, cup: 86 }
+    package: { size: 2 each, price: 3.29, source: estimate, date: 2026-11 }
+  russet-potato:
+    aliases: [potato, baking potato, Idaho potato, white potato]
+    grams: { each: 280, cup: 175 }
+    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
+  yukon-gold-potato:
+    name: Yukon Gold potato
+    aliases: [gold potato, yellow potato, waxy potato]
+    grams: { each: 170, cup: 160 }
+    package: { size: 1 each, price: 0.5, source: estimate, date: 2026-11 }
+  red-potato:
+    aliases: [new potato]
+    grams: { each: 150, cup: 160 }
+    package: { size: 1 each, price: 0.45, source: estimate, date: 2026-11 }
+  sweet-potato:
+    aliases: [yam]
+    grams: { each: 280, cup: 160, slice: 20 }
+    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+  radish:
+    aliases: [red radish]
+    grams: { each: 14, cup: 125, bunch: 280 }
+    package: { size: 1 bunch, price: 1.2, source: estimate, date: 2026-11 }
+  daikon:
+    aliases: [daikon radish]
+    grams: { each: 450, cup: 140 }
+    package: { size: 1 each, price: 1.99, source: estimate, date: 2026-11 }
+  beet:
+    aliases: [beetroot]
+    grams: { each: 150, cup: 190 }
+    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+  jicama:
+    grams: { each: 600, cup: 140 }
+    package: { size: 1 each, price: 2.3, source: estimate, date: 2026-11 }
+  avocado:
+    aliases: [Hass avocado]
+    grams: { each: 200, cup: 230, slice: 20 }
+    package: { size: 1 each, price: 1.1, source: estimate, date: 2026-11 }
+  lime:
+    aliases: [lime wedge]
+    grams: { each: 67, slice: 8 }
+    package: { size: 1 each, price: 0.35, source: estimate, date: 2026-11 }
+  lime-juice:
+    aliases: [juice of lime]
+    grams: { cup: 242 }
+    package: { size: 2 tbsp, price: 0.35, source: estimate, date: 2026-11 }
+  lemon:
+    aliases: [lemon wedge]
+    grams: { each: 125, slice: 12 }
+    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
+  lemon-juice:
+    aliases: [juice of lemon]
+    grams: { cup: 244 }
+    package: { size: 3 tbsp, price: 0.57, source: estimate, date: 2026-11 }
+  orange:
+    aliases: [navel orange]
+    grams: { each: 240, slice: 25 }
+    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
+  apple:
+    aliases: [Granny Smith apple, Fuji apple, green apple]
+    grams: { each: 200, cup: 135, slice: 15 }
+    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
+  asian-pear:
+    name: Asian pear
+    aliases: [Korean pear]
+    grams: { each: 275, cup: 180 }
+    package: { size: 1 each, price: 1.99, source: estimate, date: 2026-11 }
+  pear:
+    aliases: [Bosc pear, Bartlett pear]
+    grams: { each: 190, cup: 160 }
+    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
+  banana:
+    grams: { each: 185, cup: 235 }
+    package: { size: 1 each, price: 0.27, source: estimate, date: 2026-11 }
+  plantain:
+    aliases: [green plantain]
+    grams: { each: 275, cup: 230 }
+    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+  mango:
+    grams: { each: 340, cup: 232 }
+    package: { size: 1 each, price: 1.2, source: estimate, date: 2026-11 }
+  pineapple:
+    name: fresh pineapple
+    grams: { each: 1800, cup: 325, slice: 160 }
+    package: { size: 1 each, price: 2.8, source: estimate, date: 2026-11 }
+  strawberries:
+    grams: { each: 18, cup: 170 }
+    package: { size: 1 lb, price: 3.7, source: estimate, date: 2026-11 }
+  blueberries:
+    grams: { cup: 148 }
+    package: { size: 6 oz, price: 2.2, source: estimate, date: 2026-11 }
+  grapes:
+    aliases: [red grapes, green grapes]
+    grams: { cup: 158, each: 5 }
+    package: { size: 2 lb, price: 4.8, source: estimate, date: 2026-11 }
+  peach:
+    grams: { each: 160, cup: 160 }
+    package: { size: 1 each, price: 0.9, source: estimate, date: 2026-11 }
