@@ -1,0 +1,107 @@
+# Comma-separated words for dish matching; see docs/catalog.md. Case, accents, punctuation and plurals are ignored.
+
+# Removed from every name and query.
+connectors: a, an, and, the, with, in, of, on, n, w, de, con, y, al, alla, la, el, s
+
+# A query may add these words to any dish. A catalog name that contains one, such as House Salad, requires it.
+neutralWords: >-
+  classic, original, traditional, authentic, famous, world, signature, favorite, popular, best, seller, our,
+  my, new, homemade, homestyle, handmade, house, chef, special, specialty, style, fresh, delicious, tasty,
+  yummy, premium, gourmet, ultimate, simple, basic, plain, regular, standard, just, only, lunch, dinner,
+  entree, appetizer, starter, side, order, meal, combo, plate, platter, basket, box, tray, dish, deal, pack,
+  bucket, cup, pint, quart, family, party, kid, junior, personal, individual, single, small, medium, large,
+  jumbo, mini, big, giant, half, full, size, piece, dozen, one, two, three, four, five, six, eight, ten,
+  twelve, recipe, takeout, restaurant, mild
+
+# Each phrase on the right is rewritten to its key. The longest phrase wins.
+synonyms:
+  # Menu wording
+  lunch: lunch special, luncheon, lunch combination, lunch combo, lunch portion
+  dinner: dinner special, dinner combination, dinner combo, combination dinner
+  plate: combination plate, combination platter, combo plate, combo platter, combo meal, a la carte, ala carte, plato
+  classic: old fashioned, old fashion, all american, award winning
+  homemade: home made, house made, housemade, hand made, made to order, hand breaded, hand cut, hand tossed
+  homestyle: home style
+  large: extra large, x large, xl, lg
+  small: sm
+  medium: med
+  junior: jr
+  piece: pc
+  # "Fried Chicken with Rice" is not Chicken Fried Rice. The key is implied for each dish that lists rice.
+  siderice: with rice, w rice, and rice, over rice, on rice, with steamed rice, with white rice, over steamed rice, over white rice, with jasmine rice
+  sidefriedrice: with fried rice, w fried rice, and fried rice, over fried rice
+  # Proteins and vegetables
+  chicken: chkn, chix, chk, pollo, murgh
+  shrimp: prawn, camaron, camarones
+  fish: pescado
+  tofu: bean curd, beancurd, doufu
+  vegetable: veggie, veggies, veggy, vegi, vege, veg, vegetarian, mixed vegetable, mixed veggies, mixed veggie, mixed veg, mix vegetable, mix veg
+  chili: chile, chilli, chilly, chilies, chillies
+  cashew: cashew nut
+  eggplant: egg plant
+  # American
+  barbecue: bbq, barbeque, b b q, bar b q, bar b que
+  burger: hamburger, hamburguesa
+  cheese burger: cheeseburger
+  cheese steak: cheesesteak
+  coleslaw: cole slaw, slaw
+  hash brown: hashbrown
+  hot dog: hotdog
+  mac: macaroni
+  meatball: meat ball
+  omelet: omelette
+  sandwich: sando, sammy
+  fried: deep fried
+  stirfry: stir fry, stir fried
+  grilled: chargrilled, char grilled, charbroiled, flame grilled
+  # Italian
+  parmesan: parm, parmigiana, parmigiano
+  fettuccine: fettucini, fettuccini, fettucine, fetuccini
+  lasagna: lasagne
+  margherita pizza: margarita pizza, pizza margarita
+  # Chinese
+  general: gen
+  tso: tsao, tao, tzo, gau, gao, tsou
+  kung pao: kung po, kung pow, kung bao, gong bao, kungpao
+  foo young: foo yung, fu young, fu yung, foo yong, fu yong, fooyoung
+  moo shu: mu shu, moo shoo, moo shi, mushu, mooshu
+  lo mein: lomein, lo main, low mein
+  chow mein: chowmein
+  mapo: ma po, mabo
+  wonton: won ton, wanton
+  potsticker: pot sticker
+  egg roll: eggroll
+  szechuan: sichuan, szechwan, schezwan
+  # Thai, Vietnamese, Korean and Japanese
+  pad: phad, phat
+  pad thai: padthai, pad tai, pat thai
+  see ew: see eiw, see iw, si ew, si io, se ew, see you, seew, siew
+  kra pao: kra pow, ka prow, ka pow, krapow, krapao, kaprao, kaprow, kapow, gra pow, gaprao
+  panang: penang, phanaeng
+  massaman: masaman, mussaman, musaman
+  tom yum: tom yam
+  tom kha: tom ka, tom kah
+  satay: sate, satae
+  banh mi: bahn mi, ban mi
+  bibimbap: bi bim bap, bibim bap, bibimbop, bi bim bop
+  # Indian and Mediterranean
+  naan: nan
+  biryani: biriyani, briyani
+  chana: channa
+  dal: daal, dhal, dahl
+  kebab: kabob, kabab, kebob
+  shawarma: shawerma, schwarma, shwarma
+  hummus: hommus, houmous, humus, hummos
+  # Mexican
+  guacamole: guac
+
+# Dishes that have the words of a different catalog dish. In this word order they never match.
+excludedNames: >-
+  chicken salad, tuna salad, egg salad, chicken fried chicken, chicken fried steak, chili chicken, steak
+  fries, chicken fries, pizza burger, taco pizza, burrito salad, rice noodles, cheese curry, vegetable chips
+
+# Real words that are never corrected as typos, in addition to every word of the catalog and the ingredient table.
+protectedWords: >-
+  batter, beer, beet, bison, boar, bunny, carp, clam, conch, crawfish, deer, duck, eel, elk, frog, goat,
+  goose, lamb, liver, matar, mutter, mutton, pike, port, quail, rabbit, sole, squab, tart, tarta, torte,
+  tripe, trout, veal, vegan, venison, wine

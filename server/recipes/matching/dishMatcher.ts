@@ -1,0 +1,76 @@
+import { cleanDishName } from '@/domain/recipe/dishName';
+import { POPULAR_DISHES } from '@/domain/recipe/popularDishes';
+import type { CatalogDish, CatalogVariant } from '../catalog/dishFiles';
+import { listNameEntries, type NameEntry } from './nameEntries';
+import { rankClosestVariants } from './rankClosestVariants';
+import { createSpellingCorrector } from './spellingCorrector';
+import { convertToTokens, isMeaningfulToken, splitWords, VOCABULARY } from './vocabulary';
+
+export interface DishMatcher {
+  /** Returns the variant that accounts for every meaningful word of `dishName`, or undefined. */
+  findVariant(dishName: string): CatalogVariant | undefined;
+  /** Returns the closest catalog dishes, or popular ones when none is close. Each name resolves. */
+  suggestDishNames(dishName: string): string[];
+  /** One message for each name that two variants claim. */
+  nameConflicts: readonly string[];
+}
+
+const SUGGESTION_COUNT = 4;
+/** Bilingual menus repeat the name in a second script: "Kung Pao Chicken 宫保鸡丁". */
+const NON_LATIN_TEXT_PATTERN = /(?:(?!\p{Script=Latin})\p{L}\p{M}*)+/gu;
+
+const splitQueryWords = (dishName: string) =>
+  splitWords(cleanDishName(dishName.normalize('NFKC').replace(NON_LATIN_TEXT_PATTERN, ' ')));
+
+const countMeaningfulTokens = (entry: NameEntry) => entry.tokens.filter(isMeaningfulToken).length;
+
+const compareBySpecificity = (left: NameEntry, right: NameEntry) =>
+  countMeaningfulTokens(right) - countMeaningfulTokens(left) || right.tokens.length - left.tokens.length;
+
+export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
+  const { entries, conflicts } = listNameEntries(dishes);
+  const entriesByToken = new Map<string, NameEntry[]>();
+  for (const entry of entries) {
+    for (const token of entry.tokens)
+      entriesByToken.set(token, [...(entriesByToken.get(token) ?? []), entry]);
+  }
+  const listCorrections = createSpellingCorrector(
+    new Set([...entriesByToken.keys(), ...entries.flatMap((entry) => [...entry.impliedTokens])]),
+  );
+
+  function findByWords(words: readonly string[]): CatalogVariant | undefined {
+    const tokens = convertToTokens(words);
+    const meaningfulTokens = tokens.filter(isMeaningfulToken);
+    if (VOCABULARY.excludedNames.has(meaningfulTokens.join(' '))) return undefined;
+    const matchesQuery = (entry: NameEntry) =>
+      entry.tokens.every((token) => tokens.includes(token)) &&
+      meaningfulTokens.every((token) => entry.tokens.includes(token) || entry.impliedTokens.has(token));
+    return [...new Set(meaningfulTokens)]
+      .flatMap((token) => entriesByToken.get(token)?.filter(matchesQuery) ?? [])
+      .sort(compareBySpecificity)[0]?.variant;
+  }
+
+  function findVariant(dishName: string): CatalogVariant | undefined {
+    const words = splitQueryWords(dishName);
+    const exactMatch = findByWords(words);
+    if (exactMatch) return exactMatch;
+    // A typo that could stand for two dishes matches neither.
+    const [correctedMatch, ...otherMatches] = new Set(
+      listCorrections(words).flatMap((spelling) => findByWords(spelling) ?? []),
+    );
+    return otherMatches.length === 0 ? correctedMatch : undefined;
+  }
+
+  function suggestDishNames(dishName: string): string[] {
+    const closestNames = rankClosestVariants(splitQueryWords(dishName), entriesByToken, entries.length).map(
+      ({ title }) => title,
+    );
+    const names = closestNames.length > 0 ? closestNames : POPULAR_DISHES.map(({ name }) => name);
+    return names
+      .slice(0, 3 * SUGGESTION_COUNT)
+      .filter(findVariant)
+      .slice(0, SUGGESTION_COUNT);
+  }
+
+  return { findVariant, suggestDishNames, nameConflicts: conflicts };
+}
