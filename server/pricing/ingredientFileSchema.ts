@@ -35,7 +35,7 @@ const entrySchema = z.strictObject({
     size: packageSizeSchema,
     price: z.number().positive(),
     source: z.enum(['bls', 'usda', 'shelf', 'estimate']),
-    date: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'date must be YYYY-MM'),
+    date: z.string().regex(/^\d{4}(-(0[1-9]|1[0-2]))?$/, 'date must be YYYY-MM or a quoted YYYY'),
   }),
 });
 

@@ -58,6 +58,6 @@ export interface IngredientRow {
   packagePrice: number;
   gramsPerUnit: Partial<Record<WeighedUnit, number>>;
   priceSource: Exclude<Ingredient['priceSource'], 'live'>;
-  /** The month that `packagePrice` applies to, as YYYY-MM. */
+  /** Date of the source's figure, as YYYY-MM or YYYY. `packagePrice` includes the inflation since then. */
   priceDate: string;
 }

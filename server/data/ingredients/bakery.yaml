@@ -4,7 +4,7 @@ ingredients:
     aliases: [burger bun, bun, sandwich bun, sesame seed bun, potato bun, potato roll]
     allergens: [wheat, soy, sesame]
     grams: { each: 50 }
-    package: { size: 8 each, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 8 each, price: 2.98, source: shelf, date: 2026-09 }
   brioche-bun:
     aliases: [brioche hamburger bun, brioche burger bun]
     allergens: [milk, egg, wheat, soy]
@@ -14,7 +14,7 @@ ingredients:
     aliases: [hot dog roll]
     allergens: [wheat, soy, sesame]
     grams: { each: 43 }
-    package: { size: 8 each, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 8 each, price: 2.75, source: shelf, date: 2026-09 }
   hoagie-roll:
     aliases: [sub roll, hero roll, Italian roll, sandwich roll, French roll]
     allergens: [wheat, soy, sesame]
@@ -36,12 +36,12 @@ ingredients:
     aliases: [bread, sandwich bread]
     allergens: [wheat, soy]
     grams: { slice: 28, cup: 45 }
-    package: { size: 20 oz, price: 2.3, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 2.3, source: bls, date: 2026-11 }
   whole-wheat-bread:
     aliases: [wheat bread]
     allergens: [wheat, soy]
     grams: { slice: 30, cup: 45 }
-    package: { size: 20 oz, price: 3.4, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 3.42, source: bls, date: 2026-05 }
   sourdough-bread:
     aliases: [sourdough]
     allergens: [wheat]
@@ -50,7 +50,7 @@ ingredients:
   rye-bread:
     allergens: [wheat]
     grams: { slice: 32 }
-    package: { size: 1 lb, price: 4.19, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 4.22, source: shelf, date: 2026-10 }
   brioche-bread:
     aliases: [brioche, challah, brioche loaf, challah bread]
     allergens: [milk, egg, wheat]
@@ -82,11 +82,11 @@ ingredients:
     name: English muffin
     allergens: [milk, wheat, soy]
     grams: { each: 57 }
-    package: { size: 6 each, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 6 each, price: 3.59, source: shelf, date: 2026-10 }
   bagel:
     allergens: [wheat, sesame]
     grams: { each: 95 }
-    package: { size: 6 each, price: 3.69, source: estimate, date: 2026-11 }
+    package: { size: 6 each, price: 3.7, source: shelf, date: 2026-10 }
   pita:
     aliases: [pita bread, Greek pita, pita pocket, pita round, flatbread]
     allergens: [wheat]
@@ -96,7 +96,7 @@ ingredients:
     aliases: [tortilla, soft taco tortilla]
     allergens: [wheat]
     grams: { each: 45 }
-    package: { size: 10 each, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 10 each, price: 2.51, source: shelf, date: 2026-10 }
   small-flour-tortilla:
     aliases: [fajita tortilla, fajita-size flour tortilla, taco-size flour tortilla]
     allergens: [wheat]
@@ -139,23 +139,23 @@ ingredients:
     aliases: [panko breadcrumbs, Japanese breadcrumbs]
     allergens: [wheat]
     grams: { cup: 60 }
-    package: { size: 8 oz, price: 2.19, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.4, source: shelf, date: 2026-09 }
   breadcrumbs:
     aliases: [dry breadcrumbs, dried breadcrumbs]
     allergens: [milk, wheat, soy]
     grams: { cup: 110 }
-    package: { size: 15 oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 2.46, source: shelf, date: 2026-09 }
   italian-breadcrumbs:
     name: Italian breadcrumbs
     aliases: [seasoned breadcrumbs, Italian seasoned breadcrumbs]
     allergens: [milk, wheat, soy]
     grams: { cup: 115 }
-    package: { size: 15 oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 1.95, source: shelf, date: 2026-09 }
   saltines:
     name: saltine crackers
     allergens: [wheat, soy]
     grams: { each: 3, cup: 70 }
-    package: { size: 1 lb, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 3.79, source: shelf, date: 2026-10 }
   cornflakes:
     grams: { cup: 28 }
     package: { size: 18 oz, price: 3.49, source: estimate, date: 2026-11 }

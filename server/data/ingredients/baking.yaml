@@ -6,7 +6,7 @@ ingredients:
     group: pantry
     allergens: [wheat]
     grams: { cup: 125 }
-    package: { size: 5 lb, price: 2.7, source: estimate, date: 2026-11 }
+    package: { size: 5 lb, price: 2.73, source: bls, date: 2026-11 }
   bread-flour:
     allergens: [wheat]
     grams: { cup: 127 }
@@ -35,7 +35,7 @@ ingredients:
   cornstarch:
     group: pantry
     grams: { cup: 128 }
-    package: { size: 16 oz, price: 2.19, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 2.14, source: shelf, date: 2026-10 }
   potato-starch:
     grams: { cup: 160 }
     package: { size: 12 oz, price: 3.69, source: estimate, date: 2026-11 }
@@ -47,12 +47,12 @@ ingredients:
     aliases: [granulated sugar, white sugar, granulated white sugar, cane sugar, caster sugar]
     group: pantry
     grams: { cup: 200 }
-    package: { size: 4 lb, price: 4, source: estimate, date: 2026-11 }
+    package: { size: 4 lb, price: 4.02, source: bls, date: 2026-11 }
   brown-sugar:
     aliases: [dark brown sugar]
     group: pantry
     grams: { cup: 215 }
-    package: { size: 2 lb, price: 2.59, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 3.02, source: shelf, date: 2026-10 }
   powdered-sugar:
     aliases: [confectioners' sugar, icing sugar]
     grams: { cup: 120 }
@@ -64,11 +64,11 @@ ingredients:
   baking-powder:
     group: pantry
     grams: { cup: 220 }
-    package: { size: 8.1 oz, price: 2.39, source: estimate, date: 2026-11 }
+    package: { size: 8.1 oz, price: 2.14, source: shelf, date: 2026-10 }
   baking-soda:
     group: pantry
     grams: { cup: 220 }
-    package: { size: 1 lb, price: 1.09, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.03, source: shelf, date: 2026-10 }
   instant-yeast:
     aliases: [yeast, rapid-rise yeast, fast-acting yeast]
     grams: { cup: 150, each: 7 }
@@ -80,16 +80,16 @@ ingredients:
     aliases: [vanilla]
     group: pantry
     grams: { cup: 208 }
-    package: { size: 2 fl oz, price: 5.49, source: estimate, date: 2026-11 }
+    package: { size: 2 fl oz, price: 6.27, source: shelf, date: 2026-10 }
   cocoa-powder:
     aliases: [cocoa]
     grams: { cup: 86 }
-    package: { size: 8 oz, price: 4.99, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 6.31, source: shelf, date: 2026-10 }
   chocolate-chips:
     aliases: [semisweet chocolate chips]
     allergens: [milk, soy]
     grams: { cup: 170 }
-    package: { size: 12 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 5.15, source: shelf, date: 2026-10 }
   malted-milk-powder:
     allergens: [milk, wheat]
     grams: { cup: 140 }

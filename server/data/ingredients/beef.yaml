@@ -4,17 +4,17 @@ ingredients:
     aliases: [minced beef, hamburger meat, beef mince]
     safeTemperatureF: 160
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 6.8, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 6.79, source: bls, date: 2026-11 }
   ground-chuck:
     aliases: [ground beef chuck]
     safeTemperatureF: 160
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 6.8, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 6.73, source: bls, date: 2026-11 }
   lean-ground-beef:
     aliases: [ground sirloin]
     safeTemperatureF: 160
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 8.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 8.41, source: bls, date: 2026-11 }
   flank-steak:
     aliases: [beef flank, beef flank steak]
     safeTemperatureF: 145
@@ -30,7 +30,7 @@ ingredients:
       [sirloin, top sirloin, top sirloin steak, beef sirloin, beef sirloin steak, steak, beef steak, beef]
     safeTemperatureF: 145
     grams: { each: 340 }
-    package: { size: 12 oz, price: 10.6, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 10.65, source: bls, date: 2026-11 }
   ribeye-steak:
     aliases: [ribeye, beef ribeye]
     safeTemperatureF: 145
@@ -50,7 +50,7 @@ ingredients:
     aliases: [eye of round, top round, top round steak, eye of round steak, beef eye of round]
     safeTemperatureF: 145
     grams: { each: 340 }
-    package: { size: 1 lb, price: 9.9, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 9.88, source: bls, date: 2026-11 }
   shaved-beef:
     aliases: [shaved steak, shaved beef steak]
     safeTemperatureF: 145
@@ -60,12 +60,12 @@ ingredients:
     name: beef chuck roast
     aliases: [beef chuck, chuck]
     safeTemperatureF: 145
-    package: { size: 2 lb, price: 18.5, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 18.49, source: bls, date: 2026-11 }
   beef-stew-meat:
     aliases: [stew meat, stew beef, stewing beef]
     safeTemperatureF: 145
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 8.7, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 8.7, source: bls, date: 2026-11 }
   beef-brisket:
     aliases: [brisket]
     safeTemperatureF: 145

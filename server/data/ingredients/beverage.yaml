@@ -8,21 +8,21 @@ ingredients:
   orange-juice:
     aliases: [juice of orange]
     grams: { cup: 248 }
-    package: { size: 52 fl oz, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 52 fl oz, price: 4.18, source: shelf, date: 2026-09 }
   pineapple-juice:
     grams: { cup: 250 }
-    package: { size: 46 fl oz, price: 4.2, source: estimate, date: 2026-11 }
+    package: { size: 46 fl oz, price: 4.22, source: usda, date: '2023' }
   apple-juice:
     aliases: [apple cider]
     grams: { cup: 248 }
-    package: { size: 64 fl oz, price: 3.5, source: estimate, date: 2026-11 }
+    package: { size: 64 fl oz, price: 4.06, source: usda, date: '2023' }
   club-soda:
     aliases: [sparkling water, seltzer, soda water, seltzer water]
     grams: { cup: 237 }
     package: { size: 33.8 fl oz, price: 1.19, source: estimate, date: 2026-11 }
   cola:
     grams: { cup: 246 }
-    package: { size: 67.6 fl oz, price: 2.2, source: estimate, date: 2026-11 }
+    package: { size: 67.6 fl oz, price: 2.19, source: bls, date: 2026-11 }
   beer:
     name: lager beer
     aliases: [lager]
@@ -32,11 +32,11 @@ ingredients:
   white-wine:
     name: dry white wine
     grams: { cup: 235 }
-    package: { size: 25.4 fl oz, price: 10, source: estimate, date: 2026-11 }
+    package: { size: 25.4 fl oz, price: 10.5, source: bls, date: 2026-11 }
   red-wine:
     name: dry red wine
     grams: { cup: 235 }
-    package: { size: 25.4 fl oz, price: 10, source: estimate, date: 2026-11 }
+    package: { size: 25.4 fl oz, price: 10.5, source: bls, date: 2026-11 }
   marsala:
     name: dry Marsala wine
     grams: { cup: 240 }

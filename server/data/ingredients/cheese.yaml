@@ -5,13 +5,13 @@ ingredients:
     aliases: [white cheddar, white cheddar cheese]
     allergens: [milk]
     grams: { cup: 113, slice: 21 }
-    package: { size: 8 oz, price: 3, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.97, source: bls, date: 2026-11 }
   american-cheese:
     name: American cheese
     aliases: [white American cheese, processed cheese]
     allergens: [milk, soy]
     grams: { cup: 113, slice: 21 }
-    package: { size: 12 oz, price: 3.5, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 3.54, source: bls, date: 2026-11 }
   mozzarella:
     name: shredded mozzarella
     aliases:
@@ -24,7 +24,7 @@ ingredients:
       ]
     allergens: [milk]
     grams: { cup: 113, slice: 21 }
-    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.48, source: shelf, date: 2026-09 }
   fresh-mozzarella:
     aliases: [fresh mozzarella cheese, fresh mozzarella ball]
     allergens: [milk]
@@ -35,24 +35,24 @@ ingredients:
     aliases: [string cheese stick]
     allergens: [milk]
     grams: { each: 28 }
-    package: { size: 12 each, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 12 each, price: 4.37, source: shelf, date: 2026-10 }
   monterey-jack:
     name: Monterey Jack cheese
     aliases: [Jack cheese]
     allergens: [milk]
     grams: { cup: 113, slice: 21 }
-    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 1.99, source: shelf, date: 2026-09 }
   pepper-jack:
     name: pepper Jack cheese
     allergens: [milk]
     grams: { cup: 113, slice: 21 }
-    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.03, source: shelf, date: 2026-10 }
   mexican-cheese-blend:
     name: shredded Mexican cheese
     aliases: [Mexican blend cheese, Colby Jack, Colby Jack cheese, cheddar Jack cheese, shredded cheese]
     allergens: [milk]
     grams: { cup: 113 }
-    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.98, source: shelf, date: 2026-10 }
   swiss-cheese:
     name: Swiss cheese
     allergens: [milk]
@@ -68,7 +68,7 @@ ingredients:
     aliases: [Parmesan cheese, Parmigiano-Reggiano]
     allergens: [milk]
     grams: { cup: 95 }
-    package: { size: 6 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 4.12, source: shelf, date: 2026-10 }
   pecorino:
     name: Pecorino Romano
     aliases: [Romano cheese, pecorino cheese, Pecorino Romano cheese]
@@ -85,20 +85,20 @@ ingredients:
     aliases: [ricotta cheese, whole-milk ricotta]
     allergens: [milk]
     grams: { cup: 246 }
-    package: { size: 15 oz, price: 3.49, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 2.82, source: shelf, date: 2026-10 }
   cottage-cheese:
     allergens: [milk]
     grams: { cup: 226 }
-    package: { size: 16 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 3.08, source: shelf, date: 2026-10 }
   cream-cheese:
     allergens: [milk]
     grams: { cup: 232 }
-    package: { size: 8 oz, price: 2.39, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.33, source: shelf, date: 2026-10 }
   feta:
     aliases: [feta cheese]
     allergens: [milk]
     grams: { cup: 150 }
-    package: { size: 6 oz, price: 3.79, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 3.93, source: shelf, date: 2026-10 }
   blue-cheese:
     aliases: [Gorgonzola, blue cheese crumbles]
     allergens: [milk]

@@ -5,7 +5,7 @@ ingredients:
     group: pantry
     allergens: [wheat, soy]
     grams: { cup: 255 }
-    package: { size: 15 fl oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 15 fl oz, price: 1.83, source: shelf, date: 2026-10 }
   dark-soy-sauce:
     aliases: [black soy sauce]
     allergens: [wheat, soy]
@@ -105,34 +105,34 @@ ingredients:
         hot pepper sauce,
       ]
     grams: { cup: 240 }
-    package: { size: 12 fl oz, price: 3.19, source: estimate, date: 2026-11 }
+    package: { size: 12 fl oz, price: 3.54, source: shelf, date: 2026-10 }
   worcestershire-sauce:
     name: Worcestershire sauce
     aliases: [Worcestershire]
     allergens: [fish]
     grams: { cup: 275 }
-    package: { size: 10 fl oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 10 fl oz, price: 2.85, source: shelf, date: 2026-08 }
   ketchup:
     aliases: [tomato ketchup, catsup]
     group: pantry
     grams: { cup: 272 }
-    package: { size: 20 oz, price: 2.49, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 2.21, source: shelf, date: 2026-09 }
   yellow-mustard:
     aliases: [mustard]
     group: pantry
     grams: { cup: 250 }
-    package: { size: 14 oz, price: 1.49, source: estimate, date: 2026-11 }
+    package: { size: 14 oz, price: 1.91, source: shelf, date: 2026-10 }
   dijon-mustard:
     name: Dijon mustard
     aliases: [Dijon, whole-grain mustard]
     grams: { cup: 250 }
-    package: { size: 12 oz, price: 2.49, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 3.55, source: shelf, date: 2026-10 }
   mayonnaise:
     aliases: [mayo]
     group: pantry
     allergens: [egg, soy]
     grams: { cup: 220 }
-    package: { size: 30 fl oz, price: 4.99, source: estimate, date: 2026-11 }
+    package: { size: 30 fl oz, price: 6.45, source: shelf, date: 2026-10 }
   japanese-mayonnaise:
     name: Japanese mayonnaise
     aliases: [Kewpie, Kewpie mayo, Kewpie mayonnaise, Japanese mayo]
@@ -143,25 +143,25 @@ ingredients:
     aliases: [vinegar, distilled vinegar, distilled white vinegar]
     group: pantry
     grams: { cup: 238 }
-    package: { size: 32 fl oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 32 fl oz, price: 1.77, source: shelf, date: 2026-09 }
   apple-cider-vinegar:
     aliases: [cider vinegar]
     group: pantry
     grams: { cup: 239 }
-    package: { size: 32 fl oz, price: 2.89, source: estimate, date: 2026-11 }
+    package: { size: 32 fl oz, price: 3.3, source: shelf, date: 2026-09 }
   rice-vinegar:
     aliases: [rice wine vinegar]
     grams: { cup: 239 }
-    package: { size: 12 fl oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 12 fl oz, price: 3.14, source: shelf, date: 2026-08 }
   red-wine-vinegar:
     grams: { cup: 239 }
-    package: { size: 12.7 fl oz, price: 2.59, source: estimate, date: 2026-11 }
+    package: { size: 12.7 fl oz, price: 2.46, source: shelf, date: 2026-10 }
   white-wine-vinegar:
     grams: { cup: 239 }
     package: { size: 12.7 fl oz, price: 2.79, source: estimate, date: 2026-11 }
   balsamic-vinegar:
     grams: { cup: 255 }
-    package: { size: 16.9 fl oz, price: 3.99, source: estimate, date: 2026-11 }
+    package: { size: 16.9 fl oz, price: 5.57, source: shelf, date: 2026-09 }
   black-vinegar:
     name: Chinese black vinegar
     aliases: [Chinkiang vinegar]
@@ -175,13 +175,13 @@ ingredients:
   honey:
     group: pantry
     grams: { cup: 339 }
-    package: { size: 12 oz, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 5.25, source: shelf, date: 2026-09 }
   maple-syrup:
     grams: { cup: 315 }
     package: { size: 12 fl oz, price: 7.99, source: estimate, date: 2026-11 }
   pancake-syrup:
     grams: { cup: 315 }
-    package: { size: 24 fl oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 24 fl oz, price: 3.97, source: shelf, date: 2026-09 }
   molasses:
     grams: { cup: 337 }
     package: { size: 12 fl oz, price: 3.99, source: estimate, date: 2026-11 }
@@ -200,7 +200,7 @@ ingredients:
     name: dill pickle chips
     aliases: [pickles, pickle chips, dill pickle spears]
     grams: { cup: 240, slice: 9, each: 9 }
-    package: { size: 16 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 1.84, source: shelf, date: 2026-10 }
   pickle-juice:
     aliases: [pickle brine, dill pickle juice, dill pickle brine]
     grams: { cup: 240 }
@@ -209,21 +209,21 @@ ingredients:
     name: sweet pickle relish
     aliases: [relish, pickle relish, dill relish]
     grams: { cup: 245 }
-    package: { size: 10 oz, price: 1.89, source: estimate, date: 2026-11 }
+    package: { size: 10 oz, price: 1.77, source: shelf, date: 2026-10 }
   pickled-jalapenos:
     name: pickled jalapeños
     aliases: [jarred jalapeños, nacho jalapeños, canned jalapeños]
     grams: { cup: 210, slice: 4 }
-    package: { size: 12 oz, price: 2.19, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 2.17, source: shelf, date: 2026-10 }
   pepperoncini:
     aliases: [banana peppers, pepperoncini peppers]
     grams: { cup: 210, each: 18 }
-    package: { size: 16 oz, price: 2.89, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 4.24, source: shelf, date: 2026-09 }
   kalamata-olives:
     name: Kalamata olives
     aliases: [Greek olives]
     grams: { cup: 140, each: 4 }
-    package: { size: 6 oz, price: 3.69, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 3.64, source: shelf, date: 2026-09 }
   green-olives:
     grams: { cup: 140, each: 4 }
     package: { size: 5.75 oz, price: 2.29, source: estimate, date: 2026-11 }
@@ -237,7 +237,7 @@ ingredients:
     package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
   sauerkraut:
     grams: { cup: 220 }
-    package: { size: 14.5 oz, price: 1.6, source: estimate, date: 2026-11 }
+    package: { size: 14.5 oz, price: 1.58, source: usda, date: '2023' }
   pickled-ginger:
     aliases: [sushi ginger, gari, beni shoga]
     grams: { cup: 200 }
@@ -263,4 +263,4 @@ ingredients:
     aliases: [bouillon, chicken bouillon powder, chicken bouillon cube, bouillon cube, chicken base]
     allergens: [wheat, soy]
     grams: { cup: 190, each: 4 }
-    package: { size: 7.9 oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 7.9 oz, price: 2.31, source: shelf, date: 2026-09 }

@@ -3,22 +3,22 @@ ingredients:
   egg:
     allergens: [egg]
     grams: { each: 50, cup: 243 }
-    package: { size: 12 each, price: 2.34, source: estimate, date: 2026-11 }
+    package: { size: 12 each, price: 2.34, source: bls, date: 2026-11 }
   egg-yolk:
     aliases: [yolk]
     allergens: [egg]
     grams: { each: 17, cup: 243 }
-    package: { size: 12 each, price: 2.34, source: estimate, date: 2026-11 }
+    package: { size: 12 each, price: 2.34, source: bls, date: 2026-11 }
   egg-white:
     allergens: [egg]
     grams: { each: 33, cup: 243 }
-    package: { size: 12 each, price: 2.34, source: estimate, date: 2026-11 }
+    package: { size: 12 each, price: 2.34, source: bls, date: 2026-11 }
   milk:
     name: whole milk
     aliases: [skim milk]
     allergens: [milk]
     grams: { cup: 244 }
-    package: { size: 128 fl oz, price: 4.15, source: estimate, date: 2026-11 }
+    package: { size: 128 fl oz, price: 4.15, source: bls, date: 2026-11 }
   buttermilk:
     allergens: [milk]
     grams: { cup: 245 }
@@ -27,16 +27,16 @@ ingredients:
     aliases: [heavy whipping cream, whipping cream, cream, double cream]
     allergens: [milk]
     grams: { cup: 238 }
-    package: { size: 16 fl oz, price: 3.69, source: estimate, date: 2026-11 }
+    package: { size: 16 fl oz, price: 3.13, source: shelf, date: 2026-09 }
   half-and-half:
     name: half-and-half
     allergens: [milk]
     grams: { cup: 242 }
-    package: { size: 16 fl oz, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 16 fl oz, price: 1.88, source: shelf, date: 2026-09 }
   sour-cream:
     allergens: [milk]
     grams: { cup: 230 }
-    package: { size: 8 oz, price: 1.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 1.42, source: shelf, date: 2026-10 }
   crema:
     name: Mexican crema
     aliases: [crema Mexicana]
@@ -58,7 +58,7 @@ ingredients:
     group: pantry
     allergens: [milk]
     grams: { cup: 227 }
-    package: { size: 1 lb, price: 4.1, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 4.08, source: bls, date: 2026-11 }
   ghee:
     aliases: [clarified butter]
     allergens: [milk]
@@ -69,4 +69,4 @@ ingredients:
     replaces: churning the ice cream
     allergens: [milk, egg]
     grams: { cup: 132 }
-    package: { size: 48 fl oz, price: 4.5, source: estimate, date: 2026-11 }
+    package: { size: 48 fl oz, price: 4.55, source: bls, date: 2026-11 }

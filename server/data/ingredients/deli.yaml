@@ -3,15 +3,15 @@ ingredients:
   deli-ham:
     aliases: [sliced ham, ham slices, Black Forest ham]
     grams: { slice: 23, cup: 140 }
-    package: { size: 8 oz, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.14, source: shelf, date: 2026-09 }
   ham:
     aliases: [ham steak, smoked ham]
     grams: { slice: 28, cup: 140 }
-    package: { size: 8 oz, price: 2.8, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.71, source: bls, date: 2026-11 }
   deli-turkey:
     aliases: [sliced turkey, deli turkey breast, sliced turkey breast, smoked turkey]
     grams: { slice: 23, cup: 140 }
-    package: { size: 8 oz, price: 4.99, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.53, source: shelf, date: 2026-09 }
   deli-roast-beef:
     aliases: [roast beef]
     grams: { slice: 23 }
@@ -29,7 +29,7 @@ ingredients:
     package: { size: 6 oz, price: 3.99, source: estimate, date: 2026-11 }
   pepperoni:
     grams: { slice: 2, cup: 120 }
-    package: { size: 6 oz, price: 3.49, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 4, source: shelf, date: 2026-09 }
   salami:
     aliases: [Genoa salami]
     grams: { slice: 9, cup: 130 }
@@ -43,11 +43,11 @@ ingredients:
   hot-dog:
     aliases: [beef hot dog, frankfurter, beef frank, all-beef hot dog]
     grams: { each: 53 }
-    package: { size: 8 each, price: 5.49, source: estimate, date: 2026-11 }
+    package: { size: 8 each, price: 7.19, source: shelf, date: 2026-10 }
   smoked-sausage:
     aliases: [kielbasa, andouille, andouille sausage]
     grams: { each: 85, cup: 140 }
-    package: { size: 14 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 14 oz, price: 4.82, source: shelf, date: 2026-10 }
   chinese-sausage:
     name: Chinese sausage
     aliases: [lap cheong]

@@ -57,14 +57,14 @@ ingredients:
   raisins:
     aliases: [golden raisins]
     grams: { cup: 150 }
-    package: { size: 12 oz, price: 3.4, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 3.47, source: usda, date: '2023' }
   dried-cranberries:
     grams: { cup: 130 }
-    package: { size: 6 oz, price: 2.2, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 2.11, source: usda, date: '2023' }
   dates:
     aliases: [Medjool dates]
     grams: { cup: 150, each: 20 }
-    package: { size: 8 oz, price: 3.3, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.14, source: usda, date: '2023' }
   shredded-coconut:
     aliases: [coconut flakes, desiccated coconut]
     grams: { cup: 85 }

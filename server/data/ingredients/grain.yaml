@@ -4,11 +4,11 @@ ingredients:
     name: long-grain white rice
     aliases: [rice, long-grain rice]
     grams: { cup: 185 }
-    package: { size: 2 lb, price: 2.2, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 2.18, source: bls, date: 2026-11 }
   jasmine-rice:
     aliases: [Thai jasmine rice, white jasmine rice]
     grams: { cup: 185 }
-    package: { size: 2 lb, price: 3.69, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 3.77, source: shelf, date: 2026-09 }
   basmati-rice:
     aliases: [white basmati rice]
     grams: { cup: 185 }
@@ -59,48 +59,48 @@ ingredients:
     aliases: [spaghetti noodles, spaghetti pasta]
     allergens: [wheat]
     grams: { cup: 100 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   fettuccine:
     aliases: [fettuccine pasta, fettuccini]
     allergens: [wheat]
     grams: { cup: 100 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   linguine:
     aliases: [linguine pasta]
     allergens: [wheat]
     grams: { cup: 100 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   angel-hair:
     name: angel hair pasta
     aliases: [capellini]
     allergens: [wheat]
     grams: { cup: 100 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   penne:
     aliases: [penne pasta, penne rigate, pasta]
     allergens: [wheat]
     grams: { cup: 95 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   ziti:
     aliases: [ziti pasta]
     allergens: [wheat]
     grams: { cup: 95 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   rigatoni:
     aliases: [rigatoni pasta]
     allergens: [wheat]
     grams: { cup: 85 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   rotini:
     aliases: [fusilli, rotini pasta]
     allergens: [wheat]
     grams: { cup: 85 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   elbow-macaroni:
     aliases: [macaroni, elbow pasta]
     allergens: [wheat]
     grams: { cup: 112 }
-    package: { size: 1 lb, price: 1.4, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.36, source: bls, date: 2026-11 }
   orzo:
     aliases: [orzo pasta]
     allergens: [wheat]
@@ -121,7 +121,7 @@ ingredients:
     name: wide egg noodles
     allergens: [egg, wheat]
     grams: { cup: 40 }
-    package: { size: 12 oz, price: 2.19, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 2.79, source: shelf, date: 2026-09 }
   lo-mein-noodles:
     aliases: [Chinese egg noodles, Chinese wheat noodles]
     allergens: [egg, wheat]
@@ -188,7 +188,7 @@ ingredients:
   rolled-oats:
     aliases: [oats, old-fashioned oats, quick oats, old-fashioned rolled oats]
     grams: { cup: 85 }
-    package: { size: 18 oz, price: 3.19, source: estimate, date: 2026-11 }
+    package: { size: 18 oz, price: 3.15, source: shelf, date: 2026-09 }
   grits:
     aliases: [corn grits, quick grits]
     grams: { cup: 156 }
@@ -196,23 +196,23 @@ ingredients:
   dried-chickpeas:
     aliases: [dried garbanzo beans, dry chickpeas]
     grams: { cup: 200 }
-    package: { size: 1 lb, price: 1.7, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.67, source: bls, date: 2026-11 }
   dried-pinto-beans:
     aliases: [dry pinto beans]
     grams: { cup: 193 }
-    package: { size: 1 lb, price: 1.6, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.6, source: usda, date: '2023' }
   dried-black-beans:
     aliases: [dry black beans]
     grams: { cup: 194 }
-    package: { size: 1 lb, price: 1.8, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.77, source: usda, date: '2023' }
   dried-kidney-beans:
     aliases: [dried red kidney beans, dry kidney beans, rajma]
     grams: { cup: 184 }
-    package: { size: 1 lb, price: 2.1, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 2.13, source: usda, date: '2023' }
   brown-lentils:
     aliases: [lentils, green lentils]
     grams: { cup: 192 }
-    package: { size: 1 lb, price: 2, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 2.09, source: usda, date: '2023' }
   red-lentils:
     aliases: [masoor dal]
     grams: { cup: 192 }

@@ -5,7 +5,7 @@ ingredients:
     replaces: mixing the spices
     allergens: [milk, soy]
     grams: { cup: 145, each: 28 }
-    package: { size: 1 oz, price: 0.89, source: estimate, date: 2026-11 }
+    package: { size: 1 oz, price: 1.04, source: shelf, date: 2026-10 }
   fajita-seasoning:
     aliases: [fajita seasoning mix]
     replaces: mixing the spices
@@ -39,18 +39,18 @@ ingredients:
     replaces: mixing the spices
     allergens: [milk, soy]
     grams: { cup: 150, each: 28 }
-    package: { size: 1 oz, price: 1.69, source: estimate, date: 2026-11 }
+    package: { size: 1 oz, price: 2.04, source: shelf, date: 2026-10 }
   cajun-seasoning:
     name: Cajun seasoning
     aliases: [Creole seasoning, blackening seasoning, blackened seasoning]
     replaces: mixing the spices
     grams: { cup: 160 }
-    package: { size: 3.25 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 3.25 oz, price: 3.93, source: shelf, date: 2026-10 }
   lemon-pepper-seasoning:
     aliases: [lemon pepper]
     replaces: mixing the spices
     grams: { cup: 160 }
-    package: { size: 3.5 oz, price: 2.49, source: estimate, date: 2026-11 }
+    package: { size: 3.5 oz, price: 2.51, source: shelf, date: 2026-10 }
   steak-seasoning:
     aliases: [burger seasoning, Montreal steak seasoning]
     replaces: mixing the spices
@@ -162,7 +162,7 @@ ingredients:
     replaces: mixing the batter
     allergens: [milk, egg, wheat, soy]
     grams: { cup: 130 }
-    package: { size: 32 oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 32 oz, price: 3.53, source: shelf, date: 2026-09 }
   biscuit-mix:
     aliases: [baking mix, Bisquick]
     replaces: making the dough
@@ -174,7 +174,7 @@ ingredients:
     replaces: mixing the batter
     allergens: [wheat]
     grams: { cup: 150 }
-    package: { size: 8.5 oz, price: 0.89, source: estimate, date: 2026-11 }
+    package: { size: 8.5 oz, price: 0.92, source: shelf, date: 2026-09 }
   tempura-mix:
     name: tempura batter mix
     aliases: [tempura flour]
@@ -230,7 +230,7 @@ ingredients:
     replaces: boiling and mashing the potatoes
     allergens: [milk]
     grams: { cup: 65 }
-    package: { size: 13.75 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 13.75 oz, price: 2.04, source: shelf, date: 2026-09 }
   instant-ramen:
     aliases: [instant ramen noodles, instant noodles]
     replaces: making the broth

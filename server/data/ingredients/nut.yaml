@@ -5,7 +5,7 @@ ingredients:
     aliases: [dry-roasted peanuts]
     allergens: [peanuts]
     grams: { cup: 146 }
-    package: { size: 16 oz, price: 3.19, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 2.86, source: shelf, date: 2026-09 }
   cashews:
     aliases: [cashew nuts]
     allergens: [tree_nuts]
@@ -21,7 +21,7 @@ ingredients:
     aliases: [walnut halves]
     allergens: [tree_nuts]
     grams: { cup: 117 }
-    package: { size: 8 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 4.37, source: shelf, date: 2026-10 }
   pecans:
     aliases: [pecan halves]
     allergens: [tree_nuts]
@@ -49,7 +49,7 @@ ingredients:
     aliases: [creamy peanut butter, smooth peanut butter, crunchy peanut butter]
     allergens: [peanuts]
     grams: { cup: 258 }
-    package: { size: 16 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 3.36, source: shelf, date: 2026-09 }
   tahini:
     aliases: [sesame paste, tahini paste]
     allergens: [sesame]

@@ -5,17 +5,17 @@ ingredients:
       [oil, canola oil, neutral oil, cooking oil, frying oil, corn oil, sunflower oil, neutral cooking oil]
     group: pantry
     grams: { cup: 218 }
-    package: { size: 48 fl oz, price: 4.69, source: estimate, date: 2026-11 }
+    package: { size: 48 fl oz, price: 4.88, source: shelf, date: 2026-10 }
   olive-oil:
     aliases: [extra-virgin olive oil, EVOO]
     group: pantry
     grams: { cup: 216 }
-    package: { size: 16.9 fl oz, price: 7.49, source: estimate, date: 2026-11 }
+    package: { size: 16.9 fl oz, price: 8.23, source: shelf, date: 2026-10 }
   sesame-oil:
     name: toasted sesame oil
     allergens: [sesame]
     grams: { cup: 218 }
-    package: { size: 5 fl oz, price: 3.79, source: estimate, date: 2026-11 }
+    package: { size: 5 fl oz, price: 3.51, source: shelf, date: 2026-09 }
   peanut-oil:
     allergens: [peanuts]
     grams: { cup: 216 }
@@ -25,13 +25,13 @@ ingredients:
     package: { size: 14 fl oz, price: 5.49, source: estimate, date: 2026-11 }
   avocado-oil:
     grams: { cup: 218 }
-    package: { size: 16.9 fl oz, price: 8.49, source: estimate, date: 2026-11 }
+    package: { size: 16.9 fl oz, price: 11.49, source: shelf, date: 2026-09 }
   cooking-spray:
     aliases: [nonstick spray, nonstick cooking spray]
     group: pantry
     allergens: [soy]
     grams: { cup: 218 }
-    package: { size: 8 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.43, source: shelf, date: 2026-10 }
   lard:
     aliases: [manteca, pork fat]
     grams: { cup: 205 }

@@ -20,7 +20,7 @@ ingredients:
     aliases: [pork loin chop, pork cutlet]
     safeTemperatureF: 145
     grams: { each: 150 }
-    package: { size: 1 lb, price: 4.6, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 4.56, source: bls, date: 2026-11 }
   pork-loin:
     aliases: [pork, pork loin roast]
     safeTemperatureF: 145
@@ -44,7 +44,7 @@ ingredients:
   bacon:
     aliases: [bacon strips, strips bacon, bacon slices, smoked bacon]
     grams: { slice: 28, each: 28, cup: 225 }
-    package: { size: 12 oz, price: 5, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 5.03, source: bls, date: 2026-11 }
   italian-sausage:
     name: Italian sausage
     aliases:
@@ -57,12 +57,12 @@ ingredients:
       ]
     safeTemperatureF: 160
     grams: { each: 100, cup: 225 }
-    package: { size: 1 lb, price: 4.99, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 4.14, source: shelf, date: 2026-10 }
   breakfast-sausage:
     aliases: [pork sausage, sausage, ground sausage, ground pork sausage, bulk pork sausage]
     safeTemperatureF: 160
     grams: { each: 45, cup: 225 }
-    package: { size: 1 lb, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 3.36, source: shelf, date: 2026-10 }
   chorizo:
     name: Mexican chorizo
     aliases: [pork chorizo, chorizo sausage]

@@ -5,13 +5,13 @@ ingredients:
     aliases: [chicken, chicken breast halves]
     safeTemperatureF: 165
     grams: { each: 250, cup: 225 }
-    package: { size: 1.5 lb, price: 6, source: estimate, date: 2026-11 }
+    package: { size: 1.5 lb, price: 6.23, source: bls, date: 2026-11 }
   chicken-thighs:
     name: boneless chicken thighs
     aliases: [chicken thigh meat]
     safeTemperatureF: 165
     grams: { each: 125, cup: 225 }
-    package: { size: 1.5 lb, price: 6.3, source: estimate, date: 2026-11 }
+    package: { size: 1.5 lb, price: 5.21, source: shelf, date: 2026-10 }
   bone-in-chicken-thighs:
     name: bone-in chicken thighs
     safeTemperatureF: 165
@@ -31,20 +31,20 @@ ingredients:
     aliases: [party wings, chicken wingettes, chicken drumettes, chicken wing sections]
     safeTemperatureF: 165
     grams: { each: 50 }
-    package: { size: 2 lb, price: 7.98, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 6.2, source: shelf, date: 2026-10 }
   chicken-drumsticks:
     aliases: [drumsticks, chicken legs]
     safeTemperatureF: 165
     grams: { each: 125 }
-    package: { size: 2 lb, price: 3.5, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 3.44, source: bls, date: 2026-11 }
   chicken-leg-quarters:
     safeTemperatureF: 165
     grams: { each: 340 }
-    package: { size: 3 lb, price: 4.77, source: estimate, date: 2026-11 }
+    package: { size: 3 lb, price: 5.17, source: bls, date: 2026-11 }
   whole-chicken:
     safeTemperatureF: 165
     grams: { each: 2040 }
-    package: { size: 1 each, price: 9, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 9.13, source: bls, date: 2026-11 }
   ground-chicken:
     aliases: [minced chicken]
     safeTemperatureF: 165
@@ -54,7 +54,7 @@ ingredients:
     aliases: [minced turkey]
     safeTemperatureF: 165
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 4.99, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 5.23, source: shelf, date: 2026-10 }
   chicken-livers:
     safeTemperatureF: 165
     grams: { each: 40, cup: 225 }

@@ -5,7 +5,7 @@ ingredients:
     aliases: [prawns]
     allergens: [shellfish]
     grams: { each: 14, cup: 190 }
-    package: { size: 1 lb, price: 9.49, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 9.78, source: shelf, date: 2026-10 }
   cooked-shrimp:
     allergens: [shellfish]
     grams: { each: 10, cup: 145 }
@@ -29,7 +29,7 @@ ingredients:
     allergens: [fish]
     safeTemperatureF: 145
     grams: { each: 115 }
-    package: { size: 1 lb, price: 5.99, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 6.62, source: shelf, date: 2026-10 }
   catfish:
     name: catfish fillet
     allergens: [fish]

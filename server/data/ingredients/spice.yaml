@@ -4,17 +4,17 @@ ingredients:
     aliases: [table salt, sea salt, iodized salt]
     group: pantry
     grams: { cup: 292 }
-    package: { size: 26 oz, price: 0.99, source: estimate, date: 2026-11 }
+    package: { size: 26 oz, price: 0.99, source: shelf, date: 2026-10 }
   kosher-salt:
     aliases: [flaky salt, flaky sea salt]
     group: pantry
     grams: { cup: 240 }
-    package: { size: 3 lb, price: 3.49, source: estimate, date: 2026-11 }
+    package: { size: 3 lb, price: 4.19, source: shelf, date: 2026-09 }
   black-pepper:
     aliases: [pepper]
     group: pantry
     grams: { cup: 110 }
-    package: { size: 3 oz, price: 3.99, source: estimate, date: 2026-11 }
+    package: { size: 3 oz, price: 3.71, source: shelf, date: 2026-09 }
   black-peppercorns:
     aliases: [peppercorns]
     grams: { cup: 140, each: 0.05 }
@@ -30,14 +30,14 @@ ingredients:
   garlic-powder:
     aliases: [granulated garlic]
     grams: { cup: 150 }
-    package: { size: 3.4 oz, price: 1.79, source: estimate, date: 2026-11 }
+    package: { size: 3.4 oz, price: 2.66, source: shelf, date: 2026-09 }
   garlic-salt:
     grams: { cup: 240 }
     package: { size: 5.25 oz, price: 1.79, source: estimate, date: 2026-11 }
   onion-powder:
     aliases: [granulated onion]
     grams: { cup: 115 }
-    package: { size: 3.25 oz, price: 1.79, source: estimate, date: 2026-11 }
+    package: { size: 3.25 oz, price: 1.29, source: shelf, date: 2026-10 }
   paprika:
     aliases: [sweet paprika]
     grams: { cup: 110 }
@@ -45,7 +45,7 @@ ingredients:
   smoked-paprika:
     aliases: [pimentón]
     grams: { cup: 110 }
-    package: { size: 2.5 oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 2.5 oz, price: 2.83, source: shelf, date: 2026-09 }
   cayenne:
     name: cayenne pepper
     aliases: [ground red pepper, cayenne powder]
@@ -53,7 +53,7 @@ ingredients:
     package: { size: 2.25 oz, price: 2.49, source: estimate, date: 2026-11 }
   chili-powder:
     grams: { cup: 128 }
-    package: { size: 3 oz, price: 1.79, source: estimate, date: 2026-11 }
+    package: { size: 3 oz, price: 2.31, source: shelf, date: 2026-10 }
   ancho-chile-powder:
     aliases: [ground ancho, ancho powder]
     grams: { cup: 120 }
@@ -74,11 +74,11 @@ ingredients:
   red-pepper-flakes:
     aliases: [crushed red pepper, chile flakes, red chile flakes]
     grams: { cup: 86 }
-    package: { size: 1.75 oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 1.75 oz, price: 2.17, source: shelf, date: 2026-09 }
   ground-cumin:
     aliases: [cumin, cumin powder]
     grams: { cup: 100 }
-    package: { size: 2.5 oz, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 2.5 oz, price: 2.01, source: shelf, date: 2026-10 }
   cumin-seeds:
     aliases: [whole cumin, jeera]
     grams: { cup: 100 }
@@ -103,7 +103,7 @@ ingredients:
   ground-cinnamon:
     aliases: [cinnamon, cinnamon powder]
     grams: { cup: 125 }
-    package: { size: 2.5 oz, price: 1.79, source: estimate, date: 2026-11 }
+    package: { size: 2.5 oz, price: 1.34, source: shelf, date: 2026-09 }
   cinnamon-stick:
     grams: { each: 3 }
     package: { size: 0.75 oz, price: 2.99, source: estimate, date: 2026-11 }
@@ -131,7 +131,7 @@ ingredients:
   nutmeg:
     name: ground nutmeg
     grams: { cup: 106 }
-    package: { size: 1.5 oz, price: 3.29, source: estimate, date: 2026-11 }
+    package: { size: 1.5 oz, price: 2.6, source: shelf, date: 2026-10 }
   allspice:
     name: ground allspice
     grams: { cup: 91 }
@@ -194,7 +194,7 @@ ingredients:
     name: Italian seasoning
     aliases: [Italian herbs, Italian herb blend, Italian seasoning blend]
     grams: { cup: 48 }
-    package: { size: 0.95 oz, price: 1.59, source: estimate, date: 2026-11 }
+    package: { size: 0.95 oz, price: 1.98, source: shelf, date: 2026-10 }
   garam-masala:
     grams: { cup: 100 }
     package: { size: 1.7 oz, price: 4.29, source: estimate, date: 2026-11 }

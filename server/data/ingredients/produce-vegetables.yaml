@@ -3,7 +3,7 @@ ingredients:
   onion:
     aliases: [yellow onion, brown onion, Spanish onion]
     grams: { each: 200, cup: 178, slice: 20 }
-    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.5, source: usda, date: '2023' }
   white-onion:
     grams: { each: 240, cup: 178, slice: 20 }
     package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
@@ -45,23 +45,23 @@ ingredients:
   tomato:
     aliases: [beefsteak tomato, vine tomato, slicing tomato, heirloom tomato, vine-ripened tomato]
     grams: { each: 180, cup: 198, slice: 25 }
-    package: { size: 1 each, price: 0.9, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.85, source: bls, date: 2026-11 }
   roma-tomato:
     name: Roma tomato
     aliases: [plum tomato]
     grams: { each: 90, cup: 198, slice: 12 }
-    package: { size: 1 each, price: 0.3, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.26, source: usda, date: '2023' }
   cherry-tomatoes:
     aliases: [grape tomatoes]
     grams: { each: 15, cup: 150 }
-    package: { size: 10 oz, price: 2.79, source: estimate, date: 2026-11 }
+    package: { size: 10 oz, price: 2.77, source: usda, date: '2023' }
   tomatillo:
     grams: { each: 50, cup: 140 }
     package: { size: 1 each, price: 0.25, source: estimate, date: 2026-11 }
   green-bell-pepper:
     aliases: [green pepper, bell pepper]
     grams: { each: 180, cup: 180 }
-    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.64, source: usda, date: '2023' }
   red-bell-pepper:
     aliases: [red pepper, sweet red pepper, sweet pepper]
     grams: { each: 180, cup: 180 }
@@ -115,14 +115,14 @@ ingredients:
     package: { size: 1 each, price: 0.25, source: estimate, date: 2026-11 }
   carrot:
     grams: { each: 70, cup: 135 }
-    package: { size: 1 lb, price: 1.1, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 1.07, source: usda, date: '2023' }
   celery:
     aliases: [celery rib, rib celery]
     grams: { stalk: 50, each: 50, cup: 125, bunch: 680, head: 680 }
-    package: { size: 1 bunch, price: 2, source: estimate, date: 2026-11 }
+    package: { size: 1 bunch, price: 2.13, source: usda, date: '2023' }
   cucumber:
     grams: { each: 300, cup: 140, slice: 7 }
-    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.77, source: usda, date: '2023' }
   english-cucumber:
     name: English cucumber
     aliases: [hothouse cucumber]
@@ -136,14 +136,14 @@ ingredients:
   zucchini:
     aliases: [courgette]
     grams: { each: 200, cup: 130, slice: 10 }
-    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.77, source: usda, date: '2023' }
   yellow-squash:
     aliases: [summer squash]
     grams: { each: 200, cup: 130 }
     package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
   butternut-squash:
     grams: { each: 1100, cup: 170 }
-    package: { size: 1 each, price: 3.2, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 3.29, source: usda, date: '2023' }
   kabocha-squash:
     aliases: [kabocha]
     grams: { each: 1200, cup: 150, slice: 25 }
@@ -160,7 +160,7 @@ ingredients:
   broccoli:
     aliases: [broccoli crown]
     grams: { head: 340, each: 340, cup: 90, bunch: 600 }
-    package: { size: 1 head, price: 2.5, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 2.42, source: usda, date: '2023' }
   broccolini:
     grams: { bunch: 225, cup: 90, stalk: 20 }
     package: { size: 1 bunch, price: 3.29, source: estimate, date: 2026-11 }
@@ -171,15 +171,15 @@ ingredients:
     package: { size: 1 bunch, price: 2.99, source: estimate, date: 2026-11 }
   cauliflower:
     grams: { head: 800, each: 800, cup: 120 }
-    package: { size: 1 head, price: 3.9, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 4, source: usda, date: '2023' }
   green-cabbage:
     aliases: [cabbage, white cabbage, cabbage leaves]
     grams: { head: 1000, each: 1000, cup: 90, leaf: 25 }
-    package: { size: 1 head, price: 1.9, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 1.95, source: usda, date: '2023' }
   red-cabbage:
     aliases: [purple cabbage]
     grams: { head: 850, each: 850, cup: 90, leaf: 25 }
-    package: { size: 1 head, price: 2.4, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 2.52, source: usda, date: '2023' }
   napa-cabbage:
     aliases: [Chinese cabbage, napa cabbage leaves]
     grams: { head: 1000, each: 1000, cup: 85, leaf: 40 }
@@ -192,15 +192,15 @@ ingredients:
   brussels-sprouts:
     name: Brussels sprouts
     grams: { each: 20, cup: 98 }
-    package: { size: 1 lb, price: 3.2, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 3.25, source: usda, date: '2023' }
   iceberg-lettuce:
     aliases: [lettuce, iceberg, iceberg lettuce leaves]
     grams: { head: 600, each: 600, cup: 65, leaf: 15 }
-    package: { size: 1 head, price: 2.3, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 2.33, source: bls, date: 2026-10 }
   romaine-lettuce:
     aliases: [romaine, romaine heart, romaine lettuce heart, romaine leaves, romaine lettuce leaves]
     grams: { head: 400, each: 400, cup: 52, leaf: 18 }
-    package: { size: 1 head, price: 3, source: estimate, date: 2026-11 }
+    package: { size: 1 head, price: 3.1, source: bls, date: 2026-11 }
   leaf-lettuce:
     name: green leaf lettuce
     aliases: [red leaf lettuce]
@@ -218,7 +218,7 @@ ingredients:
     name: baby spinach
     aliases: [spinach leaves]
     grams: { cup: 30, bunch: 280 }
-    package: { size: 8 oz, price: 2.5, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.4, source: usda, date: '2023' }
   arugula:
     aliases: [rocket]
     grams: { cup: 22 }
@@ -226,11 +226,11 @@ ingredients:
   kale:
     aliases: [kale leaves, lacinato kale, curly kale]
     grams: { bunch: 230, cup: 35, leaf: 20 }
-    package: { size: 1 bunch, price: 1.9, source: estimate, date: 2026-11 }
+    package: { size: 1 bunch, price: 1.93, source: usda, date: '2023' }
   collard-greens:
     aliases: [collards]
     grams: { bunch: 350, cup: 55, leaf: 35 }
-    package: { size: 1 bunch, price: 2, source: estimate, date: 2026-11 }
+    package: { size: 1 bunch, price: 2.05, source: usda, date: '2023' }
   bean-sprouts:
     aliases: [mung bean sprouts]
     grams: { cup: 100 }
@@ -245,14 +245,14 @@ ingredients:
   green-beans:
     aliases: [string beans, long beans]
     grams: { cup: 120, each: 6 }
-    package: { size: 12 oz, price: 2.1, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 2.13, source: usda, date: '2023' }
   asparagus:
     aliases: [asparagus spears]
     grams: { bunch: 454, cup: 180, stalk: 20, each: 20 }
-    package: { size: 1 bunch, price: 3.4, source: estimate, date: 2026-11 }
+    package: { size: 1 bunch, price: 3.43, source: usda, date: '2023' }
   okra:
     grams: { cup: 115, each: 12 }
-    package: { size: 12 oz, price: 4, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 4.55, source: usda, date: '2023' }
   corn-on-the-cob:
     aliases: [ear corn, fresh corn, corn cob]
     grams: { each: 250, cup: 400 }
@@ -261,7 +261,7 @@ ingredients:
     name: white mushrooms
     aliases: [button mushrooms, white button mushrooms]
     grams: { each: 20, cup: 75 }
-    package: { size: 8 oz, price: 2.3, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.22, source: usda, date: '2023' }
   cremini-mushrooms:
     aliases: [baby bella mushrooms, crimini mushrooms, brown mushrooms]
     grams: { each: 20, cup: 75 }
@@ -277,7 +277,7 @@ ingredients:
   russet-potato:
     aliases: [potato, baking potato, Idaho potato, white potato]
     grams: { each: 280, cup: 175 }
-    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.56, source: bls, date: 2026-11 }
   yukon-gold-potato:
     name: Yukon Gold potato
     aliases: [gold potato, yellow potato, waxy potato]
@@ -290,11 +290,11 @@ ingredients:
   sweet-potato:
     aliases: [yam]
     grams: { each: 280, cup: 160, slice: 20 }
-    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.77, source: usda, date: '2023' }
   radish:
     aliases: [red radish]
     grams: { each: 14, cup: 125, bunch: 280 }
-    package: { size: 1 bunch, price: 1.2, source: estimate, date: 2026-11 }
+    package: { size: 1 bunch, price: 1.22, source: usda, date: '2023' }
   daikon:
     aliases: [daikon radish]
     grams: { each: 450, cup: 140 }
@@ -306,67 +306,3 @@ ingredients:
   jicama:
     grams: { each: 600, cup: 140 }
     package: { size: 1 each, price: 2.3, source: estimate, date: 2026-11 }
-  avocado:
-    aliases: [Hass avocado]
-    grams: { each: 200, cup: 230, slice: 20 }
-    package: { size: 1 each, price: 1.1, source: estimate, date: 2026-11 }
-  lime:
-    aliases: [lime wedge]
-    grams: { each: 67, slice: 8 }
-    package: { size: 1 each, price: 0.35, source: estimate, date: 2026-11 }
-  lime-juice:
-    aliases: [juice of lime]
-    grams: { cup: 242 }
-    package: { size: 2 tbsp, price: 0.35, source: estimate, date: 2026-11 }
-  lemon:
-    aliases: [lemon wedge]
-    grams: { each: 125, slice: 12 }
-    package: { size: 1 each, price: 0.6, source: estimate, date: 2026-11 }
-  lemon-juice:
-    aliases: [juice of lemon]
-    grams: { cup: 244 }
-    package: { size: 3 tbsp, price: 0.57, source: estimate, date: 2026-11 }
-  orange:
-    aliases: [navel orange]
-    grams: { each: 240, slice: 25 }
-    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
-  apple:
-    aliases: [Granny Smith apple, Fuji apple, green apple]
-    grams: { each: 200, cup: 135, slice: 15 }
-    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
-  asian-pear:
-    name: Asian pear
-    aliases: [Korean pear]
-    grams: { each: 275, cup: 180 }
-    package: { size: 1 each, price: 1.99, source: estimate, date: 2026-11 }
-  pear:
-    aliases: [Bosc pear, Bartlett pear]
-    grams: { each: 190, cup: 160 }
-    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
-  banana:
-    grams: { each: 185, cup: 235 }
-    package: { size: 1 each, price: 0.27, source: estimate, date: 2026-11 }
-  plantain:
-    aliases: [green plantain]
-    grams: { each: 275, cup: 230 }
-    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
-  mango:
-    grams: { each: 340, cup: 232 }
-    package: { size: 1 each, price: 1.2, source: estimate, date: 2026-11 }
-  pineapple:
-    name: fresh pineapple
-    grams: { each: 1800, cup: 325, slice: 160 }
-    package: { size: 1 each, price: 2.8, source: estimate, date: 2026-11 }
-  strawberries:
-    grams: { each: 18, cup: 170 }
-    package: { size: 1 lb, price: 3.7, source: estimate, date: 2026-11 }
-  blueberries:
-    grams: { cup: 148 }
-    package: { size: 6 oz, price: 2.2, source: estimate, date: 2026-11 }
-  grapes:
-    aliases: [red grapes, green grapes]
-    grams: { cup: 158, each: 5 }
-    package: { size: 2 lb, price: 4.8, source: estimate, date: 2026-11 }
-  peach:
-    grams: { each: 160, cup: 160 }
-    package: { size: 1 each, price: 0.9, source: estimate, date: 2026-11 }
