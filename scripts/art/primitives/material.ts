@@ -61,19 +61,19 @@ function createBevel({ bevel, color, shadeColor = darkenColor(color) }: Material
 }
 
 function createGloss({ bevel, texture }: Material, gloss: number): Shape {
-  const reliefWeight = texture ? Math.min(0.6, (texture[0] / bevel) * 0.13) : 0;
+  const reliefWeight = texture ? Math.min(0.6, (texture[0] / bevel) * 0.075) : 0;
   return [
     `<feComposite in="height" in2="${texture ? 'relief' : 'height'}" operator="arithmetic"
       k2="${1 - reliefWeight}" k3="${reliefWeight}"/>
-    <feSpecularLighting surfaceScale="${(bevel * 1.1) / (1 - reliefWeight)}" specularExponent="70">${LIGHT}</feSpecularLighting>
+    <feSpecularLighting surfaceScale="${(bevel * 3) / (1 - reliefWeight)}" specularExponent="45">${LIGHT}</feSpecularLighting>
     <feGaussianBlur stdDeviation="${Math.max(1.7, bevel / 10)}"/>`,
-    createTint('#fffaf0', 'alpha', gloss * 1.3, -gloss * 0.2),
+    createTint('#fffaf0', 'alpha', gloss * 1.7, -gloss * 0.3),
   ];
 }
 
 /** Lights `shape` as one body. `boundingPath` must enclose it. */
 export function applyMaterial(shape: Shape, boundingPath: string, material: Material): string {
-  const { color, bevel, elevation = Math.min(9, 2 + bevel * 0.4), gloss, texture, mottle } = material;
+  const { color, bevel, elevation = Math.min(10, 2 + bevel * 0.45), gloss, texture, mottle } = material;
   return filterShape(shape, boundingPath, Math.max(bevel * 2, elevation * 3.5) + (texture?.[2] ?? 0), [
     '<feOffset in="SourceGraphic" result="surface"/>',
     mottle
@@ -84,7 +84,7 @@ export function applyMaterial(shape: Shape, boundingPath: string, material: Mate
     gloss ? createGloss(material, gloss) : '',
     elevation
       ? `<feDropShadow dx="${elevation * 0.5}" dy="${elevation}" stdDeviation="${elevation * 0.75}"
-          flood-color="#3a1a05" flood-opacity="0.42"/>`
+          flood-color="#3a1a05" flood-opacity="0.5"/>`
       : '',
   ]);
 }
