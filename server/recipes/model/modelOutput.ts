@@ -3,7 +3,7 @@ import { MAX_DISH_NAME_LENGTH } from '@/domain/inputRules';
 import { DISH_CATEGORIES } from '@/domain/recipe/dishCategories';
 import type { CookingStyle } from '@/domain/recipe/schema';
 import { collapseWhitespace } from '@/domain/text';
-import { extractFoodWords, isModifier } from '../../pricing/ingredientName';
+import { isModifier, parseIngredientName } from '../../pricing/ingredientName';
 import {
   INGREDIENT_CATEGORIES,
   loadIngredientTable,
@@ -63,8 +63,8 @@ function extractJsonObject(text: string): unknown {
 }
 
 const getFoodKey = (name: string) =>
-  extractFoodWords(name)
-    .filter((word) => !isModifier(word))
+  parseIngredientName(name)
+    .foodWords.filter((word) => !isModifier(word))
     .join(' ');
 
 function createIngredientResolver(

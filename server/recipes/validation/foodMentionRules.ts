@@ -18,7 +18,7 @@ const createWordSet = (words: string) => new Set(tokenizeName(words));
 /** Words for what any recipe can produce from its ingredients: "the lime juice", "the garlic paste". */
 const DERIVED_FOOD_WORDS = createWordSet(`sauce paste dough batter dressing marinade glaze gravy broth stock
   soup syrup juice zest peel seasoning spice rub blend mix mixture breading crumb crust fat dripping yolk white
-  green slaw salad vegetable veggie herb meat cutlet strip chunk ring patty meatball wash water ice brine dip`);
+  green slaw salad vegetable veggie herb meat cutlet strip chunk ring patty meatball wash brine dip sushi grade`);
 /** Ingredient names that are also verbs, colors, shapes or equipment when they stand alone. */
 const AMBIGUOUS_WORDS = createWordSet(`roll wrap toast fry chop mince shell clove rib tender orange squash
   bread pickle seed skewer round sprinkle spread spray crumble curry chip steak cream starch sub pop`);
@@ -44,18 +44,26 @@ let rowsByName: Map<string, IngredientRow> | undefined;
 const nameWordsByRow = new WeakMap<IngredientRow, string[][]>();
 
 function getNameWords(row: IngredientRow): string[][] {
-  const nameWords = nameWordsByRow.get(row) ?? [row.name, ...row.aliases].map(tokenizeName);
+  const nameWords = nameWordsByRow.get(row) ?? [row.name, row.id, ...row.aliases].map(tokenizeName);
   nameWordsByRow.set(row, nameWords);
   return nameWords;
 }
 
+function indexRowsByName(): Map<string, IngredientRow> {
+  const names = loadIngredientTable().rows.flatMap((row) =>
+    getNameWords(row).map((words) => ({ words, row })),
+  );
+  // Prose says "basil" for "fresh basil". A full name is indexed last, so it takes precedence.
+  const shortNames = names.map(({ words, row }) => ({
+    words: words.filter((word) => !isModifier(word)),
+    row,
+  }));
+  return new Map([...shortNames, ...names].map(({ words, row }) => [words.join(' '), row]));
+}
+
 /** Finds the ingredient names in `words`, preferring the longest name at each position. */
 function findFoodMentions(words: string[]): FoodMention[] {
-  rowsByName ??= new Map(
-    loadIngredientTable().rows.flatMap((row) =>
-      getNameWords(row).map((name) => [name.join(' '), row] as const),
-    ),
-  );
+  rowsByName ??= indexRowsByName();
   const mentions: FoodMention[] = [];
   for (let start = 0; start < words.length; start++) {
     for (let end = Math.min(words.length, start + MAX_NAME_WORD_COUNT); end > start; end--) {
