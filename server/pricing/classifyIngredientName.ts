@@ -17,18 +17,20 @@ const SHORTCUT_NOUN_RULES: [pattern: RegExp, category: IngredientCategory, repla
     'sauce',
     'making the sauce',
   ],
-  [matchAnyWord('seasoning rub'), 'mix', 'mixing the spices'],
+  [matchAnyWord('seasoning rub masala'), 'mix', 'mixing the spices'],
   [matchAnyWord('mix kit batter breading roux base'), 'mix', 'making it from scratch'],
   [matchAnyWord('dough crust pastry'), 'prepared', 'making the dough'],
   [
     matchAnyWord(`soup stew filling dumpling nugget meatball fry tot pizza burrito tamale empanada pierogi
-      ravioli tortellini paratha roti waffle pancake crepe pudding pie`),
+      ravioli tortellini paratha roti waffle pancake crepe pudding pie lasagna salad slaw curry entree bao`),
     'prepared',
     'making it from scratch',
   ],
 ];
+/** These are the head noun in any position: "salsa macha", "dressing of your choice". */
+const LEADING_HEAD_NOUN_PATTERN = matchAnyWord('salsa mole pesto sauce paste dressing marinade dough');
 const PREPARED_FOOD_PATTERN = matchAnyWord(`breaded battered rotisserie microwave microwavable microwaveable
-  pre_made pre_cooked fully_cooked ready_made ready_to marinated stuffed`);
+  pre_made pre_cooked fully_cooked ready_made ready_to marinated stuffed store_bought boxed`);
 
 /** Matched against the head noun first, then the whole name: "duck fat" is an oil, "duck leg" is poultry. */
 const CATEGORY_RULES: [pattern: RegExp, category: IngredientCategory][] = [
@@ -77,7 +79,10 @@ function inferSafeTemperatureF(words: string[], category: IngredientCategory): n
 /** Classifies a name that the table lacks. A name that denotes a prepared food overrides `categoryHint`. */
 export function classifyIngredientName(name: string, categoryHint?: IngredientCategory): Classification {
   const words = extractFoodWords(name);
-  const headNoun = words.findLast((word) => !isModifier(word)) ?? '';
+  const headNoun =
+    words.find((word) => LEADING_HEAD_NOUN_PATTERN.test(word)) ??
+    words.findLast((word) => !isModifier(word)) ??
+    '';
   const [, shortcutCategory, replaces = 'making it from scratch'] =
     SHORTCUT_NOUN_RULES.find(([pattern]) => pattern.test(headNoun)) ?? [];
   const isPrepared = PREPARED_FOOD_PATTERN.test(tokenizeName(name).join(' '));

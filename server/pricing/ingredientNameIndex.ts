@@ -1,4 +1,4 @@
-import { extractFoodWords, isModifier, tokenizeName } from './ingredientName';
+import { isModifier, parseIngredientName, tokenizeName } from './ingredientName';
 import type { IngredientRow } from './ingredientRow';
 import { CATEGORIES_BY_MODIFIER } from './nameModifiers';
 
@@ -65,5 +65,12 @@ export function createNameLookup(
       )?.row;
   }
 
-  return (name) => expandAlternatives(extractFoodWords(name)).map(findByWords).find(Boolean);
+  return (name) => {
+    const { foodWords, qualifiers } = parseIngredientName(name);
+    const qualifiedNames = qualifiers.flatMap((words) => [
+      [...words, ...foodWords],
+      [...foodWords, ...words],
+    ]);
+    return [...qualifiedNames, ...expandAlternatives(foodWords)].map(findByWords).find(Boolean);
+  };
 }

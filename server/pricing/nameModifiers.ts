@@ -6,18 +6,19 @@ const excludeCategories = (...excluded: IngredientCategory[]) =>
   INGREDIENT_CATEGORIES.filter((category) => !excluded.includes(category));
 
 const UNIVERSAL_MODIFIERS = `
-  chopped minced diced sliced grated shredded crumbled cubed julienned halved quartered torn smashed peeled
+  grated shredded crumbled cubed julienned halved quartered torn smashed peeled
   unpeeled deveined shelled seeded deseeded stemmed cored pitted trimmed rinsed drained undrained washed
   beaten whisked melted softened sifted packed divided squeezed thawed shaved soaked cut finely thinly roughly
   coarsely freshly lightly firmly loosely very large medium small big jumbo extra thin thick fine coarse size
   sized boneless skinless seedless lean ripe raw uncooked plain regular organic natural pure good quality
-  cold chilled warm warmed lukewarm room temperature optional mild sharp low reduced less lower sodium
+  mini cooled cold chilled warm warmed lukewarm room temperature optional mild sharp low reduced less lower sodium
   fullfat lowfat nonfat lite unsalted unsweetened unseasoned store bought storebought prepared style
   your favorite any of a the piece inch pinch dash handful bunch package packet bag box block bottle jar`;
 
-/** Each word leaves the food unchanged only in the listed categories: dried oregano is oregano, dried shrimp is not shrimp. */
+/** Each word leaves the food unchanged only in its categories: dried oregano is oregano, unlike dried shrimp. */
 const MODIFIER_GROUPS: [words: string, categories: readonly IngredientCategory[]][] = [
   [UNIVERSAL_MODIFIERS, INGREDIENT_CATEGORIES],
+  ['chopped minced diced sliced', excludeCategories('spice')],
   ['fresh', excludeCategories('spice', 'canned', 'dried', 'frozen')],
   ['frozen', [...MEAT_CATEGORIES, 'produce', 'frozen', 'prepared', 'bakery']],
   ['dried dry', ['spice', 'dried', 'grain', 'baking', 'beverage', 'mix']],

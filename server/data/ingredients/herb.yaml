@@ -13,7 +13,7 @@ ingredients:
     grams: { cup: 96 }
     package: { size: 2 tbsp, price: 0.83, source: estimate, date: 2026-11 }
   cilantro:
-    aliases: [fresh coriander, coriander leaves]
+    aliases: [fresh coriander, coriander leaves, chopped coriander]
     grams: { bunch: 70, cup: 28, sprig: 2 }
     package: { size: 1 bunch, price: 0.99, source: estimate, date: 2026-11 }
   parsley:
@@ -45,7 +45,7 @@ ingredients:
     grams: { bunch: 28, cup: 48, stalk: 1 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-thyme:
-    aliases: [thyme sprig]
+    aliases: [thyme sprig, chopped thyme, minced thyme]
     grams: { bunch: 21, cup: 38, sprig: 0.8 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-rosemary:
@@ -53,7 +53,7 @@ ingredients:
     grams: { bunch: 21, cup: 30, sprig: 2 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-oregano:
-    aliases: [oregano sprig]
+    aliases: [oregano sprig, chopped oregano, minced oregano]
     grams: { bunch: 21, cup: 36, sprig: 1 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-sage:

@@ -107,7 +107,7 @@ ingredients:
     grams: { each: 48 }
     package: { size: 25 oz, price: 8.49, source: estimate, date: 2026-11 }
   frozen-popcorn-chicken:
-    aliases: [popcorn chicken, boneless chicken bites, breaded chicken bites]
+    aliases: [popcorn chicken, boneless chicken bites, boneless chicken wings, breaded chicken bites]
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
     grams: { each: 12, cup: 115 }

@@ -148,13 +148,13 @@ ingredients:
     grams: { cup: 265 }
     package: { size: 11.5 oz, price: 3.99, source: estimate, date: 2026-11 }
   red-curry-paste:
-    aliases: [Thai red curry paste, curry paste, Thai curry paste]
+    aliases: [Thai red curry paste, red Thai curry paste, curry paste, Thai curry paste]
     replaces: making the curry paste
     allergens: [shellfish]
     grams: { cup: 250 }
     package: { size: 4 oz, price: 3.99, source: estimate, date: 2026-11 }
   green-curry-paste:
-    aliases: [Thai green curry paste]
+    aliases: [Thai green curry paste, green Thai curry paste]
     replaces: making the curry paste
     allergens: [shellfish]
     grams: { cup: 250 }
