@@ -89,8 +89,10 @@ export const groceryProductSchema = z.object({
   storeProductId: storeProductIdSchema,
   /** As Kroger writes it. */
   name: z.string(),
-  /** Price of one package, with any promotion. Per pound when `isSoldByWeight`. Null when unlisted. */
+  /** Price of one package, with any promotion; estimated when `isSoldByWeight`. Null when unlisted. */
   price: dollarsSchema.nullable(),
+  /** Kroger's listed price when `isSoldByWeight`, otherwise null. */
+  pricePerPound: dollarsSchema.nullable(),
   /** As Kroger writes it: "16 oz", "8 ct / 12 oz". Empty when unlisted. */
   size: z.string(),
   /** Packages that cover the ingredient's amount: the quantity to add to the cart. */
@@ -118,6 +120,7 @@ export const ingredientMatchSchema = z.discriminatedUnion('status', [
     /** The ingredient's name. */
     name: z.string(),
     price: z.null(),
+    pricePerPound: z.null(),
     size: z.literal(''),
     packageCount: z.literal(0),
     packageAmount: z.null(),
