@@ -1,18 +1,76 @@
 import { DISH_CATEGORIES, type DishCategory } from '@/domain/recipe/dishCategories';
 
 // Metro bundles only assets that a literal require() names.
-const DISH_PICTURES: Partial<Record<DishCategory, number>> = {
+const DISH_PICTURES: Record<DishCategory, number> = {
+  burger: require('@/assets/dishes/burger.webp'),
+  'chicken-sandwich': require('@/assets/dishes/chicken-sandwich.webp'),
+  sandwich: require('@/assets/dishes/sandwich.webp'),
+  sub: require('@/assets/dishes/sub.webp'),
+  wrap: require('@/assets/dishes/wrap.webp'),
+  'hot-dog': require('@/assets/dishes/hot-dog.webp'),
+  'fried-chicken': require('@/assets/dishes/fried-chicken.webp'),
+  wings: require('@/assets/dishes/wings.webp'),
+  ribs: require('@/assets/dishes/ribs.webp'),
+  'grilled-plate': require('@/assets/dishes/grilled-plate.webp'),
+  salmon: require('@/assets/dishes/salmon.webp'),
+  'fish-and-chips': require('@/assets/dishes/fish-and-chips.webp'),
+  'fried-shrimp': require('@/assets/dishes/fried-shrimp.webp'),
+  salad: require('@/assets/dishes/salad.webp'),
+  slaw: require('@/assets/dishes/slaw.webp'),
+  pancakes: require('@/assets/dishes/pancakes.webp'),
+  waffle: require('@/assets/dishes/waffle.webp'),
+  eggs: require('@/assets/dishes/eggs.webp'),
+  'breakfast-sandwich': require('@/assets/dishes/breakfast-sandwich.webp'),
+  fries: require('@/assets/dishes/fries.webp'),
+  'onion-rings': require('@/assets/dishes/onion-rings.webp'),
+  'fried-bites': require('@/assets/dishes/fried-bites.webp'),
+  'mac-and-cheese': require('@/assets/dishes/mac-and-cheese.webp'),
+  'mashed-potatoes': require('@/assets/dishes/mashed-potatoes.webp'),
+  'pepperoni-pizza': require('@/assets/dishes/pepperoni-pizza.webp'),
+  'cheese-pizza': require('@/assets/dishes/cheese-pizza.webp'),
+  'tomato-pasta': require('@/assets/dishes/tomato-pasta.webp'),
+  'cream-pasta': require('@/assets/dishes/cream-pasta.webp'),
+  lasagna: require('@/assets/dishes/lasagna.webp'),
+  cutlet: require('@/assets/dishes/cutlet.webp'),
+  'garlic-bread': require('@/assets/dishes/garlic-bread.webp'),
+  tacos: require('@/assets/dishes/tacos.webp'),
+  burrito: require('@/assets/dishes/burrito.webp'),
   'burrito-bowl': require('@/assets/dishes/burrito-bowl.webp'),
+  quesadilla: require('@/assets/dishes/quesadilla.webp'),
+  nachos: require('@/assets/dishes/nachos.webp'),
+  enchiladas: require('@/assets/dishes/enchiladas.webp'),
+  fajitas: require('@/assets/dishes/fajitas.webp'),
+  guacamole: require('@/assets/dishes/guacamole.webp'),
+  queso: require('@/assets/dishes/queso.webp'),
+  beans: require('@/assets/dishes/beans.webp'),
+  'fried-rice': require('@/assets/dishes/fried-rice.webp'),
+  'lo-mein': require('@/assets/dishes/lo-mein.webp'),
   'glazed-chicken': require('@/assets/dishes/glazed-chicken.webp'),
+  'stir-fry': require('@/assets/dishes/stir-fry.webp'),
+  dumplings: require('@/assets/dishes/dumplings.webp'),
+  'egg-rolls': require('@/assets/dishes/egg-rolls.webp'),
+  'summer-rolls': require('@/assets/dishes/summer-rolls.webp'),
+  'clear-soup': require('@/assets/dishes/clear-soup.webp'),
+  'red-soup': require('@/assets/dishes/red-soup.webp'),
   'pad-thai': require('@/assets/dishes/pad-thai.webp'),
+  'green-curry': require('@/assets/dishes/green-curry.webp'),
+  curry: require('@/assets/dishes/curry.webp'),
+  biryani: require('@/assets/dishes/biryani.webp'),
+  naan: require('@/assets/dishes/naan.webp'),
+  samosa: require('@/assets/dishes/samosa.webp'),
+  'sushi-roll': require('@/assets/dishes/sushi-roll.webp'),
+  ramen: require('@/assets/dishes/ramen.webp'),
+  pho: require('@/assets/dishes/pho.webp'),
   'poke-bowl': require('@/assets/dishes/poke-bowl.webp'),
+  'rice-bowl': require('@/assets/dishes/rice-bowl.webp'),
+  bibimbap: require('@/assets/dishes/bibimbap.webp'),
+  falafel: require('@/assets/dishes/falafel.webp'),
+  kebab: require('@/assets/dishes/kebab.webp'),
+  hummus: require('@/assets/dishes/hummus.webp'),
   other: require('@/assets/dishes/other.webp'),
 };
 
 /** Returns the asset id for `dishCategory`, or that of `other` for an unknown category. */
 export function getDishPicture(dishCategory: string): number {
-  return (
-    DISH_PICTURES[DISH_CATEGORIES.find((category) => category === dishCategory) ?? 'other'] ??
-    DISH_PICTURES.other!
-  );
+  return DISH_PICTURES[DISH_CATEGORIES.find((category) => category === dishCategory) ?? 'other'];
 }

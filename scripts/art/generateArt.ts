@@ -13,7 +13,7 @@ const TARGETS = [...DISH_CATEGORIES, 'identity'] as const;
 
 async function writeDishPicture(category: DishCategory): Promise<void> {
   seedRandomSequence(category);
-  const { size } = await renderSvg(DISH_DRAWINGS[category]!(), DISH_PICTURE_SIZE)
+  const { size } = await renderSvg(DISH_DRAWINGS[category](), DISH_PICTURE_SIZE)
     .webp({ quality: 76, alphaQuality: 90, smartSubsample: true })
     .toFile(path.join(ASSET_DIRECTORY, 'dishes', `${category}.webp`));
   console.log(`${category}.webp: ${size} bytes`);

@@ -1,18 +1,28 @@
 import {
+  drawBasilLeaf,
   drawCilantroLeaf,
   drawCitrusWedge,
   drawDollop,
+  drawSauce,
   LIME,
   scatterHerbs,
   scatterScallions,
   scatterSesame,
 } from '../ingredients/garnishes';
-import { drawGrilledChunk, drawSalmonCube } from '../ingredients/proteins';
+import {
+  drawBeefStrip,
+  drawChickenSlice,
+  drawFriedEgg,
+  drawGrilledChunk,
+  drawSalmonCube,
+} from '../ingredients/proteins';
+import { drawCarrotSlice, drawLettuceLeaf, drawMushroomSlice } from '../ingredients/saladVegetables';
 import { drawRice } from '../ingredients/starches';
 import { drawBowl, RIM_COLORS } from '../ingredients/tableware';
 import {
   drawAvocadoFan,
   drawBean,
+  drawBroccoli,
   drawCornKernel,
   drawCube,
   drawCucumberSlice,
@@ -21,7 +31,17 @@ import {
   drawShred,
   scatterPicoDeGallo,
 } from '../ingredients/vegetables';
-import { createWave, drawStrand, positionShape, scatterShapes } from '../primitives';
+import {
+  arrangeInRing,
+  arrangeInRow,
+  createBlob,
+  createWave,
+  drawStrand,
+  positionShape,
+  scatterShapes,
+  type Area,
+  type Shape,
+} from '../primitives';
 
 export const drawPokeBowl = () =>
   drawBowl(RIM_COLORS.charcoal, [
@@ -52,3 +72,53 @@ export const drawBurritoBowl = () =>
     positionShape(105, 0, drawCitrusWedge(LIME), -50),
     scatterShapes(7, [0, -40, 230], drawCilantroLeaf),
   ]);
+
+export const drawRiceBowl = () =>
+  drawBowl(
+    RIM_COLORS.navy,
+    [
+      drawRice([0, 0, 385]),
+      scatterShapes(7, [-205, 170, 115, 105], drawBroccoli),
+      scatterShapes(12, [20, 280, 85, 60], drawCarrotSlice),
+      scatterShapes(40, [225, 175, 95], () => drawPea(25, 17)),
+      positionShape(
+        0,
+        -105,
+        [
+          drawSauce(createBlob(290, 150, 0.1, 16), '#84380f'),
+          arrangeInRow(7, [235, 15, 16, 1.3], [-235, 5, -4], () => drawChickenSlice('#b4561a')),
+          scatterSesame(70, [0, 0, 260, 125]),
+          scatterScallions(16, [0, 0, 230, 100]),
+        ],
+        -8,
+      ),
+    ],
+    '#3a3331',
+  );
+
+export function drawBibimbap(): Shape {
+  const area: Area = [0, 0, 92, 105];
+  const toppings = [
+    scatterShapes(24, area, () => positionShape(0, 0, drawBeefStrip(), 0, 0.8)),
+    scatterShapes(90, area, () => drawShred(105, 11, ['#f67d1f', '#ff9a38']), 40),
+    scatterShapes(26, area, () => drawBasilLeaf('#2f7d2c')),
+    scatterShapes(16, area, drawMushroomSlice),
+    scatterShapes(9, [0, 0, 72, 88], drawCucumberSlice),
+    scatterShapes(22, area, () => positionShape(0, 0, drawLettuceLeaf(['#e2481c', '#ea6428']), 0, 0.52)),
+    scatterShapes(64, area, () => [
+      drawShred(90, 11, ['#fffbea']),
+      positionShape(45, 0, drawShred(12, 17, ['#f8d548'])),
+    ]),
+  ];
+  return drawBowl(
+    RIM_COLORS.charcoal,
+    [
+      drawRice([0, 0, 380]),
+      arrangeInRing(toppings.length, 262, (index) => toppings[index]!),
+      positionShape(0, 0, drawFriedEgg(), 0, 1.15),
+      positionShape(105, 105, drawDollop(50, '#bd2410')),
+      scatterSesame(70, [0, 0, 340]),
+    ],
+    '#35312f',
+  );
+}

@@ -1,7 +1,6 @@
 import { drawBasilLeaf } from '../ingredients/garnishes';
-import { drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { drawCheckeredNapkin, drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import {
-  createBox,
   createEllipse,
   createSeries,
   drawSolid,
@@ -27,22 +26,6 @@ const drawUtensil = (headPath: string): Shape => [
   ),
 ];
 
-const drawNapkin = () =>
-  drawSolid(
-    createBox(520, 560, 16, 4),
-    { color: '#fff1df', bevel: 6, texture: [6, 0.25] },
-    [0, 90].map((rotation) =>
-      positionShape(
-        0,
-        0,
-        createSeries(7, (index) =>
-          positionShape(index * 80 - 240, 0, fillPath(createBox(40, 600, 1), '#ec8632', 0.5)),
-        ),
-        rotation,
-      ),
-    ),
-  );
-
 const drawBasilSprig = (): Shape => [
   drawStrand('M0 130 Q-10 20 0 -80', '#6fae45', 9),
   createSeries(3, (index) =>
@@ -65,7 +48,7 @@ export const drawOtherDish = (): Shape => [
     0,
     0,
     [
-      drawNapkin(),
+      drawCheckeredNapkin('#ec8632', 0),
       [FORK_HEAD, KNIFE_BLADE, SPOON_HEAD].map((headPath, index) =>
         positionShape(index * 135 - 110, -15, drawUtensil(headPath)),
       ),

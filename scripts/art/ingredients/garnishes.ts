@@ -6,6 +6,7 @@ import {
   createBlob,
   createEllipse,
   createSeries,
+  createWave,
   darkenColor,
   drawSolid,
   drawStrand,
@@ -20,6 +21,7 @@ import {
   type Area,
   type Shape,
 } from '../primitives';
+import { drawShred } from './vegetables';
 
 const HERB_COLORS = ['#2f7d2c', '#3f9433', '#5aa93c'];
 
@@ -125,3 +127,17 @@ export const drawDollop = (radius: number, color = '#fffdf6'): Shape =>
       }),
     ),
   );
+
+export const scatterShreddedCheese = (count: number, area: Area) =>
+  scatterShapes(count, area, () => drawShred(52, 9, ['#ffb92e', '#ffcf4d', '#fff0bd']));
+
+export const scatterGratedCheese = (count: number, area: Area) =>
+  scatterFlakes(count, area, ['#fff8dc', '#fbecb9', '#fffdf2'], 6);
+
+export const drawDrizzle = (width: number, amplitude: number, color = '#fffaec') =>
+  drawStrand(createWave(width, amplitude, Math.round(width / 42) + 2), color, 12);
+
+export const drawBasilCluster = () =>
+  arrangeInRing(3, 44, () => positionShape(0, 0, drawBasilLeaf(), sampleOffset(20) - 90));
+
+export const drawCilantroCluster = () => arrangeInRing(3, 22, drawCilantroLeaf);

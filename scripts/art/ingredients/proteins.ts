@@ -1,16 +1,23 @@
 import {
+  applyMaterial,
   createArc,
   createBlob,
   createBox,
+  createEllipse,
   createSeries,
+  createWave,
   darkenColor,
   drawSolid,
+  fillBlurredPath,
   positionShape,
   sampleItem,
+  scatterShapes,
   strokeBlurredPath,
   strokePath,
+  type Area,
   type Shape,
 } from '../primitives';
+import { scatterPepper } from './garnishes';
 
 export const drawGrillMarks = (count: number, spacing: number, width: number, color = '#4a1f0a'): Shape =>
   createSeries(count, (index) => {
@@ -78,3 +85,115 @@ export const drawSalmonCube = () =>
       strokePath(`M${x - 10} 40 Q${x + 14} 0 ${x + 10} -40`, '#ffd5bb', 3.5, 0.75),
     ),
   );
+
+export const drawBeefStrip = (color = '#8f4a24') =>
+  drawSolid(createBlob(72, 30, 0.24, 11), {
+    color,
+    bevel: 9,
+    gloss: 0.55,
+    texture: [26, 0.4, 6],
+    mottle: [darkenColor(color), 28, 0.45],
+  });
+
+export const scatterGroundBeef = (count: number, area: Area) =>
+  scatterShapes(count, area, () =>
+    drawSolid(createBlob(21, 17, 0.3), {
+      color: sampleItem(['#8a4420', '#9f5428', '#773718']),
+      bevel: 6,
+      gloss: 0.3,
+      texture: [13, 0.5, 5],
+    }),
+  );
+
+export const drawSteakSlice = () =>
+  drawSolid(
+    createBox(62, 230, 30, 7),
+    { color: '#6e3417', bevel: 6, elevation: 8, gloss: 0.4, texture: [17, 0.3, 5] },
+    [
+      fillBlurredPath(createBox(44, 204, 22), '#b8785a', 3),
+      fillBlurredPath(createBox(28, 165, 14), '#e0645c', 6),
+    ],
+  );
+
+export const drawChickenSlice = (crustColor = '#cf7d2c') =>
+  drawSolid(
+    createBox(74, 220, 38, 7),
+    { color: '#f9e6c4', bevel: 7, elevation: 8, gloss: 0.65, texture: [28, 0.3, 5] },
+    positionShape(
+      14,
+      0,
+      drawSolid(
+        createBox(66, 240, 20),
+        { color: crustColor, bevel: 6, elevation: 0, mottle: [darkenColor(crustColor), 30, 0.5] },
+        positionShape(0, 0, drawGrillMarks(4, 50, 11), 90),
+      ),
+    ),
+  );
+
+const drawYolk = (radius: number) =>
+  drawSolid(
+    createEllipse(radius),
+    { color: '#ffb41c', shadeColor: '#ee7d0a', bevel: radius / 3.5, elevation: 3 },
+    strokeBlurredPath(createArc(radius * 0.6, 200, 255), '#ffffff', radius / 7, 0.85),
+  );
+
+export function drawFriedEgg(): Shape {
+  const outline = createBlob(145, 135, 0.12, 13);
+  return [
+    applyMaterial(strokePath(outline, '#e2a445', 14), outline, {
+      color: '#e2a445',
+      bevel: 3,
+      elevation: 6,
+      texture: [14, 0.5, 9],
+    }),
+    drawSolid(outline, {
+      color: '#fffdf7',
+      shadeColor: '#efd7a4',
+      bevel: 10,
+      elevation: 0,
+      texture: [64, 0.16],
+    }),
+    positionShape(6, -6, drawYolk(60)),
+    scatterPepper(22, [0, 0, 105]),
+  ];
+}
+
+export const drawBoiledEggHalf = (): Shape => [
+  drawSolid('M0 -88 C50 -88 70 -16 68 18 C64 100 -64 100 -68 18 C-70 -16 -50 -88 0 -88Z', {
+    color: '#fffaf0',
+    shadeColor: '#dcb67c',
+    bevel: 6,
+    elevation: 8,
+  }),
+  positionShape(0, 12, drawYolk(42)),
+];
+
+export function drawBaconStrip(): Shape {
+  const path = createWave(360, 17, 8);
+  return applyMaterial(
+    [
+      strokePath(path, '#b53a22', 64),
+      positionShape(0, -12, strokePath(path, '#f6c596', 13)),
+      positionShape(6, 16, strokePath(path, '#eba274', 8)),
+    ],
+    createBox(440, 110, 0),
+    {
+      color: '#b53a22',
+      bevel: 6,
+      elevation: 7,
+      gloss: 0.5,
+      texture: [26, 0.4, 7],
+      mottle: ['#8c2812', 36, 0.3],
+    },
+  );
+}
+
+export const drawSimmeredChunk = (color: string) =>
+  drawSolid(createBox(92, 72, 30, 12), {
+    color,
+    bevel: 13,
+    elevation: 6,
+    gloss: 0.55,
+    texture: [32, 0.35, 7],
+    mottle: [darkenColor(color, 0.7), 34, 0.35],
+  });

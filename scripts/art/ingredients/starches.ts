@@ -1,10 +1,14 @@
 import {
   convertPolarToPoint,
+  createArc,
+  createBlob,
+  createBox,
   createEllipse,
   createSeries,
   createSpline,
   darkenColor,
   drawMound,
+  drawSolid,
   drawStrand,
   fillBlurredPath,
   fillPath,
@@ -12,8 +16,10 @@ import {
   positionShape,
   sampleItem,
   sampleRange,
+  scatterShapes,
   strokePath,
   type Area,
+  type Material,
   type Point,
   type Shape,
 } from '../primitives';
@@ -58,3 +64,46 @@ export function drawNoodles(area: Area, colors: readonly [string, ...string[]], 
     createSeries(noodleCount, drawNoodle),
   ]);
 }
+
+export const FLATBREAD: Material = {
+  color: '#f8e2ae',
+  shadeColor: '#d09a4c',
+  bevel: 10,
+  elevation: 9,
+  texture: [60, 0.2, 3],
+  mottle: ['#d8963e', 38, 0.33],
+};
+
+export const BREAD_CRUST: Material = {
+  color: '#eba548',
+  shadeColor: '#ad5a16',
+  bevel: 26,
+  elevation: 9,
+  mottle: ['#d98730', 120, 0.45],
+  texture: [9, 0.07],
+};
+
+export const scatterCharSpots = (count: number, area: Area, size = 13) =>
+  scatterShapes(count, area, () => {
+    const radius = size * sampleRange(0.45, 1.4);
+    return positionShape(size, 0, [
+      fillBlurredPath(createBlob(radius * 1.7, radius * 1.3), '#d2882f', radius / 3, 0.65),
+      fillBlurredPath(createBlob(radius, radius * 0.65, 0.4), '#7d3c12', radius / 6, 0.75),
+    ]);
+  });
+
+/** Creates a circular sector whose apex is the origin and whose arc is at the top. */
+export const createWedge = (radius: number, degrees: number) =>
+  `${createArc(radius, -90 - degrees / 2, -90 + degrees / 2)} L0 0Z`;
+
+export const drawPitaWedge = () =>
+  positionShape(
+    0,
+    110,
+    drawSolid(createWedge(200, 62), { ...FLATBREAD, bevel: 12 }, scatterCharSpots(6, [0, -130, 65], 11)),
+  );
+
+export const drawButterPat = (): Shape => [
+  fillBlurredPath(createBlob(72, 60), '#ffd95a', 4, 0.85),
+  drawSolid(createBox(86, 74, 14, 4), { color: '#ffee9e', shadeColor: '#eebb3c', bevel: 8, gloss: 0.6 }),
+];

@@ -1,6 +1,8 @@
 import {
+  arrangeInRow,
   clipShape,
   createArc,
+  createBox,
   createEllipse,
   darkenColor,
   drawSolid,
@@ -9,12 +11,16 @@ import {
   positionShape,
   strokeBlurredPath,
   strokePath,
+  type Material,
   type Shape,
 } from '../primitives';
+import { scatterChiliFlakes, scatterFlakes } from './garnishes';
 
 /** 92% of the 1000-unit canvas, which leaves 40 units for the shadow. */
 const PLATE_RADIUS = 460;
 const PORCELAIN_COLOR = '#fbf8f1';
+export const SLATE_COLOR = '#454c52';
+export const CELADON_COLOR = '#a9d2cf';
 
 export const RIM_COLORS = {
   teal: '#2f7479',
@@ -70,3 +76,24 @@ export const drawDipCup = (x: number, y: number, radius: number, color: string, 
     ),
     toppings,
   ]);
+
+export function drawCheckeredNapkin(color: string, rotation: number): Shape {
+  const stripes = arrangeInRow(7, [-264, 0, 0], [264, 0, 0], () =>
+    fillPath(createBox(44, 640, 1), color, 0.48),
+  );
+  const material: Material = { color: '#fffaf0', bevel: 3, texture: [6, 0.12] };
+  return positionShape(
+    0,
+    0,
+    drawSolid(createBox(610, 610, 16, 3), material, [stripes, positionShape(0, 0, stripes, 90)]),
+    rotation,
+  );
+}
+
+export const drawKetchupCup = (x: number, y: number) => drawDipCup(x, y, 105, '#cf2618');
+
+export const drawHerbDipCup = (x: number, y: number) =>
+  drawDipCup(x, y, 112, '#faf3dc', scatterFlakes(34, [0, 0, 66], ['#3f9433', '#2f7d2c'], 4.5));
+
+export const drawChiliDipCup = (x: number, y: number) =>
+  drawDipCup(x, y, 112, '#f0641c', scatterChiliFlakes(26, [0, 0, 66]));

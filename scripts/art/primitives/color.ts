@@ -9,7 +9,10 @@ function mapChannels(color: string, mapChannel: (value: number, channelIndex: nu
 
 /** Applies a gamma curve and attenuates red the least, so that shadows are saturated and warm instead of gray. */
 export const darkenColor = (color: string, amount = 1) =>
-  mapChannels(color, (value, index) => value ** (1 + amount * 0.75) * (1 - amount * (0.18 + index * 0.075)));
+  mapChannels(
+    color,
+    (value, index) => value ** (1 + amount * 0.75) * (1 - amount * (0.18 + index ** 1.4 * 0.06)),
+  );
 
 export const lightenColor = (color: string, amount = 1) =>
   mapChannels(color, (value, index) => 1 - (1 - value) ** (1 + amount * (1.15 - index * 0.1)));

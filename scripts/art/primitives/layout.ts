@@ -5,6 +5,7 @@ import { sampleOffset, sampleRange } from './random';
 import { fillPath, positionShape, type Shape } from './svg';
 
 export type Area = readonly [x: number, y: number, radius: number, radiusY?: number];
+export type Pose = readonly [x: number, y: number, rotation: number, scale?: number];
 
 const GOLDEN_ANGLE = 137.508;
 
@@ -52,3 +53,24 @@ export const arrangeInRing = (count: number, radius: number, drawShape: (index: 
   createSeries(count, (index) =>
     positionShape(0, 0, positionShape(0, -radius, drawShape(index)), (index * 360) / count),
   );
+
+/** Spaces shapes evenly from `start` to `end`, each overlapping the one before it. */
+export const arrangeInRow = (
+  count: number,
+  start: Pose,
+  end: Pose,
+  drawShape: (index: number) => Shape,
+): Shape =>
+  createSeries(count, (index, fraction) => {
+    const interpolateAxis = (axis: 0 | 1 | 2) => start[axis] + (end[axis] - start[axis]) * fraction;
+    return positionShape(
+      interpolateAxis(0),
+      interpolateAxis(1),
+      drawShape(index),
+      interpolateAxis(2),
+      start[3],
+    );
+  });
+
+export const arrangeAtPoses = (poses: Pose[], drawShape: (index: number) => Shape): Shape =>
+  poses.map(([x, y, rotation, scale], index) => positionShape(x, y, drawShape(index), rotation, scale));

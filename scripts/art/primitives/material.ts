@@ -39,8 +39,9 @@ function createTexture(
 ): Shape {
   return [
     createNoise(wavelength, 2, 'relief'),
+    // resvg multiplies by `scale` twice.
     displacement
-      ? `<feDisplacementMap in="surface" in2="relief" scale="${Math.sqrt(displacement)}"
+      ? `<feDisplacementMap in="surface" in2="relief" scale="${Math.sqrt(displacement * 2)}"
           xChannelSelector="A" yChannelSelector="A" result="surface"/>`
       : '',
     `<feDiffuseLighting in="relief" surfaceScale="${wavelength / 4}" result="illumination">${LIGHT}</feDiffuseLighting>`,
@@ -71,6 +72,11 @@ function createGloss({ bevel, texture }: Material, gloss: number): Shape {
   ];
 }
 
+// feDropShadow is avoided because resvg gamma-encodes its color twice, which makes the shadow gray.
+const createShadow = (elevation: number) =>
+  `<feGaussianBlur stdDeviation="${elevation * 0.8}"/><feOffset dx="${elevation * 0.4}" dy="${elevation * 0.8}"/>
+    <feColorMatrix values="0 0 0 0 0.27 0 0 0 0 0.1 0 0 0 0 0 0 0 0 0.52 0"/><feComposite in="surface"/>`;
+
 /** Lights `shape` as one body. `boundingPath` must enclose it. */
 export function applyMaterial(shape: Shape, boundingPath: string, material: Material): string {
   const { color, bevel, elevation = Math.min(10, 2 + bevel * 0.45), gloss, texture, mottle } = material;
@@ -82,10 +88,7 @@ export function applyMaterial(shape: Shape, boundingPath: string, material: Mate
     texture ? createTexture(texture, color) : '',
     createBevel(material),
     gloss ? createGloss(material, gloss) : '',
-    elevation
-      ? `<feDropShadow dx="${elevation * 0.5}" dy="${elevation}" stdDeviation="${elevation * 0.75}"
-          flood-color="#3a1a05" flood-opacity="0.5"/>`
-      : '',
+    elevation ? createShadow(elevation) : '',
   ]);
 }
 

@@ -72,3 +72,8 @@ export const createWave = (width: number, amplitude: number, pointCount: number)
       amplitude * (index % 2 ? 1 : -1) * (1 + sampleOffset(0.25)) * (fraction % 1 ? 1 : 0.3),
     ]),
   );
+
+export const createSpiral = (radius: number, turnCount: number) =>
+  createSpline(
+    createSeries(48, (_, fraction) => convertPolarToPoint(radius * fraction, fraction * turnCount * 360)),
+  );

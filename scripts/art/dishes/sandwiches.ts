@@ -1,0 +1,255 @@
+import { BATTER } from '../ingredients/friedFoods';
+import { drawSauce, scatterFlakes, scatterSesame } from '../ingredients/garnishes';
+import { drawBaconStrip, drawBeefStrip, drawGrillMarks } from '../ingredients/proteins';
+import { drawBellPepperStrip, drawTomatoSlice } from '../ingredients/saladVegetables';
+import {
+  createDisc,
+  drawBottomBun,
+  drawCheeseLayer,
+  drawFillingEdge,
+  drawLettuceLayer,
+  drawPatty,
+  drawSliceLayer,
+  drawTopBun,
+  stackLayers,
+} from '../ingredients/sandwichLayers';
+import { BREAD_CRUST } from '../ingredients/starches';
+import { CELADON_COLOR, drawCheckeredNapkin, drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { drawCube, drawCucumberSlice } from '../ingredients/vegetables';
+import {
+  arrangeAtPoses,
+  arrangeInRow,
+  createBlob,
+  createBox,
+  createEllipse,
+  createPolygon,
+  createWave,
+  drawSolid,
+  drawStrand,
+  fillBlurredPath,
+  positionShape,
+  scatterShapes,
+  strokeBlurredPath,
+  strokePath,
+  type Shape,
+} from '../primitives';
+
+export const drawBurger = (): Shape => [
+  drawPlate(RIM_COLORS.red),
+  drawCheckeredNapkin('#dc4536', 14),
+  stackLayers([
+    [165, drawBottomBun()],
+    [135, drawSliceLayer(4, '#6f9428', 18)],
+    [45, drawPatty(88)],
+    [28, drawCheeseLayer()],
+    [-22, drawSliceLayer(2, '#e2301e', 36)],
+    [-48, drawSliceLayer(3, '#a8438f', 20)],
+    [-88, drawLettuceLayer()],
+    [-110, [drawTopBun(), positionShape(0, -92, scatterSesame(46, [0, 0, 150, 55]), 0, 1.4)]],
+  ]),
+];
+
+export const drawChickenSandwich = (): Shape => [
+  drawPlate(RIM_COLORS.navy),
+  drawCheckeredNapkin('#4a7fb8', -12),
+  stackLayers([
+    [165, drawBottomBun()],
+    [125, drawLettuceLayer()],
+    [55, drawSolid(createBlob(335, 112, 0.1, 20), { ...BATTER, color: '#e89c34' })],
+    [-62, drawSauce(createDisc(255, 22, 20), '#ffe3b8')],
+    [-82, drawSliceLayer(4, '#5f8f26', 22)],
+    [-105, drawTopBun()],
+  ]),
+];
+
+const drawMuffinHalf = () =>
+  drawSolid(
+    createDisc(275, 62, 2, 118),
+    { color: '#f7dfa8', bevel: 14, elevation: 12, texture: [14, 0.3, 4] },
+    [
+      fillBlurredPath(createEllipse(245, 100), '#e2a04a', 10),
+      fillBlurredPath(createBlob(180, 66), '#c4762a', 20, 0.8),
+      scatterFlakes(260, [0, 0, 255, 105], ['#fff0c4', '#fbdc8c'], 2.6),
+    ],
+  );
+
+export const drawBreakfastSandwich = (): Shape => [
+  drawPlate(RIM_COLORS.teal, CELADON_COLOR),
+  stackLayers([
+    [130, drawMuffinHalf()],
+    [105, drawPatty(62)],
+    [88, drawCheeseLayer()],
+    [
+      20,
+      drawSolid(createDisc(312, 42, 7), {
+        color: '#fffdf7',
+        shadeColor: '#e3bd7c',
+        bevel: 10,
+        texture: [60, 0.15, 8],
+      }),
+    ],
+    [
+      20,
+      drawSolid('M-130 0 L90 0 C110 70 40 70 30 110 C30 190 -34 190 -34 116 C-44 76 -140 90 -130 0Z', {
+        color: '#ffa514',
+        bevel: 13,
+        gloss: 0.9,
+      }),
+    ],
+    [
+      -20,
+      arrangeAtPoses(
+        [
+          [-115, 8, 10],
+          [120, 6, -12],
+        ],
+        drawBaconStrip,
+      ),
+    ],
+    [-180, drawMuffinHalf()],
+  ]),
+];
+
+function drawSandwichHalf(): Shape {
+  const drawBreadEdge = () =>
+    drawSolid(createBox(540, 46, 16, 2), {
+      color: '#fcebc2',
+      shadeColor: '#c98434',
+      bevel: 7,
+      elevation: 7,
+      texture: [11, 0.3, 3],
+    });
+  return [
+    positionShape(0, 105, drawSolid(createBox(510, 190, 20), { color: '#b8703a', bevel: 6, elevation: 16 })),
+    stackLayers([
+      [190, drawBreadEdge()],
+      [152, drawFillingEdge(510, 26, '#f0a196', 11)],
+      [130, drawFillingEdge(510, 24, '#f8cdb6', 12)],
+      [108, drawFillingEdge(520, 20, '#ffc42b', 4)],
+      [
+        82,
+        arrangeInRow(3, [-170, 0, 0], [170, 0, 0], () =>
+          drawSolid(createBox(172, 32, 14), { color: '#e63a22', bevel: 6, gloss: 0.6 }),
+        ),
+      ],
+      [54, drawFillingEdge(530, 28, '#72bd3a', 17)],
+      [18, drawBreadEdge()],
+    ]),
+    drawSolid(
+      createPolygon(
+        [
+          [-296, 2],
+          [0, -215],
+          [296, 2],
+        ],
+        34,
+      ),
+      {
+        color: '#f2c470',
+        shadeColor: '#a85a1a',
+        bevel: 10,
+        elevation: 0,
+        texture: [12, 0.35, 3],
+        mottle: ['#d88f38', 60, 0.6],
+      },
+      [
+        positionShape(0, -90, drawGrillMarks(7, 66, 16, '#a95a1c')),
+        strokePath('M-290 0 L0 -211 L290 0', '#b96a24', 26),
+      ],
+    ),
+  ];
+}
+
+export const drawSandwich = (): Shape => [
+  drawPlate(RIM_COLORS.blue),
+  scatterShapes(12, [-235, 170, 70, 90], () =>
+    drawSolid(createBlob(62, 48, 0.1), {
+      color: '#fbdc80',
+      bevel: 7,
+      texture: [60, 0.4],
+      mottle: ['#e9ad42', 40, 0.4],
+    }),
+  ),
+  arrangeAtPoses(
+    [
+      [-62, -175, -20, 0.98],
+      [80, 75, 12, 1],
+    ],
+    drawSandwichHalf,
+  ),
+  arrangeInRow(3, [255, -215, 0, 0.85], [315, -105, 0], drawCucumberSlice),
+];
+
+const drawSubRoll = (filling: Shape): Shape => [
+  drawSolid('M-370 20 L370 20 C400 130 330 150 250 150 L-250 150 C-330 150 -400 130 -370 20Z', {
+    ...BREAD_CRUST,
+    bevel: 18,
+    elevation: 14,
+  }),
+  filling,
+  drawSolid(
+    'M-378 -44 C-390 -160 -280 -172 0 -172 C280 -172 390 -160 378 -44 C360 -14 -360 -14 -378 -44Z',
+    { ...BREAD_CRUST, bevel: 18 },
+    [
+      strokeBlurredPath('M-378 -40 C-340 -14 340 -14 378 -40', '#fde3a4', 30),
+      arrangeInRow(4, [-240, -108, -28], [240, -108, -28], () =>
+        drawSolid('M-78 0 Q0 -36 78 0 Q0 30 -78 0Z', {
+          color: '#fde8b4',
+          bevel: 5,
+          elevation: 2,
+          texture: [10, 0.3, 3],
+        }),
+      ),
+    ],
+  ),
+];
+
+export const drawSub = (): Shape => [
+  drawPlate(RIM_COLORS.sage),
+  drawCheckeredNapkin('#5c9e62', 20),
+  positionShape(
+    0,
+    -10,
+    drawSubRoll([
+      positionShape(0, 78, drawFillingEdge(730, 34, '#72bd3a', 19)),
+      arrangeInRow(6, [-290, 26, 0], [290, 26, 90], () => drawTomatoSlice(58)),
+      [28, -8].map((y) => arrangeInRow(10, [-320, y, -20], [320, y, -30], () => drawBeefStrip('#a2562a'))),
+      positionShape(0, -14, drawFillingEdge(680, 30, '#ffdf7a', 24)),
+      arrangeInRow(5, [-280, 6, 170, 0.7], [280, 6, 200], () => drawBellPepperStrip(['#48a032', '#f7e6c0'])),
+    ]),
+    -24,
+    1.04,
+  ),
+];
+
+const drawHotDogInBun = (): Shape => [
+  drawSolid(createBox(560, 170, 80), { color: '#fbe6b6', bevel: 10, elevation: 14 }),
+  [-72, 72].map((y) =>
+    positionShape(
+      0,
+      y,
+      drawSolid(
+        createBox(580, 104, 70),
+        { ...BREAD_CRUST, bevel: 17 },
+        strokeBlurredPath(`M-270 ${-y * 0.55} L270 ${-y * 0.55}`, '#fdeabb', 44),
+      ),
+    ),
+  ),
+  drawSolid(
+    createBox(680, 96, 60),
+    { color: '#c44f2a', bevel: 19, gloss: 0.6 },
+    arrangeInRow(9, [-280, 0, 0], [280, 0, 0], () =>
+      strokeBlurredPath('M-12 30 L12 -30', '#5e1f0c', 10, 0.6),
+    ),
+  ),
+  [-46, 46].map((y) =>
+    scatterShapes(24, [0, y, 255, 9], () => drawCube(20, ['#5fa22e', '#7fb83a', '#fcf6e6'])),
+  ),
+  drawStrand(createWave(560, 44, 15), '#ffcb1f', 17),
+];
+
+export const drawHotDog = (): Shape => [
+  drawPlate(RIM_COLORS.mustard),
+  drawCheckeredNapkin('#dc4536', 12),
+  arrangeInRow(2, [-58, -128, -25], [58, 122, -25], drawHotDogInBun),
+];

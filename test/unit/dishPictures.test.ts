@@ -1,0 +1,50 @@
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { DISH_CATEGORIES } from '@/domain/recipe/dishCategories';
+
+const PICTURE_DIRECTORY = path.join(__dirname, '../../assets/dishes');
+
+// Metro resolves an image to an asset id. The mocks resolve it to its file name.
+for (const category of DISH_CATEGORIES) {
+  jest.doMock(`@/assets/dishes/${category}.webp`, () => `${category}.webp`);
+}
+const { getDishPicture } = jest.requireActual('@/lib/dishPictures');
+
+test.each(DISH_CATEGORIES)('getDishPicture returns the file of %s', (category) => {
+  expect(getDishPicture(category)).toBe(`${category}.webp`);
+});
+
+test.each(['paella', '', 'constructor', '__proto__'])(
+  'getDishPicture returns other.webp for the unknown category "%s"',
+  (category) => {
+    expect(getDishPicture(category)).toBe('other.webp');
+  },
+);
+
+test('assets/dishes contains exactly one WebP file per category', () => {
+  const fileNames = readdirSync(PICTURE_DIRECTORY).filter((fileName) => fileName.endsWith('.webp'));
+  expect(fileNames.sort()).toEqual(DISH_CATEGORIES.map((category) => `${category}.webp`).sort());
+});
+
+test.each(DISH_CATEGORIES)(
+  '%s.webp is under 100 kB and 768×768 with a transparent border',
+  async (category) => {
+    const filePath = path.join(PICTURE_DIRECTORY, `${category}.webp`);
+    expect(statSync(filePath).size).toBeLessThan(100_000);
+
+    const { data: alpha, info } = await sharp(filePath)
+      .extractChannel('alpha')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    expect([info.width, info.height]).toEqual([768, 768]);
+    const getAlpha = (x, y) => alpha[y * 768 + x];
+    const borderAlphas = Array.from({ length: 768 }, (_, index) => [
+      getAlpha(index, 0),
+      getAlpha(index, 767),
+      getAlpha(0, index),
+      getAlpha(767, index),
+    ]);
+    expect(Math.max(...borderAlphas.flat())).toBe(0);
+  },
+);
