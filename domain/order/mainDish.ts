@@ -1,9 +1,9 @@
+import { MAX_DISH_NAME_LENGTH } from '../inputRules';
 import { cleanDishName } from '../recipe/dishName';
 import { capitalizeFirstLetter, normalizeText } from '../text';
 import type { ParsedItem } from './types';
 import { COURSE_PATTERNS, PROTEIN_CHOICE_PATTERN, PROTEIN_PATTERN, type Course } from './vocabulary/food';
 
-const MAX_DISH_NAME_LENGTH = 80;
 const COURSE_RANKS: Record<Course, number> = { main: 4, side: 3, dessert: 2, drink: 1, extra: 0 };
 
 /** Classifies by the head noun, which is last in "Beer Battered Fish" and precedes "with" in "Ribs with Fries". */

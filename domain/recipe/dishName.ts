@@ -10,6 +10,12 @@ const SIZE = String.raw`(?:(?:extra|x)[ -]?large|small|medium|large|regular|pers
 const SEPARATOR = String.raw`[\s,:;|·•/–—-]`;
 const createPattern = (source: string) => new RegExp(source, 'gi');
 
+/** A count before a name, in group 1. The number in "7 Layer Burrito" or "10 pc Wings" is not one. */
+export const LEADING_COUNT_PATTERN = new RegExp(
+  String.raw`^([1-9]\d?) (?!${UNIT}|&|(?:layer|spice|alarm|way|grain|topping|flavou?r|season|treasure|delight|leche|mare|up|star|item|and|n)s?\b|cheese (?:pizza|blend|mac)|bean (?:salad|chili)|meats? (?:combo|plate|pizza))`,
+  'i',
+);
+
 /** Applied in order. A removal that would leave no word is skipped. */
 const REMOVAL_PATTERNS = [
   /[®™©℠*†‡]|\((?:r|tm)\)/gi,
@@ -30,8 +36,7 @@ const REMOVAL_PATTERNS = [
   createPattern(String.raw`^${SEPARATOR}*${SIZE}\.?(?: size)?(?: of)?${SEPARATOR}(?!rare|plates?\b)`),
   createPattern(String.raw`${SEPARATOR}${SIZE}\.?(?: size)?${SEPARATOR}*$`),
   /(?:[ ,/]+(?:GF|VG|DF|V))+$|^(?:GF|NEW!|New!) /,
-  // A leading count, unless the number is part of the name.
-  /^\d{1,2} (?!(?:layer|cheese|spice|bean|meat|alarm|way|grain|topping|flavou?r|pepper|season|treasure|delight|milk|leche|mare|up|star|egg omelet(?:te)?|item|and|in|n)s?\b|&)/i,
+  LEADING_COUNT_PATTERN,
   createPattern(String.raw`^(?:${SEPARATOR}|\.)+|(?:${SEPARATOR}|[.…])+$`),
 ];
 

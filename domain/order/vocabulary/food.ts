@@ -71,8 +71,14 @@ export const INSTRUCTION_PATTERN =
   ^sub(?! sandwich| combo), ^substitute, ^less, ^easy, ^hold, ^make it, ^choice, ^choose, ^select, ^notes?,
   ^special (?:instructions?|requests?), on (?:the )?side, please, (?:choice|mods|options?|level)$`);
 
+const VENUE =
+  joinTerms(`kitchen, grille?, cafe, restaurante?, ristorante, bistro, diner, deli, pub, tavern, \\w*house$,
+  pizzeria, taqueria, cantina, trattoria, osteria, bakery, eatery, garden$, palace, express, shack, hut, cuisine, co$,
+  company, bros, brothers, shop, market, joint, factory`);
+
+/** A word for a kind of venue, which a dish's name seldom has. */
+export const VENUE_PATTERN = createSearchPattern(VENUE);
+
 export const RESTAURANT_WORD_PATTERN =
-  createSearchPattern(`kitchen, grille?, cafe, restaurante?, ristorante, bistro,
-  diner, deli, bar, pub, tavern, \\w*house, pizzeria, pizza, taqueria, cantina, trattoria, osteria, bakery, eatery, bbq,
-  barbecue, sushi, ramen, noodles?, pho, thai, wok, garden, palace, express, shack, hut, burgers?, tacos?, wings?,
-  cuisine, curry, tandoor, poke, chicken, coffee, tea, bagels?, subs, co, company, bros, brothers, shop, market, joint`);
+  createSearchPattern(`${VENUE}, bar, pizza, bbq, barbecue, sushi, ramen, noodles?, pho,
+  thai, wok, burgers?, tacos?, wings?, curry, tandoor, poke, chicken, coffee, tea, bagels?, subs`);

@@ -1,0 +1,79 @@
+import type { ImageLike, Scheduler } from 'tesseract.js';
+import type { TextLine } from '@/domain/order/types';
+import {
+  addLetterSpacing,
+  encodePgm,
+  repeatImage,
+  scaleImage,
+  thinStrokes,
+  type GrayImage,
+} from './grayImage';
+import type { LineImage } from './lineImage';
+
+const MARGIN = { x: 10, y: 10 };
+const AMOUNT_LETTER_SPACING = 5;
+const RELIABLE_AMOUNT_CONFIDENCE = 93;
+const RELIABLE_TEXT_CONFIDENCE = 85;
+const MIN_CONFIDENCE = 35;
+const AMOUNT_LIKE_PATTERN = /^[-+]?[$£€§]\S{1,8}$/;
+const WELL_FORMED_AMOUNT_PATTERN = /^[-+]?[$£€][\d,]+\.\d\d$/;
+
+interface Reading {
+  text: string;
+  confidence: number;
+}
+
+async function readImage(scheduler: Scheduler, image: GrayImage): Promise<Reading> {
+  // tesseract.js accepts encoded bytes on both platforms, but its types name only Node's Buffer.
+  const { data } = await scheduler.addJob('recognize', encodePgm(image) as ImageLike);
+  return { text: data.text.trim(), confidence: data.text.trim() ? data.confidence : 0 };
+}
+
+/** Interface fonts are narrower than the model's training fonts, so `stretch` widens them. */
+function scaleLine({ image, frame }: LineImage, textHeight: number, stretch: number): GrayImage {
+  const scale = textHeight / frame.height;
+  return scaleImage(image, { x: scale * stretch, y: scale }, MARGIN);
+}
+
+/** The model reads an isolated "4" as "a" or as nothing, but reads "444" reliably. */
+async function readIsolatedDigit(scheduler: Scheduler, line: LineImage): Promise<string | undefined> {
+  const { text } = await readImage(
+    scheduler,
+    scaleLine({ ...line, image: repeatImage(line.image, 3) }, 30, 1.2),
+  );
+  return /^(\d) ?\1 ?\1?$/.exec(text)?.[1];
+}
+
+async function readText(scheduler: Scheduler, line: LineImage): Promise<string> {
+  const digit = line.frame.width < 0.9 * line.frame.height && (await readIsolatedDigit(scheduler, line));
+  if (digit) return digit;
+
+  const image = scaleLine(line, 30, 1.2);
+  const readings = [await readImage(scheduler, image)];
+  const { text, confidence } = readings[0]!;
+  if (AMOUNT_LIKE_PATTERN.test(text)) {
+    if (confidence < RELIABLE_AMOUNT_CONFIDENCE || !WELL_FORMED_AMOUNT_PATTERN.test(text)) {
+      const spacedReading = await readImage(
+        scheduler,
+        addLetterSpacing(thinStrokes(image), AMOUNT_LETTER_SPACING),
+      );
+      readings.push({ ...spacedReading, text: spacedReading.text.replace(/ /g, '') });
+    }
+  } else if (confidence < RELIABLE_TEXT_CONFIDENCE) {
+    readings.push(await readImage(scheduler, thinStrokes(scaleLine(line, 36, 1))));
+  }
+  const scoreReading = (reading: Reading) =>
+    reading.confidence + (WELL_FORMED_AMOUNT_PATTERN.test(reading.text) ? 100 + 10 * reading.text.length : 0);
+  const bestReading = readings.reduce((best, reading) =>
+    scoreReading(reading) > scoreReading(best) ? reading : best,
+  );
+  return scoreReading(bestReading) >= MIN_CONFIDENCE || /[$£€]\d/.test(bestReading.text)
+    ? bestReading.text
+    : '';
+}
+
+/** Reads one line, a second time with other scaling when the first reading is doubtful. Empty for non-text. */
+export async function recognizeLine(scheduler: Scheduler, line: LineImage): Promise<TextLine[]> {
+  const text = await readText(scheduler, line);
+  return text ? [{ text, frame: line.frame }] : [];
+}

@@ -1,0 +1,71 @@
+/** Recognizers report no font size, so it is estimated from a frame and typical sans-serif glyph metrics. */
+import { getBottom } from '../geometry';
+import type { TextLine } from '../types';
+
+const ADVANCE_GROUPS: readonly (readonly [string, number])[] = [
+  ["iljI.,:;'!|·", 0.25],
+  [' ', 0.26],
+  ['frt()[]/-"*•', 0.36],
+  ['1', 0.47],
+  ['ckszxvyJ', 0.52],
+  ['EFLSTZP023456789$£€#', 0.6],
+  ['ABCDKRUVXY&', 0.66],
+  ['GHNOQ', 0.72],
+  ['w%', 0.78],
+  ['mMW@', 0.89],
+];
+const ADVANCES = new Map(
+  ADVANCE_GROUPS.flatMap(([characters, advance]) =>
+    characters.split('').map((character) => [character, advance]),
+  ),
+);
+const DEFAULT_ADVANCE = 0.57;
+
+/** Returns the width of `text` in em. */
+export function estimateTextWidth(text: string): number {
+  let width = 0;
+  for (let index = 0; index < text.length; index++)
+    width += ADVANCES.get(text.charAt(index)) ?? DEFAULT_ADVANCE;
+  return width;
+}
+
+/** Returns how far `text` extends above and below its baseline, in em. */
+export function estimateTextExtent(text: string): { ascent: number; descent: number } {
+  const ascent = /[$(]/.test(text) ? 0.79 : /[^acegmnopqrsuvwxyz .,:+-]/.test(text) ? 0.74 : 0.55;
+  const descent = /[gjpqy]/.test(text) ? 0.21 : /[()@]/.test(text) ? 0.17 : /[$,/]/.test(text) ? 0.1 : 0;
+  return { ascent, descent };
+}
+
+export interface FontMetrics {
+  /** The geometric mean of the two estimates below. */
+  size: number;
+  /** Larger for bold text, which is wider. */
+  sizeFromWidth: number;
+  sizeFromHeight: number;
+  baseline: number;
+}
+
+export function estimateFontMetrics({ text, frame }: TextLine): FontMetrics {
+  const { ascent, descent } = estimateTextExtent(text);
+  const sizeFromHeight = frame.height / (ascent + descent);
+  // A frame that spans a wide gap, or holds one narrow glyph, says little about the font.
+  const sizeFromWidth = Math.max(
+    0.6 * sizeFromHeight,
+    Math.min(1.4 * sizeFromHeight, frame.width / estimateTextWidth(text)),
+  );
+  return {
+    size: Math.sqrt(sizeFromWidth * sizeFromHeight),
+    sizeFromWidth,
+    sizeFromHeight,
+    baseline: getBottom(frame) - descent * sizeFromHeight,
+  };
+}
+
+/** Returns the characters from `startIndex` to `endIndex` with their estimated frame. */
+export function sliceLine(line: TextLine, startIndex: number, endIndex = line.text.length): TextLine {
+  const { text, frame } = line;
+  const pixelsPerEm = frame.width / estimateTextWidth(text);
+  const slicedText = text.slice(startIndex, endIndex);
+  const left = frame.left + pixelsPerEm * estimateTextWidth(text.slice(0, startIndex));
+  return { text: slicedText, frame: { ...frame, left, width: pixelsPerEm * estimateTextWidth(slicedText) } };
+}

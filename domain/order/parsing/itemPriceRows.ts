@@ -1,0 +1,114 @@
+import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
+import { getRight } from '../geometry';
+import { INSTRUCTION_PATTERN } from '../vocabulary/food';
+import { isModifierText } from './lineWrapping';
+import { isPriced, measureIndent, measureLinePitch, type OrderRow, type PricedRow } from './orderRow';
+
+/** More columns of prices than this are a grid of recommendations. */
+const MAX_COLUMN_COUNT = 3;
+
+const hasQuantity = (row: OrderRow) => row.quantity !== null || LEADING_COUNT_PATTERN.test(row.label);
+
+/** Returns whether `row` is set as a modifier of the item in `itemRow`: signed, bulleted, indented or smaller. */
+function isSubordinate(row: PricedRow, itemRow: PricedRow | undefined): boolean {
+  if (row.price.sign === '+' || row.price.isParenthesized) return true;
+  if (!itemRow?.label || !row.label) return false;
+  const isIndented = measureIndent(itemRow, row) > 0.5 && row.left - itemRow.left > 0.5 * itemRow.font.size;
+  if (row.quantity !== null) return isIndented && row.left > itemRow.frame.left - 0.3 * itemRow.font.size;
+  if (isIndented || (row.isBulleted && !itemRow.isBulleted)) return true;
+  const sizeRatio = Math.sqrt(
+    (row.font.size / itemRow.font.size) * (row.price.fontSize / itemRow.price.fontSize),
+  );
+  const lacksQuantity = hasQuantity(itemRow) && !hasQuantity(row);
+  const isFree = row.price.readings[0] === 0;
+  return isFree || sizeRatio < (lacksQuantity ? 0.93 : 0.88) || (lacksQuantity && isModifierText(row));
+}
+
+function removeSubordinateRows(rows: readonly PricedRow[]): PricedRow[] {
+  const itemRows: PricedRow[] = [];
+  for (const row of rows) if (!isSubordinate(row, itemRows[itemRows.length - 1])) itemRows.push(row);
+  return itemRows;
+}
+
+/** Groups rows whose prices share a left or a right edge. The column with the most quantities comes first. */
+function groupByPriceColumn(rows: readonly PricedRow[]): PricedRow[][] {
+  const columns: [PricedRow, ...PricedRow[]][] = [];
+  for (const row of rows) {
+    const { frame, fontSize } = row.price;
+    const column = columns.find(
+      ([{ price }]) =>
+        Math.min(Math.abs(price.frame.left - frame.left), Math.abs(getRight(price.frame) - getRight(frame))) <
+        1.5 * fontSize,
+    );
+    if (column) column.push(row);
+    else if (columns.length < MAX_COLUMN_COUNT) columns.push([row]);
+  }
+  return columns.sort(
+    (first, second) => second.filter(hasQuantity).length - first.filter(hasQuantity).length,
+  );
+}
+
+/** Merges an old price and the new price printed directly below it into one price. */
+export function mergeStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
+  const mergedRows: OrderRow[] = [];
+  for (const row of rows) {
+    const previous = mergedRows[mergedRows.length - 1];
+    const isStacked =
+      previous?.role === 'content' &&
+      row.role === 'content' &&
+      row.label === '' &&
+      measureLinePitch(previous, row) < 1.9;
+    if (
+      isStacked &&
+      previous.price &&
+      row.price &&
+      Math.abs(getRight(previous.price.frame) - getRight(row.price.frame)) < row.font.size &&
+      !previous.price.isInline
+    ) {
+      const [lower, higher] =
+        row.price.readings[0] < previous.price.readings[0]
+          ? [row.price, previous.price]
+          : [previous.price, row.price];
+      mergedRows[mergedRows.length - 1] = {
+        ...previous,
+        quantity: previous.quantity ?? row.quantity,
+        price: { ...previous.price, readings: [...lower.readings, ...higher.readings] },
+      };
+    } else {
+      mergedRows.push(row);
+    }
+  }
+  return mergedRows;
+}
+
+/**
+ * Lists the plausible answers to "which rows hold an item's price?", the likeliest first.
+ * Text followed by a price can also be a modifier or a recommendation.
+ */
+export function listItemPriceRowSets(rows: readonly OrderRow[]): PricedRow[][] {
+  const pricedRows = rows.filter(isPriced).filter((row) => row.role === 'content');
+  const columnRows = pricedRows.filter((row) => !row.price.isInline);
+  const columns = groupByPriceColumn(columnRows);
+  // Thumbnails on only some items shift their names and prices, so prices below names need no common edge.
+  const isPriceBelowName = columns[0]?.every((row) => row.label === '');
+  const rowSets = [
+    ...(isPriceBelowName ? [columnRows.filter((row) => row.label === '')] : []),
+    ...columns,
+    pricedRows,
+  ];
+  const isInstruction = (row: OrderRow) =>
+    row.quantity === null && INSTRUCTION_PATTERN.test(row.normalizedLabel);
+  return [
+    ...rowSets
+      .map(removeSubordinateRows)
+      .flatMap((itemRows) => [itemRows.filter((row) => !isInstruction(row)), itemRows]),
+    pricedRows.filter(hasQuantity),
+    columnRows.filter((row) => row.price.sign !== '+'),
+  ].filter(
+    (rowSet, index, allSets) =>
+      rowSet.length > 0 &&
+      allSets.findIndex(
+        (other) => other.length === rowSet.length && other.every((row, rowIndex) => row === rowSet[rowIndex]),
+      ) === index,
+  );
+}

@@ -1,0 +1,101 @@
+import { getRight } from '../geometry';
+import type { ParsedItem } from '../types';
+import { moveCenteredPricesToNames } from './centeredPrices';
+import { splitIntoItemBlocks } from './itemBlocks';
+import { buildItemDrafts, type ItemDraft } from './itemDetails';
+import { listItemPriceRowSets, mergeStackedPrices } from './itemPriceRows';
+import { selectItemSection } from './itemSection';
+import type { OrderRow } from './orderRow';
+import { findReadingsWithSum } from './readingSearch';
+import type { OrderSummary } from './summary';
+import { repairGlyphs } from './textRepair';
+
+export interface ItemList {
+  items: ParsedItem[];
+  /** The vertical position of the first item, or Infinity without items. */
+  top: number;
+}
+
+/** The ways in which a printed price relates to the line total, the most common first. */
+const LINE_TOTAL_RULES: readonly ((cents: number, draft: ItemDraft) => number)[] = [
+  (cents) => cents,
+  (cents, { modifiersCents }) => cents + modifiersCents,
+  (cents, { quantity }) => cents * (quantity ?? 1),
+  (cents, { quantity, modifiersCents }) => cents + modifiersCents * (quantity ?? 1),
+  (cents, { quantity, modifiersCents }) => (cents + modifiersCents) * (quantity ?? 1),
+];
+
+function createItemList(drafts: readonly ItemDraft[], confirmedTotalsCents?: readonly number[]): ItemList {
+  const items = drafts.map(({ name, quantity, price, modifiers }, index) => ({
+    name: repairGlyphs(name),
+    quantity: quantity ?? 1,
+    lineTotalCents: confirmedTotalsCents?.[index] ?? price?.readings[0] ?? null,
+    modifiers: modifiers.map(repairGlyphs),
+    isUncertain: !confirmedTotalsCents && (Boolean(price?.isRepaired) || repairGlyphs(name) !== name),
+  }));
+  return { items, top: drafts[0]?.nameRow.frame.top ?? Infinity };
+}
+
+function matchAllDrafts(drafts: readonly ItemDraft[], subtotalCents: number): ItemList | null {
+  for (const calculateLineTotal of LINE_TOTAL_RULES) {
+    const readingLists = drafts.map((draft) =>
+      (draft.price?.readings ?? []).map((cents) => calculateLineTotal(cents, draft)),
+    );
+    const lineTotalsCents = findReadingsWithSum(readingLists, subtotalCents);
+    if (lineTotalsCents) return createItemList(drafts, lineTotalsCents);
+  }
+  return null;
+}
+
+/** Finds consecutive drafts that sum to the subtotal, which drops offers above and recommendations below them. */
+function matchConsecutiveDrafts(drafts: readonly ItemDraft[], subtotalCents: number): ItemList | null {
+  const startIndexesBySum = new Map([[0, 0]]);
+  let runningCents = 0;
+  for (let index = 0; index < drafts.length; index++) {
+    runningCents += drafts[index]?.price?.readings[0] ?? 0;
+    const startIndex = startIndexesBySum.get(runningCents - subtotalCents);
+    if (startIndex !== undefined) {
+      const droppedDrafts = [...drafts.slice(0, startIndex), ...drafts.slice(index + 1)];
+      if (droppedDrafts.some((draft) => draft.nameRow.hasLeadingQuantity)) return null;
+      return matchAllDrafts(drafts.slice(startIndex, index + 1), subtotalCents);
+    }
+    startIndexesBySum.set(runningCents, index + 1);
+  }
+  return null;
+}
+
+/** Reads the items. Among the plausible item lists, one that sums to the subtotal wins. */
+export function extractItems(
+  allRows: readonly OrderRow[],
+  { subtotal, total, chargesCents }: OrderSummary,
+): ItemList {
+  const rows = moveCenteredPricesToNames(mergeStackedPrices(selectItemSection(allRows)));
+  const pageRight = allRows.reduce(
+    (right, row) =>
+      Math.max(right, getRight(row.frame), row.rightLimit ?? 0, row.price ? getRight(row.price.frame) : 0),
+    0,
+  );
+  const buildDrafts = (anchorRows: readonly OrderRow[]) =>
+    buildItemDrafts(splitIntoItemBlocks(rows, anchorRows), pageRight);
+  const candidates = listItemPriceRowSets(rows)
+    .map(buildDrafts)
+    .filter((drafts) => drafts.length > 0);
+
+  const impliedSubtotalsCents = total ? [total.readings[0] - chargesCents] : [];
+  const attempts = [
+    ...[...(subtotal?.readings ?? []), ...impliedSubtotalsCents].map(
+      (cents) => [matchAllDrafts, cents] as const,
+    ),
+    ...(subtotal ? [[matchConsecutiveDrafts, subtotal.readings[0]] as const] : []),
+  ];
+  for (const [matchDrafts, subtotalCents] of attempts) {
+    for (const drafts of candidates) {
+      const itemList = matchDrafts(drafts, subtotalCents);
+      if (itemList) return itemList;
+    }
+  }
+  const unpricedRows = rows.filter(
+    (row) => row.role === 'content' && row.hasLeadingQuantity && /\p{L}{3}/u.test(row.label),
+  );
+  return createItemList(candidates[0] ?? buildDrafts(unpricedRows));
+}

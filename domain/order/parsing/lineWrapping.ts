@@ -1,0 +1,57 @@
+import { getRight } from '../geometry';
+import { INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
+import { estimateTextWidth } from './fontMetrics';
+import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
+
+/** In em. Lines of one paragraph or one item are at most this far apart. */
+export const MAX_TIGHT_PITCH = 1.75;
+
+const clampValue = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
+
+/** Returns whether a word other than a short connective starts in lowercase. */
+const isSentenceCase = (text: string) =>
+  / (?!with\b|over\b|alla\b|from\b)\p{Ll}{4}/u.test(text.replace(/\(.*/, ''));
+
+/** Returns whether the row's wording is that of a modifier. */
+export function isModifierText({ label, normalizedLabel, isBulleted }: OrderRow): boolean {
+  return (
+    isBulleted ||
+    INSTRUCTION_PATTERN.test(normalizedLabel) ||
+    OPTION_PATTERN.test(normalizedLabel) ||
+    /[,·•:] /.test(label)
+  );
+}
+
+function scoreWording(upper: OrderRow, lower: OrderRow): number {
+  if (/(?:[&,+/-]|\b(?:with|and|of|in|on|or|the|de|con|al|w)|\([^)]*)$/i.test(upper.label)) return 3;
+  if (/^(?:[&(]|(?:and|with|in|of|on|over|de|con) |w\/)/.test(lower.label)) return 0.7;
+  let score = 0;
+  if (INSTRUCTION_PATTERN.test(lower.normalizedLabel) && !/^with /.test(lower.normalizedLabel)) score -= 2;
+  if (OPTION_PATTERN.test(lower.normalizedLabel)) score -= 0.6;
+  if (/[,·•:] | [-+] /.test(lower.label)) score -= 1;
+  if (isSentenceCase(lower.label) && !isSentenceCase(upper.label)) score -= 1.5;
+  if (/\p{Ll}/u.test(lower.label) && !/\p{Ll}/u.test(upper.label)) score -= 1.5;
+  return score;
+}
+
+/**
+ * Returns whether `lower` is the next line of the name in `upper`, and not a modifier. A wrapped line has the
+ * same font, and its first word would not have fitted on the line above, which ends at `rightLimit`.
+ */
+export function isWrappedLine(upper: OrderRow, lower: OrderRow, rightLimit: number): boolean {
+  const fontSize = upper.font.size;
+  const isAligned =
+    Math.abs(measureIndent(upper, lower)) < 0.6 || Math.abs(lower.left - upper.left) < 0.4 * fontSize;
+  if (!isAligned || lower.isBulleted || measureLinePitch(upper, lower) > MAX_TIGHT_PITCH) return false;
+
+  const firstWordWidth = estimateTextWidth(` ${lower.label.split(' ')[0]}`) * upper.font.sizeFromWidth;
+  const unusedWidth = (rightLimit - getRight(upper.frame) - firstWordWidth) / fontSize;
+  const fitScore = clampValue(1.5 - 0.33 * unusedWidth, -4, 1);
+  // The width of a short word says little about its font.
+  const widthWeight = lower.label.length < 8 ? 0.3 : 0.5;
+  const sizeRatio =
+    (lower.font.sizeFromWidth / upper.font.sizeFromWidth) ** widthWeight *
+    (lower.font.sizeFromHeight / upper.font.sizeFromHeight) ** (1 - widthWeight);
+  const sizeScore = sizeRatio > 1.25 ? -3 : clampValue(25 * (sizeRatio - 0.94), -3, 1);
+  return fitScore + sizeScore + scoreWording(upper, lower) > 0.3;
+}

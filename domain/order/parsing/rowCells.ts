@@ -1,0 +1,105 @@
+import { getRight, mergeFrames } from '../geometry';
+import type { TextLine } from '../types';
+import { findTrailingAmount, type Amount, type AmountFormat } from './amounts';
+import { estimateFontMetrics, estimateTextWidth, sliceLine } from './fontMetrics';
+
+/** A part of a row: an amount, a quantity, or text when it has neither. */
+export interface Cell extends TextLine {
+  amount?: Amount;
+  quantity?: number;
+}
+
+const MAX_AMOUNTS_PER_LINE = 5;
+const FREE_AMOUNT: Amount = { readings: [0], sign: '', isParenthesized: false, isRepaired: false };
+
+/** Each matches a quantity with its marks, and captures the number. */
+const QUANTITY_PATTERNS = [
+  /^[^\p{L}\p{N}#$]{0,3}([1-9]\d?)(?: ?[xX×%vV]{1,2})?[^\p{L}\p{N}".%]{0,3}$/u,
+  /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]))|×|[*%@] )(?![Ll]arge$)/u,
+  /^([Il|T]) ?[x×](?: |$)/,
+  /^(?:[x×] ?|[([])([1-9]\d?)(?:[)\]] | |$)/,
+  /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?)\)?(?: |$)/i,
+  /(?:^| )[-=~] ?([1-9]\d?) ?\+(?: |$)/,
+  / \(?[x×] ?([1-9]\d?)\)?$/i,
+];
+
+function splitQuantity(line: TextLine): Cell[] {
+  for (const pattern of QUANTITY_PATTERNS) {
+    const match = pattern.exec(line.text);
+    if (!match || /^\d\d ?%/.test(line.text)) continue;
+    const endIndex = match.index + match[0].length;
+    return [
+      sliceLine(line, 0, match.index),
+      { ...sliceLine(line, match.index, endIndex), quantity: Number(match[1]) || 1 },
+      sliceLine(line, endIndex),
+    ].filter((cell) => cell.text !== '');
+  }
+  return [line];
+}
+
+function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
+  if (/^free$/i.test(line.text)) return [{ ...line, amount: FREE_AMOUNT }];
+  const cells: Cell[] = [];
+  // One frame can span a name and a distant price. Each then takes its natural width at its own end.
+  const { sizeFromWidth, sizeFromHeight } = estimateFontMetrics(line);
+  const pixelsPerEm =
+    sizeFromWidth > 1.35 * sizeFromHeight ? sizeFromHeight : line.frame.width / estimateTextWidth(line.text);
+  let text = line.text;
+  while (cells.length < MAX_AMOUNTS_PER_LINE) {
+    const match = findTrailingAmount(text, format);
+    // In "Combo 2.50 $9.00", a number without a symbol belongs to the name.
+    if (!match || (cells.length > 0 && format.hasSymbol && !/[$£€₹]/.test(text.slice(match.startIndex))))
+      break;
+    const amountText = text.slice(match.startIndex);
+    const left = getRight(line.frame) - pixelsPerEm * estimateTextWidth(line.text.slice(match.startIndex));
+    const frame = { ...line.frame, left, width: pixelsPerEm * estimateTextWidth(amountText) };
+    cells.unshift({
+      text: amountText,
+      frame: amountText === line.text ? line.frame : frame,
+      amount: match.amount,
+    });
+    text = text.slice(0, match.startIndex).trimEnd();
+  }
+  if (cells.length === 0) return [line];
+  return text
+    ? [{ text, frame: { ...line.frame, width: pixelsPerEm * estimateTextWidth(text) } }, ...cells]
+    : cells;
+}
+
+/** Joins the pieces of a phrase that the recognizer split between words. */
+function joinAdjacentLines(lines: readonly TextLine[]): TextLine[] {
+  const phrases: TextLine[] = [];
+  for (const line of lines) {
+    const previous = phrases[phrases.length - 1];
+    const fontSize =
+      previous && Math.max(...[previous, line].map((part) => estimateFontMetrics(part).sizeFromHeight));
+    const startsPhrase =
+      previous &&
+      (/\p{L}{2}|\d["./]|^[$£€₹#]/u.test(previous.text) ||
+        /^\d+ ?[x×]?$/.test(phrases[phrases.length - 2]?.text ?? ''));
+    if (
+      previous &&
+      fontSize &&
+      startsPhrase &&
+      line.frame.left - getRight(previous.frame) < fontSize &&
+      Math.max(previous.frame.height, line.frame.height) <
+        1.7 * Math.min(previous.frame.height, line.frame.height) &&
+      !/^[-+]?[$£€₹]/.test(line.text)
+    ) {
+      phrases[phrases.length - 1] = {
+        text: `${previous.text} ${line.text}`,
+        frame: mergeFrames(previous.frame, line.frame),
+      };
+    } else {
+      phrases.push(line);
+    }
+  }
+  return phrases;
+}
+
+/** Splits a row's lines into cells, so the result does not depend on where the recognizer split the row. */
+export function splitRowIntoCells(lines: readonly TextLine[], format: AmountFormat): Cell[] {
+  return joinAdjacentLines(lines)
+    .flatMap(splitQuantity)
+    .flatMap((cell) => (cell.quantity ? cell : splitAmounts(cell, format)));
+}

@@ -1,0 +1,98 @@
+import { normalizeText } from '../../text';
+import { getRight } from '../geometry';
+import type { TextLine } from '../types';
+import { CONTROL_PATTERN } from '../vocabulary/screen';
+import type { Amount, AmountFormat } from './amounts';
+import { estimateFontMetrics, sliceLine } from './fontMetrics';
+import type { OrderRow, Price } from './orderRow';
+import { splitRowIntoCells, type Cell } from './rowCells';
+import { LEADING_DEBRIS_PATTERN, removeTrailingDebris } from './textRepair';
+
+type AmountCell = Cell & { amount: Amount };
+
+const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
+
+/** Returns the first text cell that is neither a button nor the debris of a thumbnail. */
+function selectLabelCell(cells: readonly Cell[]): Cell | undefined {
+  const textCells = cells.filter(
+    (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}]{2}|\d\W\d|\(\d\)/u.test(cell.text),
+  );
+  const nameCells = textCells.filter(
+    (cell) => textCells.length === 1 || !CONTROL_PATTERN.test(normalizeText(cell.text)),
+  );
+  const maxLetterCount = Math.max(...nameCells.map((cell) => countLetters(cell.text)));
+  const isWord = (cell: Cell) => /^\p{Lu}\p{Ll}{3}|^(?:tax|tip|for)\b/u.test(cell.text);
+  return (
+    nameCells.find((cell) => isWord(cell) || countLetters(cell.text) >= Math.min(5, maxLetterCount)) ??
+    textCells[0]
+  );
+}
+
+/** Of an old and a new price the lower one is charged; of a unit price and a line total, the last. */
+function selectPrice(amountCells: readonly AmountCell[], label: TextLine | undefined): Price | null {
+  const last = amountCells[amountCells.length - 1];
+  if (!last) return null;
+  const previous = amountCells[amountCells.length - 2];
+  const [lastCents] = last.amount.readings;
+  const previousCents = previous && !previous.amount.isParenthesized ? previous.amount.readings[0] : Infinity;
+  const fontSize = estimateFontMetrics(last).size;
+  const isPreviousCharged =
+    previous &&
+    previousCents < lastCents &&
+    lastCents % previousCents !== 0 &&
+    last.frame.left - getRight(previous.frame) < fontSize;
+  const { amount } = isPreviousCharged ? previous : last;
+  const first = isPreviousCharged || (previous && !label) ? previous : last;
+  return {
+    ...amount,
+    readings: [...amount.readings, ...amountCells.map((cell) => cell.amount.readings[0])],
+    frame: { ...last.frame, left: first.frame.left, width: getRight(last.frame) - first.frame.left },
+    fontSize,
+    isInline: label !== undefined && Math.abs(last.frame.left - getRight(label.frame)) < 0.5 * fontSize,
+  };
+}
+
+function trimLabel(cell: TextLine): TextLine {
+  const startIndex = LEADING_DEBRIS_PATTERN.exec(cell.text)?.[0].length ?? 0;
+  return sliceLine(cell, startIndex, startIndex + removeTrailingDebris(cell.text.slice(startIndex)).length);
+}
+
+/** Splits one row into quantity, label and price. Returns null for a row of icon debris. */
+export function parseRow(lines: readonly TextLine[], format: AmountFormat): OrderRow | null {
+  const cells = splitRowIntoCells(lines, format);
+  const amountCells = cells.filter((cell): cell is AmountCell => cell.amount !== undefined);
+  const textCell = selectLabelCell(cells);
+  // "Edit" or "Remove" beside a price is not its label.
+  const isControl =
+    textCell && amountCells.length > 0 && /^(?:edit|remove|delete|customi[sz]e)\b/i.test(textCell.text);
+  const labelCell = isControl ? undefined : textCell;
+  const label = labelCell && trimLabel(labelCell);
+  const price = selectPrice(amountCells, labelCell);
+  const quantityCells = cells.filter((cell) => cell.quantity);
+  const quantityCell = quantityCells.find((cell) => /\D/.test(cell.text)) ?? quantityCells[0];
+  const mainCell = label ?? amountCells[0] ?? quantityCell;
+  if (!mainCell?.text) return null;
+
+  const font = estimateFontMetrics(labelCell ?? mainCell);
+  const cellsBefore = labelCell ? cells.slice(0, cells.indexOf(labelCell)) : [];
+  const hasLeadingQuantity = quantityCell !== undefined && cellsBefore.includes(quantityCell);
+  const [firstAmount, secondAmount] = amountCells;
+  const hasSpacedAmounts =
+    firstAmount && secondAmount && secondAmount.frame.left - getRight(firstAmount.frame) > 1.5 * font.size;
+  return {
+    role: 'content',
+    text: lines.map((line) => line.text).join(' '),
+    label: label?.text ?? '',
+    normalizedLabel: normalizeText(label?.text ?? ''),
+    frame: mainCell.frame,
+    font,
+    left: (hasLeadingQuantity ? quantityCell : (labelCell ?? mainCell)).frame.left,
+    rightLimit: (labelCell && cells[cellsBefore.length + 1]?.frame.left) ?? null,
+    isBulleted: !hasLeadingQuantity && /^[-+•·*=»«>↳◦]/.test(labelCell?.text ?? ''),
+    quantity: quantityCell?.quantity ?? null,
+    hasLeadingQuantity,
+    price,
+    isPriceList:
+      !quantityCell && (amountCells.length > 2 || Boolean(hasSpacedAmounts && cells[0] !== labelCell)),
+  };
+}

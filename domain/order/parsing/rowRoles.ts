@@ -1,0 +1,124 @@
+import { getRight } from '../geometry';
+import { RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
+import { PERSON_MENTION_PATTERN, PERSONAL_LABEL_PATTERN } from '../vocabulary/personal';
+import {
+  DATE_PATTERN,
+  INTERFACE_WORDS,
+  SENTENCE_PATTERN,
+  UPSELL_HEADING_PATTERN,
+} from '../vocabulary/screen';
+import { BANNER_PATTERN, PAYMENT_PATTERN } from '../vocabulary/summary';
+import { measureLinePitch, type OrderRow, type RowRole } from './orderRow';
+import { hasContactDetail, isPersonName } from './personalData';
+import { classifySummaryLabel } from './summaryLabels';
+
+/** Returns whether normalized text is a title, status, date, button or message. */
+export function isInterfaceText(normalizedText: string): boolean {
+  return (
+    normalizedText
+      .split(' ')
+      .every((word) => INTERFACE_WORDS.has(word) || /^(?:\d+[a-z]?|[a-z]|\d+items?)$/.test(word)) ||
+    DATE_PATTERN.test(normalizedText) ||
+    SENTENCE_PATTERN.test(normalizedText)
+  );
+}
+
+function mentionsPerson({ label, normalizedLabel, price, quantity }: OrderRow): boolean {
+  if (/^(?:name|guest|contact|phone|tel|attn) ?:/i.test(label)) return true;
+  if (PERSON_MENTION_PATTERN.test(normalizedLabel))
+    return !RESTAURANT_WORD_PATTERN.test(normalizedLabel) || /:|\bto\b/i.test(label);
+  return (
+    quantity === null && (isPersonName(label) || (!price && PERSONAL_LABEL_PATTERN.test(normalizedLabel)))
+  );
+}
+
+function classifyRow(row: OrderRow): RowRole {
+  const { label, normalizedLabel, price } = row;
+  if (row.isPriceList) return 'interface';
+  if (label === '') return price?.sign === '-' ? 'charge' : 'content';
+  const summaryRole = price && classifySummaryLabel(label);
+  if (summaryRole === 'subtotal' || summaryRole === 'total') return summaryRole;
+  if (PAYMENT_PATTERN.test(normalizedLabel) && !row.hasLeadingQuantity && !summaryRole) {
+    return price?.sign === '-' ? 'charge' : 'payment';
+  }
+  if (hasContactDetail(row.hasLeadingQuantity && !price ? row.text : label)) return 'personal';
+  if (row.hasLeadingQuantity && price && /\p{L}{2}/u.test(label) && !/^items?\b|\bfee$/.test(normalizedLabel))
+    return 'content';
+  if (price?.sign === '-' && !/\bsav(?:ed|ing)\b|^total sav/.test(normalizedLabel)) return 'charge';
+  if (BANNER_PATTERN.test(normalizedLabel)) return 'interface';
+  if (summaryRole) return summaryRole;
+  if (!price && UPSELL_HEADING_PATTERN.test(normalizedLabel)) return 'upsellHeading';
+  if (mentionsPerson(row)) return 'personal';
+  return isInterfaceText(normalizedLabel) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
+}
+
+/** Gives a summary label without a price the price that stands alone below it, or above it on a button. */
+function joinStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
+  const joinedRows: OrderRow[] = [];
+  const isBarePrice = (row?: OrderRow): row is OrderRow =>
+    Boolean(row?.price && row.label === '' && !row.isPriceList);
+  rows.forEach((row, index) => {
+    const previous = joinedRows[joinedRows.length - 1];
+    if (previous && !previous.price && previous.label && isBarePrice(row) && !previous.quantity) {
+      const role = classifySummaryLabel(previous.label);
+      // "Small" or "Special" above a cart item's price is a modifier, although each can be a word of a charge.
+      const isCharge =
+        role === 'charge' &&
+        /fee|tax|tip|deliver|discount|promo|service|charge/.test(previous.normalizedLabel);
+      if (
+        role === 'subtotal' ||
+        role === 'total' ||
+        isCharge ||
+        PAYMENT_PATTERN.test(previous.normalizedLabel)
+      ) {
+        joinedRows[joinedRows.length - 1] = { ...previous, price: row.price };
+        return;
+      }
+    }
+    const isCaption = !row.price && row.normalizedLabel === 'total' && !isBarePrice(rows[index + 1]);
+    if (isCaption && isBarePrice(previous) && measureLinePitch(previous, row) < 1.5) {
+      joinedRows[joinedRows.length - 1] = { ...row, price: previous.price };
+      return;
+    }
+    joinedRows.push(row);
+  });
+  return joinedRows;
+}
+
+/** A long name can end right before its price. That price is in the price column, and so not inline. */
+function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
+  const columnRight = rows.reduce(
+    (right, { price, label }) =>
+      price && label && !price.isInline ? Math.max(right, getRight(price.frame)) : right,
+    -Infinity,
+  );
+  return rows.map((row) =>
+    row.price?.isInline &&
+    Math.abs(getRight(row.price.frame) - columnRight) < 0.4 * row.font.size &&
+    !row.price.isParenthesized
+      ? { ...row, price: { ...row.price, isInline: false } }
+      : row,
+  );
+}
+
+/** Assigns each row its role, from its own text and from the label above it. */
+export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
+  const classifiedRows = markColumnPrices(joinStackedPrices(rows)).map((row) => ({
+    ...row,
+    role: classifyRow(row),
+  }));
+  return classifiedRows.map((row, index) => {
+    if (row.role !== 'content' || row.price || row.quantity) return row;
+    const [previous, next] = [classifiedRows[index - 1], classifiedRows[index + 1]];
+    const followsLabel =
+      previous?.role === 'personal' &&
+      PERSONAL_LABEL_PATTERN.test(previous.normalizedLabel) &&
+      measureLinePitch(previous, row) < 2.6 &&
+      previous.text.length < previous.label.length + 9;
+    const precedesCaption =
+      next?.role === 'personal' &&
+      /^(?:is |was )?your /.test(next.normalizedLabel) &&
+      measureLinePitch(row, next) < 1.7;
+    return followsLabel || precedesCaption ? { ...row, role: 'personal' } : row;
+  });
+}
