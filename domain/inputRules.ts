@@ -28,15 +28,17 @@ export const zipSchema = z
   )
   .regex(/^\d{5}$/);
 
-export type TypedPrice =
-  { cents: number | null; error: null } | { cents: null; error: 'invalid' | 'zero' | 'tooLarge' };
+export type PriceError = 'invalid' | 'zero' | 'tooLarge';
 
-/** Parses an optional price field. Blank text is valid and gives `cents: null`. */
-export function parseTypedPrice(text: string): TypedPrice {
-  const visibleText = removeInvisibleCharacters(text);
-  if (visibleText === '') return { cents: null, error: null };
-  const cents = parseTypedAmountCents(visibleText);
-  if (cents === null) return { cents: null, error: 'invalid' };
-  if (cents === 0) return { cents: null, error: 'zero' };
-  return cents > MAX_PRICE_CENTS ? { cents: null, error: 'tooLarge' } : { cents, error: null };
-}
+const createPriceError = (error: PriceError) => ({ error, abort: true });
+
+/** An optional price field. It outputs cents, or null for blank text. Each issue's message is a `PriceError`. */
+export const typedPriceSchema = z
+  .string()
+  .overwrite(removeInvisibleCharacters)
+  .refine((text) => text === '' || parseTypedAmountCents(text) !== null, createPriceError('invalid'))
+  .transform(parseTypedAmountCents)
+  .refine((cents) => cents !== 0, createPriceError('zero'))
+  .refine((cents) => cents === null || cents <= MAX_PRICE_CENTS, createPriceError('tooLarge'));
+
+export const requiredPriceSchema = typedPriceSchema.pipe(z.number(createPriceError('invalid')));

@@ -11,6 +11,8 @@ export const sumCents = (amountsCents: readonly number[]): number =>
 export const scaleCents = (cents: number, numerator: number, denominator = 1): number =>
   Math.round((cents * numerator) / denominator);
 
+export const roundUpToDollar = (cents: number): number => Math.ceil(cents / 100) * 100;
+
 /** Formats 123456 as "1,234.56". */
 export function formatDecimalAmount(cents: number): string {
   return (cents / 100).toFixed(2).replace(/\B(?=(\d{3})+\.)/g, ',');
@@ -23,6 +25,10 @@ export function formatMoney(cents: number, currencySymbol = '$'): string {
 
 /** Like `formatMoney`, without ".00" on a whole number of dollars. */
 export const formatMoneyCompact = (cents: number): string => formatMoney(cents).replace(/\.00$/, '');
+
+/** Like `formatMoney`, with zero as "$0". */
+export const formatSavings = (cents: number): string =>
+  cents === 0 ? formatMoneyCompact(0) : formatMoney(cents);
 
 const TYPED_AMOUNT_PATTERNS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,

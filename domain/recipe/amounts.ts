@@ -95,12 +95,16 @@ function formatDisplayQuantity(quantity: DisplayQuantity): string {
 /** Formats the amount alone: "1½ cups", "a pinch", or "2" for the unit `each`. */
 export const formatAmount = (quantity: Quantity): string => formatDisplayQuantity(roundForDisplay(quantity));
 
+/** Returns the name of a counted item in the grammatical number of its displayed amount. */
+export function inflectName(quantity: Quantity): string {
+  const rounded = roundForDisplay(quantity);
+  if (rounded === 'pinch' || rounded.unit !== 'each') return quantity.name;
+  const headNoun = getHeadNoun(quantity.name);
+  return pluralize(headNoun, rounded.value > 1 ? 2 : 1) + quantity.name.slice(headNoun.length);
+}
+
 /** Formats the amount and name with matching plurals: "2 eggs", "1 clove garlic", "a pinch of salt". */
 export function formatAmountWithName(quantity: Quantity): string {
   const rounded = roundForDisplay(quantity);
-  const amountText = formatDisplayQuantity(rounded);
-  if (rounded === 'pinch') return `${amountText} of ${quantity.name}`;
-  if (rounded.unit !== 'each') return `${amountText} ${quantity.name}`;
-  const headNoun = getHeadNoun(quantity.name);
-  return `${amountText} ${pluralize(headNoun, rounded.value > 1 ? 2 : 1)}${quantity.name.slice(headNoun.length)}`;
+  return `${formatDisplayQuantity(rounded)}${rounded === 'pinch' ? ' of' : ''} ${inflectName(quantity)}`;
 }
