@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ShareInstructions } from '../entry/ShareInstructions';
+import { AppText, MutedText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+
+export function GettingStartedCard() {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-1 p-4 pt-5">
+      <AppText role="heading" variant="subheading" className="text-center">
+        {t('home.emptyTitle')}
+      </AppText>
+      <MutedText className="mb-3 text-center">{t('home.emptyMessage')}</MutedText>
+      <ShareInstructions />
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CookingStyle } from '@/domain/recipe/schema';
+import { AppText } from '../shared/AppText';
+import { Icon } from '../shared/Icon';
+import { TONES } from '../shared/tones';
+import { APPEARANCE_BY_STYLE } from './styleAppearance';
+
+export function StyleLabel({ cookingStyle }: { cookingStyle: CookingStyle }) {
+  const { t } = useTranslation();
+  const { icon, tone } = APPEARANCE_BY_STYLE[cookingStyle];
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} size={15} color={TONES[tone].color} />
+      <AppText variant="smallStrong" className="shrink">
+        {t(`styles.${cookingStyle}.name`)}
+      </AppText>
+    </View>
+  );
+}
