@@ -23,6 +23,15 @@ export function convertToGray({ data, width, height }: RgbaImage): GrayImage {
   return { pixels, width, height };
 }
 
+export function cropImage(image: GrayImage, { left, top, width, height }: TextFrame): GrayImage {
+  const pixels = new Uint8ClampedArray(width * height);
+  for (let y = 0; y < height; y++) {
+    const offset = (top + y) * image.width + left;
+    pixels.set(image.pixels.subarray(offset, offset + width), y * width);
+  }
+  return { pixels, width, height };
+}
+
 /** Catmull-Rom kernel. */
 function calculateCubicWeight(distance: number): number {
   if (distance < 1) return (1.5 * distance - 2.5) * distance * distance + 1;

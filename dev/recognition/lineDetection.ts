@@ -8,7 +8,7 @@ import {
 } from '@/domain/order/geometry';
 import type { TextFrame } from '@/domain/order/types';
 import { findEdgeComponents, type EdgeComponent } from './edgeComponents';
-import type { GrayImage } from './grayImage';
+import { cropImage, type GrayImage } from './grayImage';
 
 const MIN_GLYPH_HEIGHT = 6;
 /** In median glyph heights. */
@@ -78,44 +78,72 @@ function selectGlyphs(components: readonly EdgeComponent[], glyphHeight: number)
   );
 }
 
-/** Returns whether `next` continues `line` as a letter or a punctuation mark. */
-function continuesLine(line: TextFrame, next: TextFrame): boolean {
-  const minHeight = Math.min(line.height, next.height);
-  const maxHeight = Math.max(line.height, next.height);
-  if (measureVerticalOverlap(line, next) < (next.height < 0.5 * line.height ? 0.2 : 0.55) * minHeight)
-    return false;
-  return measureHorizontalGap(line, next) <= MAX_WORD_GAP * maxHeight;
+function isOnSameLine(run: TextFrame, next: TextFrame): boolean {
+  // A comma or a quotation mark overlaps its neighbor less than a letter does.
+  const [minHeight, maxHeight] = [Math.min(run.height, next.height), Math.max(run.height, next.height)];
+  return measureVerticalOverlap(run, next) >= (minHeight < 0.5 * maxHeight ? 0.2 : 0.55) * minHeight;
 }
 
-/** Returns whether `outer` extends past both the top and the bottom of `text`, as a logo or thumbnail does. */
-const isGraphicBeside = (outer: TextFrame, text: TextFrame, glyphHeight: number) =>
-  text.height >= 0.8 * glyphHeight &&
-  outer.height > 2.1 * text.height &&
-  outer.width < 2 * outer.height &&
-  measureHorizontalGap(outer, text) > 0.3 * text.height;
+/** Merges frames from left to right into runs on one line, wherever `canJoin` allows. */
+function mergeIntoRuns(
+  frames: readonly TextFrame[],
+  glyphHeight: number,
+  canJoin: (run: TextFrame, next: TextFrame) => boolean,
+): TextFrame[] {
+  const index = createSpatialIndex<TextFrame>(2 * glyphHeight);
+  const runs = new Set<TextFrame>();
+  for (const frame of [...frames].sort((left, right) => left.left - right.left)) {
+    const [run = { ...frame }, ...otherRuns] = index
+      .findNeighbors(frame, MAX_GLYPH_HEIGHT * glyphHeight)
+      .filter((other) => runs.has(other) && isOnSameLine(other, frame) && canJoin(other, frame))
+      .sort((left, right) => measureVerticalOverlap(right, frame) - measureVerticalOverlap(left, frame));
+    // A mark that precedes its line's first tall letter has started a run of its own.
+    const marks = otherRuns.filter(
+      (other) => other.height < 0.5 * glyphHeight || measureVerticalOverlap(other, run) > 0.7 * other.height,
+    );
+    marks.forEach((mark) => runs.delete(mark));
+    runs.add(Object.assign(run, [frame, ...marks].reduce(mergeFrames, run)));
+    index.addFrame(run, frame);
+  }
+  return Array.from(runs);
+}
+
+/** Text has two tones, with few pixels between them. */
+function isPhoto(image: GrayImage, frame: TextFrame): boolean {
+  const values = cropImage(image, frame).pixels.sort();
+  const [darkest, lightest] = [
+    values[values.length >> 5]!,
+    values[values.length - 1 - (values.length >> 5)]!,
+  ];
+  const margin = 0.2 * (lightest - darkest);
+  return (
+    values.filter((value) => value > darkest + margin && value < lightest - margin).length >
+    0.4 * values.length
+  );
+}
 
 /** Locates the single-line runs of text in a screenshot, in any color on any flat background. */
 export function detectLineFrames(image: GrayImage): TextFrame[] {
   const components = findEdgeComponents(image);
   const glyphHeight = estimateGlyphHeight(components);
   if (glyphHeight === 0) return [];
-  const index = createSpatialIndex<TextFrame>(2 * glyphHeight);
-  const lines = new Set<TextFrame>();
-  for (const glyph of selectGlyphs(components, glyphHeight).sort((left, right) => left.left - right.left)) {
-    const [line = { ...glyph }, ...otherLines] = index
-      .findNeighbors(glyph, MAX_GLYPH_HEIGHT * glyphHeight)
-      .filter((other) => lines.has(other) && continuesLine(other, glyph))
-      .filter(
-        (other) => !isGraphicBeside(other, glyph, glyphHeight) && !isGraphicBeside(glyph, other, glyphHeight),
-      )
-      .sort((left, right) => measureVerticalOverlap(right, glyph) - measureVerticalOverlap(left, glyph));
-    // A dot or quotation mark that precedes its line's first tall letter has started a line of its own.
-    const marks = otherLines.filter((other) => other.height < 0.5 * glyphHeight);
-    marks.forEach((mark) => lines.delete(mark));
-    lines.add(Object.assign(line, [glyph, ...marks].reduce(mergeFrames, line)));
-    index.addFrame(line, glyph);
+
+  const continuesWord = (word: TextFrame, glyph: TextFrame) =>
+    measureHorizontalGap(word, glyph) <=
+    0.25 * Math.min(2 * glyphHeight, Math.max(word.height, glyph.height));
+  const words = mergeIntoRuns(selectGlyphs(components, glyphHeight), glyphHeight, continuesWord).filter(
+    (word) => word.height < 1.8 * glyphHeight || word.width > 2.5 * word.height || !isPhoto(image, word),
+  );
+
+  function continuesLine(line: TextFrame, word: TextFrame): boolean {
+    const [shorter, taller] = line.height < word.height ? [line, word] : [word, line];
+    const textHeight = Math.max(shorter.height, glyphHeight);
+    const isPunctuation =
+      shorter === word && word.width < 0.6 * line.height && line.width > 1.5 * line.height;
+    if (taller.height > 2 * textHeight && !isPunctuation) return false;
+    return measureHorizontalGap(line, word) <= MAX_WORD_GAP * Math.min(taller.height, 1.5 * textHeight);
   }
-  return Array.from(lines)
+  return mergeIntoRuns(words, glyphHeight, continuesLine)
     .filter((line) => line.height >= Math.max(MIN_GLYPH_HEIGHT, 0.55 * glyphHeight))
     .sort((upper, lower) => getCenterY(upper) - getCenterY(lower));
 }

@@ -1,6 +1,6 @@
 import { calculateMedian, getBottom, getRight } from '@/domain/order/geometry';
 import type { TextFrame } from '@/domain/order/types';
-import type { GrayImage } from './grayImage';
+import { cropImage, type GrayImage } from './grayImage';
 
 const CROP_MARGIN = 2;
 const INK_THRESHOLD = 140;
@@ -12,15 +12,6 @@ export interface LineImage {
   image: GrayImage;
   /** The bounds of the ink, in screenshot coordinates. */
   frame: TextFrame;
-}
-
-function cropImage(image: GrayImage, { left, top, width, height }: TextFrame): GrayImage {
-  const pixels = new Uint8ClampedArray(width * height);
-  for (let y = 0; y < height; y++) {
-    const offset = (top + y) * image.width + left;
-    pixels.set(image.pixels.subarray(offset, offset + width), y * width);
-  }
-  return { pixels, width, height };
 }
 
 function listBorderValues({ pixels, width, height }: GrayImage): number[] {

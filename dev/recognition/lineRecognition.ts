@@ -15,6 +15,7 @@ const AMOUNT_LETTER_SPACING = 5;
 const RELIABLE_AMOUNT_CONFIDENCE = 93;
 const RELIABLE_TEXT_CONFIDENCE = 85;
 const MIN_CONFIDENCE = 35;
+const MIN_EDGE_WORD_CONFIDENCE = 45;
 const AMOUNT_LIKE_PATTERN = /^[-+]?[$£€§]\S{1,8}$/;
 const WELL_FORMED_AMOUNT_PATTERN = /^[-+]?[$£€][\d,]+\.\d\d$/;
 
@@ -25,8 +26,27 @@ interface Reading {
 
 async function readImage(scheduler: Scheduler, image: GrayImage): Promise<Reading> {
   // tesseract.js accepts encoded bytes on both platforms, but its types name only Node's Buffer.
-  const { data } = await scheduler.addJob('recognize', encodePgm(image) as ImageLike);
-  return { text: data.text.trim(), confidence: data.text.trim() ? data.confidence : 0 };
+  const { data } = await scheduler.addJob('recognize', encodePgm(image) as ImageLike, {}, { blocks: true });
+  const words = (data.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words);
+  // An icon or another script at either end of a line is read as a short word with low confidence.
+  const hasReliableWord = words.some((word) => word.confidence >= RELIABLE_TEXT_CONFIDENCE);
+  const isDebris = ({ text, confidence }: Reading, index: number) =>
+    hasReliableWord &&
+    (index === 0 || index === words.length - 1) &&
+    /^\D{1,3}$/.test(text) &&
+    !/^[x×+]$/i.test(text) &&
+    confidence < MIN_EDGE_WORD_CONFIDENCE;
+  const textWords = words.filter((word, index) => !isDebris(word, index));
+  return {
+    text: textWords
+      .map((word) => word.text)
+      .join(' ')
+      .trim(),
+    confidence: textWords.reduce((mean, word) => mean + word.confidence / textWords.length, 0),
+  };
 }
 
 /** Interface fonts are narrower than the model's training fonts, so `stretch` widens them. */

@@ -1,4 +1,5 @@
 import { detectAmountFormat, detectCurrency, type AmountFormat } from './parsing/amounts';
+import { tightenFrames } from './parsing/fontMetrics';
 import { extractHistoryCard } from './parsing/historyCard';
 import { extractItems } from './parsing/items';
 import { isMenuPage } from './parsing/itemSection';
@@ -47,7 +48,7 @@ function parseColumn(lines: readonly TextLine[], format: AmountFormat): ParsedOr
 
 /** Parses the recognized lines of an order screen, in any order. A field that is not on the screen is null. */
 export function parseOrder(lines: readonly TextLine[]): ParsedOrder {
-  const pageLines = normalizeLines(lines);
+  const pageLines = tightenFrames(normalizeLines(lines));
   const format = detectAmountFormat(pageLines);
   const panelLines = selectOrderPanel(pageLines, format);
   const panelOrder = panelLines && parseColumn(panelLines, format);

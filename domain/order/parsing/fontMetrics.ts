@@ -1,5 +1,5 @@
 /** Recognizers report no font size, so it is estimated from a frame and typical sans-serif glyph metrics. */
-import { getBottom } from '../geometry';
+import { calculateMedian, getBottom } from '../geometry';
 import type { TextLine } from '../types';
 
 const ADVANCE_GROUPS: readonly (readonly [string, number])[] = [
@@ -68,4 +68,50 @@ export function sliceLine(line: TextLine, startIndex: number, endIndex = line.te
   const slicedText = text.slice(startIndex, endIndex);
   const left = frame.left + pixelsPerEm * estimateTextWidth(text.slice(0, startIndex));
   return { text: slicedText, frame: { ...frame, left, width: pixelsPerEm * estimateTextWidth(slicedText) } };
+}
+
+const LINE_BOX_EXTENT = { ascent: 0.79, descent: 0.21 };
+
+/** Returns the extent of a frame that lies between the ink of `text` (0) and its font's line box (1). */
+function interpolateExtent(text: string, looseness: number) {
+  const ink = estimateTextExtent(text);
+  const ascent = ink.ascent + looseness * (LINE_BOX_EXTENT.ascent - ink.ascent);
+  return { ink, ascent, height: ascent + ink.descent + looseness * (LINE_BOX_EXTENT.descent - ink.descent) };
+}
+
+/**
+ * Recognizers differ in how closely a frame follows the ink. Finds the looseness and padding under which
+ * heights agree best with widths, and returns the lines with the frames of their ink.
+ */
+export function tightenFrames(lines: readonly TextLine[]): TextLine[] {
+  const samples = lines.filter(({ text }) => text.length > 4 && !/ [$£€₹]/.test(text));
+  const widthSizes = samples.map(({ text, frame }) => frame.width / estimateTextWidth(text));
+  const { looseness, padding } = [0, 0.5, 1]
+    .map((looseness) => {
+      const ratios = samples.map(
+        ({ text, frame }, index) =>
+          frame.height / interpolateExtent(text, looseness).height / (widthSizes[index] ?? 1),
+      );
+      const padding = calculateMedian(ratios) || 1;
+      const deviation = ratios.reduce(
+        (sum, ratio) => sum + Math.min(0.3, Math.abs(Math.log(ratio / padding))),
+        0,
+      );
+      return { looseness, padding, deviation };
+    })
+    .reduce((best, fit) => (fit.deviation < best.deviation - 1e-6 ? fit : best));
+
+  return lines.map(({ text, frame }) => {
+    const { ink, ascent, height } = interpolateExtent(text, looseness);
+    const fontSize = frame.height / height / Math.max(1, Math.min(1.6, padding));
+    const baseline = frame.top + (frame.height - height * fontSize) / 2 + ascent * fontSize;
+    return {
+      text,
+      frame: {
+        ...frame,
+        top: baseline - ink.ascent * fontSize,
+        height: (ink.ascent + ink.descent) * fontSize,
+      },
+    };
+  });
 }

@@ -15,7 +15,7 @@ const MIN_CERTAIN_SCORE = 1.5;
 /** Phrases that introduce the restaurant. Group 1 is the name, or is empty when the name is on the next row. */
 const INTRODUCTION_PATTERNS = [
   /\b(?:order(?:ed|ing)?|cart|basket|bag|receipt|items?|delivery|delivered|pick(?:ed)? ?up|collect(?:ion)?|food|meal|confirmation)(?: #?\d\S*| for \S+(?: \S+)?)? from\b:? ?(.*)/i,
-  /\b(?:your (?:order|receipt) (?:at|with)|your receipt for|(?:ordering|dining|order) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
+  /\b(?:(?:^(?:your )?|for your )order (?:at|with)|(?:your |^)receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
   /^(?:from|restaurant|store|merchant|vendor|sold by)(?: name)?(?:: ?(.*)|$)/i,
   /^from (.+)/i,
   /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,

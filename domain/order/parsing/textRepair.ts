@@ -44,6 +44,7 @@ const GLYPH_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/([a-z]{2})\|/g, '$1l'],
   [/\b(Bow|Rol|Gril|Smal|Mea|Specia)[!\]I]/g, '$1l'],
   [/(^|[ /(])[l|](?=(?:ce|tal|nd|sl|mp|ri|dl)[a-z]*\b)/g, '$1I'],
+  [/([a-z]{3})l(ced?|talian)\b/g, '$1 I$2'],
 ];
 
 export const repairGlyphs = (name: string): string =>
