@@ -47,7 +47,7 @@ easy:
         Heat the oven to 425°F. Toss {1 lb frozen-popcorn-chicken} with {2 tsp vegetable-oil} and spread it in one layer on a sheet pan. Bake 15–18 minutes, turning once, until very crisp and 165°F inside.
     - minutes: 4
       text: >-
-        Meanwhile, cut {2 stalk celery} into sticks. Microwave <easySauce> in a large bowl for 30 seconds, until warm and runny, then stir.
+        Meanwhile, cut {2 stalk celery} into sticks. Microwave <easySauce> in a large bowl for 30 seconds at a time, until warm and runny, then stir.
     - minutes: 2
       text: >-
         Toss the hot chicken with the <coating>. Serve right away with the celery and {1/4 cup ranch-dressing}.
@@ -72,7 +72,7 @@ scratch:
         Whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1 tsp paprika}, {1/2 tsp garlic-powder}, {1/2 tsp baking-powder} and {1/4 tsp salt}. Drop in the wet chicken a few pieces at a time, squeeze the flour onto them and set them on a plate.
     - minutes: 8
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/3 cup vegetable-oil}. Heat it over medium-high heat to 360°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/3 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 360°F on a thermometer.
     - minutes: 12
       text: >-
         Fry about 10 pieces at a time at 350°F for 4–5 minutes, stirring once, until deep golden and 165°F inside. Drain on a rack, and let the oil reheat between batches.

@@ -5,16 +5,16 @@ servings: 2
 
 fragments:
   eggs: >-
-    Beat {3 egg} with {1/8 tsp salt}. Melt {2 tsp butter} in the skillet over medium-low heat. Pour in a thin layer of egg, in batches if needed, cover and cook 2–3 minutes, until set on top. Cut a piece for each biscuit and fold it to fit.
+    Beat {3 egg} with {1/8 tsp salt}. Melt {2 tsp butter} in a nonstick skillet over medium-low heat. Pour in a thin layer of egg, in batches if needed, cover and cook 2–3 minutes, until set on top. Cut a piece for each biscuit and fold it to fit.
   build: >-
-    Split each warm biscuit. Fill with the <meat>, the hot egg and {2 slice american-cheese}, and wait 1 minute for the cheese to soften.
+    Split each warm biscuit. Fill with <meat> the hot egg and {2 slice american-cheese}, divided evenly, and wait 1 minute for the cheese to soften.
 
 variants:
   sausage:
     title: Sausage, Egg and Cheese Biscuit
     aliases: [Sausage Egg Biscuit]
     fragments:
-      meat: sausage
+      meat: the sausage,
       easyMeat: >-
         brown {2 sausage-patty} in a nonstick skillet over medium heat for 2–3 minutes per side, until hot in the center
       cookMeat: >-
@@ -23,11 +23,23 @@ variants:
     title: Bacon, Egg and Cheese Biscuit
     aliases: [Bacon Egg Biscuit]
     fragments:
-      meat: bacon
+      meat: the bacon,
       easyMeat: >-
         cook {4 slice precooked-bacon} in a nonstick skillet over medium heat for 1 minute per side, until crisp
       cookMeat: >-
         halve {4 slice bacon} crosswise and cook in a nonstick skillet over medium heat for 8–10 minutes, turning twice, until crisp
+  ham:
+    title: Ham, Egg and Cheese Biscuit
+    aliases: [Ham Egg Biscuit]
+    fragments:
+      meat: the ham,
+      easyMeat: <cookMeat>
+      cookMeat: >-
+        fold {4 slice deli-ham} in half and sear in a nonstick skillet over medium heat for 1 minute per side, until browned at the edges
+  egg-and-cheese:
+    title: Egg and Cheese Biscuit
+    keywords: [egg and cheese]
+    fragments: { meat: '' }
 
 easy:
   totalMinutes: 25
@@ -36,7 +48,8 @@ easy:
     - minutes: 23
       text: >-
         Heat the oven to 350°F. Bake {2 biscuit-dough} on a sheet pan for 13–17 minutes, until tall and golden brown.
-    - minutes: 6
+    - except: [egg-and-cheese]
+      minutes: 6
       text: Meanwhile, <easyMeat>. Move to a plate and wipe out the skillet.
     - minutes: 5
       text: <eggs>
@@ -54,10 +67,11 @@ scratch:
         Heat the oven to 425°F. Whisk {1 cup flour}, {2 tsp baking-powder}, {1 tsp sugar} and {1/4 tsp salt}. Coarsely grate in {4 tbsp butter|very cold butter} and toss to coat. Stir in {6 tbsp buttermilk|cold buttermilk} just until shaggy, adding a splash more if dry flour remains.
     - minutes: 7
       text: >-
-        On a counter dusted with {1 tbsp flour}, pat the dough flat and fold it in half. Do this 4 times to build layers. Pat it ¾ inch thick and shape it into {2 ~square}, trimming the edges with a sharp knife so that they rise.
+        On a counter dusted with {1 tbsp flour}, pat the dough flat and fold it in half. Do this 4 times to build layers. Pat it ¾ inch thick and shape it into {2 ~square}, trimming the edges with a sharp knife for a taller rise.
     - minutes: 18
       text: Bake on a parchment-lined sheet pan at 425°F for 15–18 minutes, until risen and golden brown.
     - section: Cook the filling
+      except: [egg-and-cheese]
       minutes: 12
       text: Meanwhile, <cookMeat>. Drain on paper towels and wipe out the skillet.
     - minutes: 5

@@ -1,8 +1,11 @@
 title: Breakfast Sandwich
-aliases: [Egg and Cheese Sandwich, Egg and Cheese Muffin]
 impliedWords: [egg, cheese, English muffin, toasted]
 dishCategory: breakfast-sandwich
 servings: 2
+
+fragments:
+  meatMinutes: 10
+  addMeat: Add the <meat>.
 
 variants:
   bacon:
@@ -35,9 +38,12 @@ variants:
       prepareMeat: Cut {4 oz ham} into thin slices that fit a muffin and brush them with {2 tsp honey}.
       cookMeat: >-
         Sear the ham in a nonstick skillet over medium heat for 1–2 minutes per side, until glazed and browned at the edges. Move to a plate and wipe out the skillet.
-
-fragments:
-  meatMinutes: 10
+  egg-and-cheese:
+    title: Egg and Cheese Sandwich
+    aliases: [Egg and Cheese Muffin]
+    keywords: [egg and cheese]
+    scratch: { totalMinutes: 15, activeMinutes: 15 }
+    fragments: { easyMeat: '', prepareMeat: '', cookMeat: '', addMeat: '' }
 
 easy:
   totalMinutes: 12
@@ -48,10 +54,10 @@ easy:
         Split {2 english-muffin} and toast in a toaster for 2–3 minutes, until golden. <easyMeat>
     - minutes: 5
       text: >-
-        Melt {2 tsp butter} in a nonstick skillet over medium heat. Crack in {2 egg}, break each yolk and sprinkle with {1/8 tsp salt}. Cook 2 minutes, until nearly set. Flip, top with {2 slice american-cheese} and cover for 1 minute, until the egg is firm.
+        Melt {2 tsp butter} in a nonstick skillet over medium heat. Crack in {2 egg}, up to 4 at a time. Break each yolk and sprinkle with {1/8 tsp salt}. Cook 2 minutes, until nearly set. Flip, top with {2 slice american-cheese} and cover for 1 minute, until the egg is firm.
     - minutes: 2
       text: >-
-        Spread {4 tsp chipotle-mayo} over the toasted sides. Fill each muffin with an egg and its share of the <meat>.
+        Spread {4 tsp chipotle-mayo} over the toasted sides. Fill each muffin with an egg. <addMeat>
 
 scratch:
   totalMinutes: 28
@@ -69,10 +75,10 @@ scratch:
     - section: Cook the eggs and build
       minutes: 3
       text: >-
-        Split {2 english-muffin} and spread with {2 tsp butter}. Toast cut side down in the skillet over medium heat for 2 minutes, until golden. Set aside.
+        Split {2 english-muffin} and spread with {2 tsp butter}. Toast cut side down in a nonstick skillet over medium heat for 2 minutes, until golden. Set aside.
     - minutes: 5
       text: >-
         Beat {4 egg} with {1/4 tsp salt}. Melt {2 tsp butter} in the skillet over medium-low heat. Pour in a thin layer of egg, in batches if needed, and cook 2–3 minutes, lifting the edges so that wet egg runs underneath, until set. Cut a piece for each sandwich and fold it to fit.
     - minutes: 3
       text: >-
-        Coat the toasted sides with the spread. Fill with the hot egg, {2 slice american-cheese} and the <meat>. Wrap each sandwich in foil for 2 minutes to melt the cheese.
+        Coat the toasted sides with the spread. Fill with the hot egg and {2 slice american-cheese}. <addMeat> Wrap each sandwich in foil for 2 minutes to melt the cheese.

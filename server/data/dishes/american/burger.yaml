@@ -40,6 +40,17 @@ variants:
       thickness: ⅓ inch
       searTime: 2 minutes
       stack: two patties
+  double-bacon:
+    title: Double Bacon Cheeseburger
+    keywords: [double bacon cheese, double bacon]
+    easy: { totalMinutes: 28, activeMinutes: 28 }
+    scratch: { totalMinutes: 45, activeMinutes: 45 }
+    fragments:
+      frozenPatties: '{4 frozen-beef-patty}'
+      beef: '{1 lb ground-chuck} into {4 ~ball}'
+      thickness: ⅓ inch
+      searTime: 2 minutes
+      stack: two patties and its share of the bacon
   double-plain:
     title: Double Hamburger
     keywords: [double, double meat]
@@ -69,7 +80,7 @@ easy:
     - minutes: 3
       text: >-
         Spread {2 tsp butter} on the cut sides of {2 hamburger-bun}. Toast cut side down in a large skillet over medium heat for 1–2 minutes, until golden. Set aside.
-    - only: [bacon-cheese]
+    - only: [bacon-cheese, double-bacon]
       minutes: 2
       text: >-
         Microwave {4 slice precooked-bacon} on a paper towel for 30–40 seconds, until sizzling. It crisps as it cools.
@@ -98,8 +109,8 @@ scratch:
     - section: Prepare the toppings
       minutes: 5
       text: >-
-        Thinly slice {1/2 tomato} and {1/4 red-onion}. Rinse the onion in cold water to soften its bite. Wash and dry {2 leaf leaf-lettuce}.
-    - only: [bacon-cheese]
+        Thinly slice {1/2 tomato} and {1/4 red-onion}. Rinse the onion in cold water to soften its bite. Wash and dry {2 leaf leaf-lettuce|lettuce}.
+    - only: [bacon-cheese, double-bacon]
       minutes: 10
       text: >-
         Lay {4 slice bacon} in a cold, heavy skillet. Cook over medium heat for 8–10 minutes, turning twice, until crisp. Drain on paper towels and pour off the fat.

@@ -1,6 +1,6 @@
 title: Caesar Salad
 aliases: [Side Caesar, Classic Caesar, Cesar Salad, Ceasar Salad]
-impliedWords: [romaine, Parmesan, croutons, dressing]
+impliedWords: [chopped, romaine, Parmesan, croutons, dressing]
 dishCategory: salad
 servings: 2
 
@@ -16,7 +16,7 @@ variants:
     scratch: { totalMinutes: 25, activeMinutes: 25 }
   chicken:
     title: Chicken Caesar Salad
-    aliases: [Grilled Chicken Caesar]
+    aliases: [Chicken Caesar]
     impliedWords: [grilled]
     scratch: { totalMinutes: 40, activeMinutes: 38 }
     fragments:
@@ -31,7 +31,7 @@ variants:
     fragments:
       topping: the shrimp,
       easyProtein: >-
-        Pat {8 oz cooked-shrimp}, thawed, very dry and pull off the tails. Sear in {2 tsp olive-oil} in a skillet over medium-high heat for 30–45 seconds per side, until just hot.
+        Thaw {8 oz cooked-shrimp} under cold water if frozen. Pull off the tails and pat very dry. Sear in {2 tsp olive-oil} in a skillet over medium-high heat for 30–45 seconds per side, until just hot.
       cookProtein: >-
         Peel, devein and dry {10 oz shrimp}. Toss with {2 tsp olive-oil}, {1/4 tsp salt} and {1/4 tsp garlic-powder}. Cook in one layer in the skillet over medium-high heat for 1–2 minutes per side, until pink and opaque.
 

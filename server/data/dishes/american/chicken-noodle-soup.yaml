@@ -9,7 +9,7 @@ easy:
   steps:
     - minutes: 6
       text: >-
-        Melt {2 tbsp butter} in a large pot over medium-high heat. Add {12 oz frozen-mirepoix} and cook 5 minutes, until thawed and the pot is nearly dry.
+        Melt {2 tbsp butter} in a pot over medium-high heat. Add {12 oz frozen-mirepoix} and cook 5 minutes, until thawed and the pot is nearly dry.
     - minutes: 11
       text: >-
         Add {8 cup chicken-broth}, {1/2 tsp dried-thyme}, {1/2 tsp garlic-powder} and {1/4 tsp black-pepper}. Cover, bring to a boil and simmer 3 minutes, until the vegetables are nearly tender.
@@ -27,13 +27,13 @@ scratch:
     - section: Make the broth
       minutes: 10
       text: >-
-        Heat {2 tsp vegetable-oil} in a large pot over medium-high heat. Brown {2 lb bone-in-chicken-thighs} skin side down, in batches if needed, for 7–8 minutes, until golden. Spoon off most of the fat.
+        Heat {2 tsp vegetable-oil} over medium-high heat in a deep pot that fits the chicken snugly. Brown {2 lb bone-in-chicken-thighs} skin side down, in batches if needed, for 7–8 minutes, until golden. Spoon off most of the fat.
     - minutes: 40
       text: >-
-        Add {10 cup water}, {1 onion}, quartered, {4 clove garlic}, smashed, {2 bay-leaf} and {2 tsp salt}. Bring to a boil and skim off the foam. Simmer, partly covered, over low heat for 25–30 minutes, until the chicken is tender and at least 175°F.
+        Add {10 cup water}, {1 onion} in chunks, {4 clove garlic}, smashed, {2 bay-leaf} and {2 tsp salt}. Bring to a boil and skim off the foam. Simmer, partly covered, over low heat for 25–30 minutes, until the chicken is tender and at least 175°F.
     - minutes: 42
       text: >-
-        Lift out the chicken and cool it 10 minutes. Shred the meat and refrigerate it. Return the skin and bones to the pot and simmer 30 minutes more, until the broth tastes rich. Strain it into a large bowl, skim off most of the fat and wipe out the pot.
+        Lift out the chicken and cool it 10 minutes. Shred the meat and refrigerate it. Return the skin and bones to the pot and simmer 30 minutes more, until the broth tastes rich, adding water to keep them covered. Strain it into a large bowl, skim off most of the fat and wipe out the pot.
     - section: Finish the soup
       minutes: 6
       text: While the bones simmer, chop {1/2 onion} and slice {3 carrot} and {3 stalk celery} ¼ inch thick.

@@ -1,5 +1,5 @@
 title: Chicken Nuggets
-aliases: [Nuggets, McNuggets, Popcorn Chicken, Fried Chicken Bites]
+aliases: [Nuggets, McNuggets, Chick-fil-A Nuggets, Popcorn Chicken, Fried Chicken Bites]
 impliedWords: [crispy, fried, breaded, white meat, honey mustard]
 dishCategory: fried-bites
 servings: 2
@@ -39,7 +39,7 @@ scratch:
         Lift the chicken from the marinade a handful at a time and toss it in the flour, separating the pieces and pressing the coating on. Shake in a sieve to remove the excess.
     - minutes: 8
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 360°F on a thermometer.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 360°F on a thermometer.
     - minutes: 10
       text: >-
         Fry about 12 nuggets at a time at 350°F for 3–4 minutes, turning once, until golden brown and 165°F inside. Drain on paper towels, and let the oil reheat between batches. Serve with the honey mustard.

@@ -1,5 +1,5 @@
 title: Chicken Tenders
-aliases: [Tenders, Chicken Strips, Chicken Fingers, Chicken Tendies]
+aliases: [Tenders, Tender Strips, Chicken Strips, Chicken Fingers, Chicken Tendies]
 impliedWords: [crispy, fried, breaded, buttermilk, Southern, golden, dipping sauce]
 dishCategory: fried-bites
 servings: 2
@@ -53,7 +53,7 @@ scratch:
         Bury the tenders in the flour one at a time and press firmly. Shake off the excess and lay them on a plate.
     - minutes: 8
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/3 cup vegetable-oil}. Heat it over medium-high heat to 360°F on a thermometer.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/3 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 360°F on a thermometer.
     - minutes: 12
       text: >-
         Fry 4 tenders at a time at about 350°F for 5–6 minutes, turning once, until deep golden and 165°F inside. Drain on a rack, and let the oil reheat between batches. Serve with the sauce.

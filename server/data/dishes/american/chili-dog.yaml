@@ -13,13 +13,13 @@ easy:
         Stir {10 oz hot-dog-chili} with {1/2 tsp chili-powder} in a saucepan. Simmer over medium-low heat for 5–6 minutes, until thick enough to mound on a spoon.
     - minutes: 7
       text: >-
-        Meanwhile, cook {4 hot-dog} in a dry skillet over medium heat for 5–7 minutes, rolling them often, until blistered and steaming hot.
+        Meanwhile, cook {4 hot-dog} in a dry skillet over medium heat, in batches if needed, for 5–7 minutes, rolling them often, until blistered and steaming hot.
     - minutes: 4
       text: >-
         Finely chop {1/4 white-onion} and grate {2 oz cheddar}. Wrap {4 hot-dog-bun} in a damp paper towel, up to 4 at a time, and microwave 20 seconds, until soft and warm.
     - minutes: 2
       text: >-
-        Put a hot dog in each bun. Stripe with {4 tsp yellow-mustard}, then top with the chili, cheese and onion.
+        Put a hot dog in each bun. Stripe with {4 tsp yellow-mustard} in all, then top with the chili, cheese and onion.
 
 scratch:
   totalMinutes: 45
@@ -41,7 +41,7 @@ scratch:
     - section: Cook the hot dogs
       minutes: 9
       text: >-
-        Near the end, melt {2 tsp butter} in a large skillet over medium heat. Cook {4 hot-dog} for 5–7 minutes, rolling them often, until blistered and steaming hot. Lift them out and toast {4 hot-dog-bun}, opened flat, for 1 minute.
+        Near the end, melt {2 tsp butter} in a large skillet over medium heat. Cook {4 hot-dog}, in batches if needed, for 5–7 minutes, rolling them often, until blistered and steaming hot. Lift them out and toast {4 hot-dog-bun}, opened flat, for 1 minute.
     - minutes: 4
       text: >-
-        Finely grate {2 oz cheddar}. Put a hot dog in each bun and stripe with {4 tsp yellow-mustard}. Top with the chili, the cheese and the raw onion.
+        Finely grate {2 oz cheddar}. Put a hot dog in each bun and stripe with {4 tsp yellow-mustard} in all. Top with the chili, the cheese and the raw onion.

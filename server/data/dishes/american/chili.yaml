@@ -10,7 +10,7 @@ easy:
   steps:
     - minutes: 10
       text: >-
-        Cook {1 lb ground-beef} and {1 cup frozen-chopped-onion} in a large pot over medium-high heat for 8–9 minutes, breaking up the meat, until browned and 160°F. Spoon off most of the fat.
+        Cook {1 lb ground-beef} and {1 cup frozen-chopped-onion} in a pot over medium-high heat for 8–9 minutes, breaking up the meat, until browned and 160°F. Spoon off most of the fat.
     - minutes: 2
       text: >-
         Stir in {1/4 cup chili-seasoning} for 30 seconds, then add {15 oz chili-beans} with their sauce, {14 oz fire-roasted-tomatoes}, {8 oz tomato-sauce} and {1/2 cup water}.
@@ -30,14 +30,14 @@ scratch:
         Chop {1 onion} and {1 green-bell-pepper}. Mince {4 clove garlic} and {1 jalapeno}, seeds removed.
     - minutes: 10
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large, heavy pot over medium-high heat. Press in {1 1/4 lb ground-chuck}, in batches if needed, and sear 4 minutes without stirring. Break it up and cook 4 minutes more, until well browned and 160°F. Spoon off most of the fat.
+        Heat {1 tbsp vegetable-oil} in a heavy pot over medium-high heat. Press in {1 1/4 lb ground-chuck}, in batches if needed, and sear 4 minutes without stirring. Break it up and cook 4 minutes more, until well browned and 160°F. Spoon off most of the fat.
     - minutes: 8
       text: >-
         Add the chopped vegetables and cook over medium heat for 5–6 minutes, until soft. Add {2 tbsp tomato-paste}, {3 tbsp chili-powder}, {2 tsp ground-cumin}, {1 tsp smoked-paprika}, {1 tsp dried-oregano} and {1 tsp salt}. Stir 1 minute, until fragrant.
     - section: Simmer the chili
       minutes: 45
       text: >-
-        Add {14 oz crushed-tomatoes} and {2 cup beef-broth}, scraping the bottom clean, and bring to a boil. Simmer, partly covered, over low heat for 40 minutes, stirring every 10 minutes, until the meat is tender.
+        Add {14 oz crushed-tomatoes} and {2 cup beef-broth}, scraping the bottom clean, and bring to a boil. Simmer, partly covered, over low heat for 40 minutes, stirring every 10 minutes, until the meat is tender. Add water as needed to keep it barely covered.
     - minutes: 20
       text: >-
         Rinse {15 oz kidney-beans} and add them. Simmer uncovered over low heat for 15–20 minutes, until a spoon leaves a trail. Add a splash of water if it gets too thick.

@@ -13,7 +13,7 @@ easy:
         Toast {6 slice white-bread} in a toaster for about 2 minutes, until golden. Spread {1/4 cup mayonnaise} over one side of the slices.
     - minutes: 3
       text: >-
-        Meanwhile, microwave {6 slice precooked-bacon} on a paper towel for 40–50 seconds, until sizzling. Thinly slice {1 tomato}, and wash and dry {4 leaf leaf-lettuce}.
+        Meanwhile, microwave {6 slice precooked-bacon} on a paper towel for 40–50 seconds, until sizzling. Thinly slice {1 tomato}, and wash and dry {4 leaf leaf-lettuce|lettuce}.
     - minutes: 3
       text: >-
         Lay out a third of the toast, spread side up. Fold {4 oz deli-turkey} and {3 oz deli-ham} over it and add {2 slice cheddar}. Give each sandwich a second slice of toast, then the lettuce, tomato and bacon. Close with the rest of the toast, spread side down.
@@ -36,7 +36,7 @@ scratch:
     - section: Build the sandwiches
       minutes: 4
       text: >-
-        Thinly slice {1 tomato}, lay it on a paper towel and sprinkle with {1/8 tsp salt} and {1/8 tsp black-pepper}. Wash and dry {4 leaf leaf-lettuce}.
+        Thinly slice {1 tomato}, lay it on a paper towel and sprinkle with {1/8 tsp salt} and {1/8 tsp black-pepper}. Wash and dry {4 leaf leaf-lettuce|lettuce}.
     - minutes: 6
       text: >-
         Toast {6 slice white-bread} in a toaster for about 2 minutes, until golden. Cool it on a rack so it stays crisp, then coat one side of each slice with the spread.

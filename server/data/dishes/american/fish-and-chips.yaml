@@ -1,5 +1,5 @@
 title: Fish and Chips
-aliases: [Fish and Fries, Cod and Chips]
+aliases: [Cod and Chips]
 impliedWords: [beer, battered, fried, crispy, cod, tartar sauce, English, British, pub]
 dishCategory: fish-and-chips
 servings: 2
@@ -33,7 +33,7 @@ scratch:
     - section: Start the chips
       minutes: 22
       text: >-
-        Pour oil 2 inches deep into a Dutch oven, filling it no more than halfway; frying uses up only about {1/2 cup vegetable-oil}. Heat it over medium-high heat to 325°F on a thermometer. Fry the potatoes in batches for 6 minutes, until tender but still pale. Drain on paper towels. Set the oven to 200°F.
+        Pour oil 2 inches deep into a Dutch oven, filling it no more than halfway (the list counts only the {1/2 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 325°F on a thermometer. Fry the potatoes in batches for 6 minutes, until tender but still pale. Drain on paper towels. Set the oven to 200°F.
     - section: Batter and fry the fish
       minutes: 4
       text: >-
@@ -43,7 +43,7 @@ scratch:
         Whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1 tsp baking-powder} and {1/2 tsp salt}. Stir in {3/4 cup beer|cold lager beer} just until mixed. The batter should coat a finger and drip slowly; thin it with a splash more if needed.
     - minutes: 14
       text: >-
-        Bring the oil to 365°F. Dip the fish in the batter and lower it in slowly with tongs, 2 pieces at a time. Fry 5–6 minutes, turning once, until deep golden and 145°F inside. Keep it on a rack in the oven.
+        Bring the oil to 365°F. Dip the fish in the batter and lower it in slowly with tongs, 2 pieces at a time. Fry 5–6 minutes, turning once, until deep golden and 145°F inside. Keep it in the oven on a rack set over a pan.
     - section: Finish the chips
       minutes: 7
       text: >-

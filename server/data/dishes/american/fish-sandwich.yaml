@@ -29,7 +29,7 @@ scratch:
     - section: Bread the fish
       minutes: 4
       text: >-
-        Cut {10 oz cod} into {2 ~piece} a little wider than a bun and no more than ¾ inch thick. Pat very dry and sprinkle with {1/2 tsp old-bay} and {1/4 tsp salt}.
+        Cut {10 oz cod} into one piece per sandwich, a little wider than a bun and no more than ¾ inch thick. Pat very dry and sprinkle with {1/2 tsp old-bay} and {1/4 tsp salt}.
     - minutes: 7
       text: >-
         Put {1/4 cup flour} on a plate, beat {1 egg} in a shallow bowl and put {3/4 cup panko} on another plate. Coat the fish in flour, then egg, then panko, pressing the crumbs on.
@@ -39,7 +39,7 @@ scratch:
         Spread {2 tsp butter} on the cut sides of {2 hamburger-bun}. Toast cut side down in a deep, heavy skillet over medium heat for 1–2 minutes, until golden. Set aside and wipe out the skillet.
     - minutes: 12
       text: >-
-        Pour oil ½ inch deep into the skillet; frying uses up only about {3 tbsp vegetable-oil}. Heat it over medium-high heat to 350°F, when a crumb sizzles at once. Fry the fish, without crowding, for 2–3 minutes per side, until golden and 145°F inside. Move to a rack and top right away with {2 slice american-cheese}.
+        Pour oil ½ inch deep into the skillet (the list counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F, when a crumb sizzles at once. Fry the fish, without crowding, for 2–3 minutes per side, until golden and 145°F inside. Move to a rack and top right away with {2 slice american-cheese}.
     - minutes: 3
       text: >-
         Shred {2 leaf iceberg-lettuce}. Spread the tartar sauce inside each bun and fill with the fish and lettuce.

@@ -25,7 +25,7 @@ scratch:
     - section: Dry the bread
       minutes: 16
       text: >-
-        Heat the oven to 300°F. Bake {6 slice brioche-bread} on a rack set in a sheet pan for 8–10 minutes, until dry to the touch but not browned, so that it soaks without falling apart. Lower the oven to 200°F.
+        Heat the oven to 300°F. Bake {6 slice brioche-bread} on a rack set in a sheet pan for 8–10 minutes, until dry to the touch but not browned, so that it soaks without falling apart. Take it out to cool and lower the oven to 200°F.
     - section: Make the custard
       minutes: 4
       text: >-

@@ -1,5 +1,5 @@
 title: Fried Catfish
-aliases: [Catfish Basket, Southern Fried Fish, Fried Fish Basket]
+aliases: [Catfish Basket, Catfish Strips, Cornmeal Crusted Catfish]
 impliedWords: [Southern, crispy, cornmeal, crusted, breaded, fillet, filet, strips, tartar sauce]
 dishCategory: fish-and-chips
 servings: 2
@@ -7,7 +7,7 @@ servings: 2
 fragments:
   cutFish: Halve {1 lb catfish|catfish fillets} lengthwise and pat dry.
   heatOil: >-
-    Pour oil ½ inch deep into a deep, heavy skillet; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F, when a pinch of the coating sizzles at once.
+    Pour oil ½ inch deep into a deep, heavy skillet (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F, when a pinch of the coating sizzles at once.
   fry: >-
     Lay in the fish away from you, about 3 pieces at a time. Fry at 350°F for 3 minutes per side, until golden, flaky and 145°F inside. Drain on a rack, and let the oil reheat between batches.
 

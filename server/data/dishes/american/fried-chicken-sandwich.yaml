@@ -47,13 +47,13 @@ easy:
         <easyGlaze> Spread <easySauce> over the toasted sides. Layer {8 dill-pickles}, the chicken and {1/2 cup bagged-shredded-lettuce} on the bottoms, then close.
 
 scratch:
-  totalMinutes: 60
-  activeMinutes: 35
+  totalMinutes: 65
+  activeMinutes: 40
   steps:
     - section: Brine the chicken
       minutes: 5
       text: >-
-        Slice {10 oz chicken-breast} horizontally into {2 ~cutlet}. Cover with plastic wrap and pound with a heavy pan to an even ½ inch.
+        Cut {10 oz chicken-breast} into one wide cutlet per sandwich, slicing thick breasts horizontally. Cover with plastic wrap and pound with a heavy pan to an even ½ inch.
     - minutes: 32
       text: >-
         Mix {3/4 cup buttermilk}, {2 tbsp ~of brine from the pickle jar} and {1/2 tsp salt} in a bowl. <brineHeat> Add the chicken and refrigerate 30 minutes, or up to 4 hours.
@@ -64,12 +64,12 @@ scratch:
       text: >-
         Spread {2 tsp butter} on the cut sides of {2 brioche-bun}. Toast cut side down in a skillet over medium heat for 1–2 minutes, until golden.
     - section: Bread and fry
-      minutes: 10
+      minutes: 6
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F on a thermometer, and stay beside it.
-    - minutes: 6
+        Whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1/2 tsp baking-powder}, <flourSpices>, {1/2 tsp garlic-powder}, {1/2 tsp black-pepper} and {1/2 tsp salt}. Rub in {2 tbsp ~of the marinade} to make small clumps. Lift the chicken into the flour and press hard on both sides, until no wet spots show.
+    - minutes: 8
       text: >-
-        Meanwhile, whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1/2 tsp baking-powder}, <flourSpices>, {1/2 tsp garlic-powder}, {1/2 tsp black-pepper} and {1/2 tsp salt}. Rub in {2 tbsp ~of the marinade} to make small clumps. Lift the chicken into the flour and press hard on both sides, until no wet spots show.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a thermometer, and stay beside it.
     - minutes: 10
       text: >-
         Lower in the chicken, 2 pieces at a time at most. Fry at 325–350°F for 3–4 minutes per side, until deep golden and 165°F inside. Drain on a rack for 2 minutes.

@@ -56,10 +56,10 @@ scratch:
     - section: Fry the chicken
       minutes: 10
       text: >-
-        Meanwhile, pour oil 1½ inches deep into a Dutch oven, filling it no more than halfway; frying uses up only about {3/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F on a thermometer. Set the oven to 250°F.
+        Meanwhile, pour oil 1½ inches deep into a Dutch oven, filling it no more than halfway (the list counts only the {3/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a thermometer. Set the oven to 250°F.
     - minutes: 30
       text: >-
-        Lower in up to 4 pieces at a time with tongs, skin side down. Fry 13–15 minutes, turning once and keeping the oil at 300–325°F, until deep golden and 175°F beside the bone. Keep finished pieces on a rack in the oven, and let the oil reheat between batches.
+        Lower in up to 4 pieces at a time with tongs, skin side down. Fry 13–15 minutes, turning once and keeping the oil at 300–325°F, until deep golden and 175°F beside the bone. Keep finished pieces in the oven on a rack set over a pan, and let the oil reheat between batches.
     - minutes: 5
       text: >-
         Sprinkle with {1/4 tsp salt} and rest on the rack for 5 minutes, so that the crust sets and the juices settle.

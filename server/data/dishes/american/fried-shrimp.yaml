@@ -36,7 +36,7 @@ scratch:
     - section: Fry the shrimp
       minutes: 8
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 365°F on a thermometer.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 365°F on a thermometer.
     - minutes: 9
       text: >-
         Fry about 8 shrimp at a time at 350–365°F for 2–3 minutes, turning once, until golden outside and opaque inside. Drain on a rack, and skim out loose crumbs between batches. Serve with the sauce and {1/2 lemon}, cut into wedges.

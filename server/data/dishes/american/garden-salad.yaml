@@ -42,7 +42,7 @@ variants:
       protein: shrimp
       topping: the shrimp,
       easyProtein: >-
-        Pat {8 oz cooked-shrimp}, thawed, very dry and toss with {2 tsp olive-oil} and {1/2 tsp smoked-paprika}. Sear in a skillet over medium-high heat for 30–45 seconds per side, until just hot.
+        Thaw {8 oz cooked-shrimp} under cold water if frozen. Pull off the tails, pat very dry and toss with {2 tsp olive-oil} and {1/2 tsp smoked-paprika}. Sear in a skillet over medium-high heat for 30–45 seconds per side, until just hot.
 
 easy:
   totalMinutes: 13
@@ -81,7 +81,7 @@ scratch:
     - only: [crispy-chicken]
       minutes: 15
       text: >-
-        Pour oil ½ inch deep into the skillet; frying uses up only about {3 tbsp vegetable-oil}. Heat it over medium-high heat to 350°F. Fry the chicken, without crowding, for 3–4 minutes per side, until golden and 165°F inside. Drain on a rack, then slice.
+        Pour oil ½ inch deep into the skillet (the list counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F. Fry the chicken, without crowding, for 3–4 minutes per side, until golden and 165°F inside. Drain on a rack, then slice.
     - only: [shrimp]
       minutes: 12
       text: >-

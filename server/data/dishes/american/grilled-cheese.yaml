@@ -10,7 +10,7 @@ easy:
   steps:
     - minutes: 3
       text: >-
-        Make sandwiches from {4 slice sourdough-bread}, {4 slice american-cheese} and {2 slice cheddar}. Spread {2 tbsp garlic-butter} over the outsides, right to the edges.
+        Lay out {4 slice sourdough-bread}. Put {4 slice american-cheese} and {2 slice cheddar} on half of the slices and close with the rest. Spread {2 tbsp garlic-butter|garlic butter} over the outsides, right to the edges.
     - minutes: 8
       text: >-
         Cook in a covered nonstick skillet over medium-low heat, in batches if needed, for 3–4 minutes, until golden underneath. Flip and cook uncovered for 2–3 minutes, until the cheese oozes.
@@ -24,7 +24,7 @@ scratch:
     - section: Make the garlic butter
       minutes: 5
       text: >-
-        Finely grate {1 clove garlic}. Mash it with {2 tbsp butter|soft butter}, {2 tbsp parmesan|grated Parmesan} and {1/4 tsp dried-parsley}.
+        Mash {2 tbsp butter|soft butter} with {1/4 tsp garlic-powder}, {2 tbsp parmesan|grated Parmesan} and {1/4 tsp dried-parsley}.
     - section: Fill the sandwiches
       minutes: 3
       text: >-

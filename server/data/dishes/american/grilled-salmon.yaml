@@ -1,5 +1,5 @@
 title: Grilled Salmon
-aliases: [Pan-Seared Salmon, Salmon Dinner]
+aliases: [Pan-Seared Salmon]
 impliedWords: [Atlantic, fillet, filet, lemon, garlic, butter, herb, rice, pilaf, broccoli, vegetables]
 dishCategory: salmon
 servings: 2
@@ -16,10 +16,10 @@ easy:
         Heat a nonstick grill pan or skillet over medium-high heat. Cook the salmon skin side up, in batches if needed, for 4 minutes, until browned. Turn, lower the heat to medium and cook 4–5 minutes more, until it flakes and is 145°F inside.
     - minutes: 7
       text: >-
-        Meanwhile, microwave {8 oz frozen-broccoli} in a covered bowl with {1 tbsp water} for 4–5 minutes, or until hot and just tender. Drain. Microwave {1 1/2 cup microwave-rice|ready-cooked white rice} for 90 seconds, until steaming.
+        Meanwhile, microwave {8 oz frozen-broccoli} in a covered bowl with {1 tbsp water} for 2 minutes at a time, until hot and just tender. Drain. Microwave {1 1/2 cup microwave-rice|ready-cooked white rice} for 90 seconds, until steaming.
     - minutes: 2
       text: >-
-        Plate the salmon with the rice and broccoli. Dot everything with {2 tbsp garlic-butter} and serve with {1/2 lemon}, cut into wedges.
+        Plate the salmon with the rice and broccoli. Dot everything with {2 tbsp garlic-butter|garlic butter} and serve with {1/2 lemon}, cut into wedges.
 
 scratch:
   totalMinutes: 40

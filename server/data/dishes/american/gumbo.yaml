@@ -10,7 +10,7 @@ easy:
   steps:
     - minutes: 7
       text: >-
-        Slice {12 oz smoked-sausage}, andouille if you can find it. Brown it in {1 tbsp vegetable-oil} in a large pot over medium-high heat for 4–5 minutes, until dark at the edges.
+        Slice {12 oz smoked-sausage}, andouille if you can find it. Brown it in {1 tbsp vegetable-oil} in a pot over medium-high heat for 4–5 minutes, until dark at the edges.
     - minutes: 6
       text: >-
         Add {12 oz frozen-peppers-and-onions} and {2 tsp cajun-seasoning}. Cook over medium-high heat for 5 minutes, until the pot is nearly dry.
@@ -29,9 +29,9 @@ scratch:
       minutes: 10
       text: >-
         Chop {1 onion}, {1 green-bell-pepper} and {2 stalk celery} and set them beside the stove. Mince {4 clove garlic}. Slice {12 oz smoked-sausage}, andouille if you can find it.
-    - minutes: 12
+    - minutes: 8
       text: >-
-        Sprinkle {1 lb chicken-thighs} with {1/2 tsp salt}. Heat {1 tbsp vegetable-oil} in a Dutch oven over medium-high heat. Brown the chicken for 3 minutes per side, then the sausage for 3 minutes, until well colored. Refrigerate both on a plate, then wash and dry the pot.
+        Heat {2 tsp vegetable-oil} in a heavy pot over medium-high heat. Brown the sausage for 4–5 minutes, until well colored. Move it to a plate, then wash and dry the pot, since stuck bits would burn in the roux.
     - section: Make the roux
       minutes: 25
       text: >-
@@ -42,7 +42,7 @@ scratch:
     - section: Simmer and serve
       minutes: 60
       text: >-
-        Stir in {5 cup chicken-broth} a ladle at a time. Add the chicken, sausage, {6 oz okra}, sliced, and {2 bay-leaf}. Bring to a boil, then simmer uncovered over low heat for 50 minutes, stirring now and then, until the chicken is past 165°F and falls apart.
+        Stir in {5 cup chicken-broth} a ladle at a time. Add the sausage, {1 lb chicken-thighs}, {6 oz okra}, sliced, {2 bay-leaf} and {1/2 tsp salt}. Bring to a boil, then simmer, partly covered, over low heat for 50 minutes, stirring now and then, until the chicken is past 165°F and falls apart. Add water if it gets thicker than a soup.
     - minutes: 25
       text: >-
         Meanwhile, rinse {1 cup white-rice} and bring it to a boil with {1 1/2 cup water} and {1/4 tsp salt}. Cover and cook over low heat for 15 minutes, until the water is absorbed. Rest it 5 minutes off the heat.

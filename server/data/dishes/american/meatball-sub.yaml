@@ -13,7 +13,7 @@ easy:
         Put {10 oz frozen-meatballs}, {1 1/4 cup marinara-sauce} and {1/4 cup water} in a saucepan. Cover and simmer over medium-low heat for 15–18 minutes, stirring now and then, until the meatballs are 165°F in the center.
     - minutes: 4
       text: >-
-        Meanwhile, split {2 hoagie-roll}, leaving a hinge, and spread with {1 tbsp garlic-butter}. Broil open on a foil-lined sheet pan, 6 inches from the heat, for 1–2 minutes, until golden.
+        Meanwhile, split {2 hoagie-roll}, leaving a hinge, and spread with {1 tbsp garlic-butter|garlic butter}. Broil open on a foil-lined sheet pan, 6 inches from the heat, for 1–2 minutes, until golden.
     - minutes: 5
       text: >-
         Fill with the meatballs and a little sauce, then cover with {4 slice provolone} and {2 tbsp parmesan|grated Parmesan}. Broil 1–2 minutes, watching closely, until bubbling. Serve the rest of the sauce for dipping.
@@ -45,4 +45,4 @@ scratch:
         Split {2 hoagie-roll}, leaving a hinge, and brush with {2 tsp olive-oil}. Broil open on a foil-lined sheet pan, 6 inches from the heat, for 1–2 minutes, until golden. Rub the toasted sides with {1 clove garlic}.
     - minutes: 5
       text: >-
-        Fill each roll with 4 meatballs and a little sauce. Cover with {4 slice provolone} and {1 tbsp parmesan|grated Parmesan}. Broil 1–2 minutes, watching closely, until bubbling. Serve the rest of the sauce for dipping.
+        Fill each roll with 4 meatballs and a little sauce. Divide {4 slice provolone} and {1 tbsp parmesan|grated Parmesan} over the top. Broil 1–2 minutes, watching closely, until bubbling. Serve the rest of the sauce for dipping.

@@ -10,7 +10,7 @@ fragments:
   cookEggs: >-
     For each omelet, melt 2 teaspoons of the butter in a 10-inch nonstick skillet over medium heat and pour in about ⅔ cup of egg. Cook 2 minutes, pulling the edges toward the middle and tilting the pan, until no liquid runs.
   fold: >-
-    Scatter a share of <toppings> over one half. Cover and cook over low heat for 1 minute, until the top is set. Fold, slide onto a plate and serve with the potatoes.
+    Scatter a share of <toppings> over one half. Cover and cook over low heat for 1 minute, until the top is set. Fold each omelet and slide it onto a plate before you start another. Serve with the potatoes.
 
 variants:
   cheese:

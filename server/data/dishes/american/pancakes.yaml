@@ -15,7 +15,7 @@ variants:
   blueberry:
     title: Blueberry Pancakes
     fragments:
-      addIn: Dot the tops with blueberries, using {3/4 cup blueberries} in all.
+      addIn: Dot the tops with fruit, using {3/4 cup blueberries} in all.
   chocolate-chip:
     title: Chocolate Chip Pancakes
     keywords: [chocolate chip]
@@ -44,10 +44,10 @@ scratch:
     - section: Make the batter
       minutes: 4
       text: >-
-        In a large bowl, whisk {1 1/3 cup flour}, {2 tbsp sugar}, {1 1/2 tsp baking-powder}, {1/2 tsp baking-soda} and {1/2 tsp salt}.
+        In a large bowl, whisk {1 1/2 cup flour}, {2 tbsp sugar}, {1 1/2 tsp baking-powder}, {1/2 tsp baking-soda} and {1/2 tsp salt}.
     - minutes: 4
       text: >-
-        In another bowl, whisk {1 1/4 cup buttermilk}, {1 egg}, {1 tsp vanilla-extract} and {2 tbsp butter|melted butter}.
+        In another bowl, whisk {1 1/4 cup buttermilk}, {2 egg}, {1 tsp vanilla-extract} and {2 tbsp butter|melted butter}.
     - minutes: 11
       text: >-
         Fold the wet mixture into the dry just until no flour shows; lumps are good. Rest the batter 10 minutes and do not stir it again.

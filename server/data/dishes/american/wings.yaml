@@ -14,7 +14,7 @@ variants:
     keywords: [buffalo, hot, spicy]
     fragments:
       easySauce: >-
-        Microwave {1/3 cup buffalo-sauce} with {1 tbsp butter} in a large bowl for 30–45 seconds, until the butter melts. Whisk smooth.
+        Microwave {1/3 cup buffalo-sauce} with {1 tbsp butter} in a large bowl for 30 seconds at a time, until the butter melts. Whisk smooth.
       makeSauce: >-
         Warm {1/3 cup hot-sauce}, {1 tsp honey} and {1/4 tsp garlic-powder} in a saucepan over low heat for 2 minutes, until steaming. Off the heat, whisk in {3 tbsp butter|cold butter} a piece at a time, until glossy.
   barbecue:
@@ -22,7 +22,7 @@ variants:
     impliedWords: [honey, sweet, smoky]
     fragments:
       easySauce: >-
-        Microwave {1/2 cup bbq-sauce} with {1 tbsp honey} and {1 tsp apple-cider-vinegar} in a large bowl for 30–45 seconds, until warm and runny. Stir.
+        Microwave {1/2 cup bbq-sauce} with {1 tbsp honey} and {1 tsp apple-cider-vinegar} in a large bowl for 30 seconds at a time, until warm and runny. Stir.
       makeSauce: >-
         Whisk {1/3 cup ketchup}, {2 tbsp honey}, {1 tbsp brown-sugar}, {1 1/2 tbsp apple-cider-vinegar}, {2 tsp worcestershire-sauce}, {1 tsp smoked-paprika} and {2 tbsp water} in a saucepan. Simmer over low heat for 5–6 minutes, until it coats a spoon.
   lemon-pepper:
@@ -32,7 +32,7 @@ variants:
       sauceSection: Make the lemon pepper butter
       coating: seasoned butter
       easySauce: >-
-        Microwave {3 tbsp butter} in a large bowl for 30–45 seconds, until melted. Stir in {2 tsp lemon-pepper-seasoning}.
+        Microwave {3 tbsp butter} in a large bowl for 30 seconds at a time, until melted. Stir in {2 tsp lemon-pepper-seasoning}.
       makeSauce: >-
         Melt {3 tbsp butter} with {1 1/2 tsp black-pepper|coarsely ground black pepper} in a saucepan over low heat for 2 minutes, until fragrant. Off the heat, grate in the zest of {1 lemon} and add {2 tsp ~of its juice}, {1/2 tsp sugar}, {1/4 tsp garlic-powder} and {1/4 tsp salt}.
   garlic-parmesan:
@@ -78,7 +78,7 @@ scratch:
     - section: Season the wings
       minutes: 35
       text: >-
-        If {1 3/4 lb chicken-wings} came whole, cut them at the joints and discard the tips. Pat very dry and toss with {2 tbsp cornstarch}, {3/4 tsp salt} and {1/4 tsp black-pepper}. Refrigerate uncovered on a plate for 30 minutes to dry the skin.
+        Pat {1 3/4 lb chicken-wings} very dry. If they are whole, cut them at the joints and discard the tips. Toss with {2 tbsp cornstarch}, {3/4 tsp salt} and {1/4 tsp black-pepper}. Refrigerate uncovered on a plate for 30 minutes to dry the skin.
     - section: Make the ranch dip
       minutes: 6
       text: >-
@@ -89,10 +89,10 @@ scratch:
     - section: Fry and toss
       minutes: 10
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 375°F on a thermometer. Set the oven to 200°F.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 375°F on a thermometer. Set the oven to 200°F.
     - minutes: 26
       text: >-
-        Lower in the wings with tongs, about 8 at a time. Fry at 350–375°F for 10–12 minutes, turning once, until deep golden, crisp and at least 165°F beside the bone. Keep them on a rack in the oven, and let the oil reheat between batches.
+        Lower in the wings with tongs, about 8 at a time. Fry at 350–375°F for 10–12 minutes, turning once, until deep golden, crisp and at least 165°F beside the bone. Keep them in the oven on a rack set over a pan, and let the oil reheat between batches.
     - minutes: 2
       text: >-
         Toss the hot wings in a large bowl with the <coating>. Serve at once with the celery and the dip.

@@ -16,7 +16,7 @@ easy:
         Roughly chop {8 oz frozen-peppers-and-onions} and add them with {2 tsp cajun-seasoning}. Cook over medium-high heat for 4–5 minutes, until soft and the pan is dry.
     - minutes: 6
       text: >-
-        Add {2/3 cup chicken-broth} and scrape up the browned bits. Crumble in {3 1/2 cup microwave-rice|ready-cooked white rice} straight from the pouch. Cook over medium heat for 3–4 minutes, stirring, until hot and the broth is absorbed. Stir in {2 scallion}, sliced.
+        Add {2/3 cup chicken-broth} and scrape up the browned bits. Crumble in {3 cup microwave-rice|ready-cooked white rice} straight from the pouch. Cook over medium heat for 3–4 minutes, stirring, until hot and the broth is absorbed. Stir in {2 scallion}, sliced.
 
 scratch:
   totalMinutes: 45

@@ -22,7 +22,7 @@ variants:
     title: Garlic Parmesan Fries
     keywords: [garlic parmesan, garlic, parmesan]
     fragments:
-      easySeasoning: '{1 tbsp garlic-butter} and {1/4 cup parmesan|finely grated Parmesan}'
+      easySeasoning: '{1 tbsp garlic-butter|garlic butter} and {1/4 cup parmesan|finely grated Parmesan}'
       seasoning: >-
         {1 tbsp butter|melted butter}, {2 clove garlic}, finely grated, {1/4 cup parmesan|grated Parmesan}, {1 tbsp parsley|chopped parsley} and {1/4 tsp salt}
 
@@ -32,7 +32,7 @@ easy:
   steps:
     - minutes: 9
       text: >-
-        Put a sheet pan on the lowest rack and heat the oven to 450°F. Toss {14 oz frozen-fries}, still frozen, with {1 tbsp vegetable-oil}.
+        Put a sheet pan on the lowest rack and heat the oven to 450°F. Toss {14 oz frozen-fries} with {1 tbsp vegetable-oil}.
     - minutes: 22
       text: >-
         Spread the fries on the hot pan with space between them, using more pans if needed. Bake at 450°F for 18–22 minutes, turning once, until deep golden and crisp.
@@ -52,10 +52,10 @@ scratch:
     - section: Fry until tender
       minutes: 8
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 325°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 325°F on a thermometer.
     - minutes: 23
       text: >-
-        Lower in the potatoes, a couple of handfuls at a time. Fry at 300–325°F for 5–6 minutes, until limp and tender but still pale. Turn off the heat and cool them on paper towels for 10 minutes.
+        Lower in the potatoes, a couple of handfuls at a time. Fry at 300–325°F for 5–6 minutes, until limp and tender but still pale. Lift them onto paper towels. After the last batch, turn off the heat and let them cool for 10 minutes.
     - section: Fry until crisp
       minutes: 11
       text: >-

@@ -35,7 +35,7 @@ scratch:
         Whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1 tsp baking-powder}, {1/4 tsp salt} and {1/4 tsp black-pepper}. Drain the squid and toss it in the flour a handful at a time, opening the rings. Shake off the excess.
     - minutes: 9
       text: >-
-        Pour oil 2 inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 375°F on a thermometer.
+        Pour oil 2 inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 375°F on a thermometer.
     - minutes: 8
       text: >-
         Squid spits, so stand back. Fry a handful at a time at 375°F for about 2 minutes, until pale gold, crisp and opaque inside. Drain on paper towels, and let the oil reheat between batches.

@@ -34,7 +34,7 @@ scratch:
     - section: Fry the mushrooms
       minutes: 9
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a thermometer.
     - minutes: 13
       text: >-
         Fry about 8 pieces at a time at 350°F for 3–4 minutes, turning, until deep golden. Drain on a rack, sprinkle with {1/8 tsp salt} and cool 3 minutes, since the juice inside is very hot. Serve with the dip.

@@ -30,7 +30,7 @@ scratch:
     - section: Fry the okra
       minutes: 7
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 365°F on a thermometer.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 365°F on a thermometer.
     - minutes: 11
       text: >-
         Fry the okra in uncrowded batches at 350–365°F for 4–5 minutes, stirring once, until golden brown and crunchy. Drain on paper towels and sprinkle with {1/8 tsp salt}.

@@ -1,5 +1,5 @@
 title: Jalapeño Poppers
-aliases: [Stuffed Jalapeños]
+aliases: [Cream Cheese Stuffed Jalapeños]
 impliedWords: [cream cheese, cheddar, stuffed, fried, crispy, breaded, ranch, spicy]
 dishCategory: fried-bites
 servings: 2
@@ -42,7 +42,7 @@ scratch:
     - section: Fry the poppers
       minutes: 9
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a thermometer.
     - minutes: 14
       text: >-
         Fry 4 poppers at a time at 350°F for about 3 minutes, turning once, until deep golden. Drain on paper towels and cool 3 minutes, since the filling is very hot. Serve with the dip.

@@ -33,7 +33,7 @@ easy:
   steps:
     - minutes: 13
       text: >-
-        Put {12 oz elbow-macaroni}, {3 1/4 cup water} and {1/4 tsp salt} in a saucepan narrow enough for the water to cover the pasta. Bring to a boil, then simmer over medium heat for 7–8 minutes, stirring often, until just tender with a little starchy water left. Add a splash more if it dries out early.
+        Put {12 oz elbow-macaroni}, {3 cup water} and {1/4 tsp salt} in a saucepan narrow enough for the water to cover the pasta. Bring to a boil, then simmer over medium heat for 7–8 minutes, stirring often, until just tender with a little starchy water left. Add a splash more if it dries out early.
     - minutes: 4
       text: >-
         Cube {8 oz velveeta} and add it with {1 cup milk} and {1 tsp yellow-mustard}. Stir over low heat for 2–3 minutes, until smooth.

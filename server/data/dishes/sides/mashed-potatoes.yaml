@@ -18,7 +18,7 @@ variants:
     easy: { totalMinutes: 8, activeMinutes: 4 }
     scratch: { totalMinutes: 45, activeMinutes: 22 }
     fragments:
-      easyButter: '{3 tbsp garlic-butter}'
+      easyButter: '{3 tbsp garlic-butter|garlic butter}'
       warmDairy: >-
         Meanwhile, mince {6 clove garlic}. Cook it in {5 tbsp butter} in a small pan over low heat for 4–5 minutes, until soft and pale gold. Add {3/4 cup milk} and heat until steaming.
       serve: Serve hot.
@@ -29,7 +29,7 @@ easy:
   steps:
     - minutes: 6
       text: >-
-        Microwave {24 oz refrigerated-mashed-potatoes} in a covered bowl for 5–6 minutes, stirring halfway, or until steaming in the center (165°F).
+        Microwave {24 oz refrigerated-mashed-potatoes} in a covered bowl for 2 minutes at a time, stirring in between, until steaming in the center (165°F).
     - only: [gravy]
       minutes: 5
       text: >-

@@ -1,5 +1,5 @@
 title: Mozzarella Sticks
-aliases: [Fried Mozzarella, Fried Cheese Sticks, Mozz Sticks, Mozzarella Stix]
+aliases: [Fried Mozzarella, Fried Cheese Sticks, Mozz Sticks, Mozzarella Stix, Mozzarella Cheesesticks]
 impliedWords: [cheese, fried, crispy, breaded, marinara, sauce]
 dishCategory: fried-bites
 servings: 2
@@ -36,7 +36,7 @@ scratch:
     - section: Fry the sticks
       minutes: 9
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 360°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 360°F on a thermometer.
     - minutes: 10
       text: >-
         Brush off any frost. Fry 4 sticks at a time at 350–360°F for 90 seconds to 2 minutes, until golden; lift them out at once if cheese shows. Drain on paper towels for 2 minutes and serve with the warm marinara.

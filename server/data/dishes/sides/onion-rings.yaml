@@ -1,5 +1,5 @@
 title: Onion Rings
-impliedWords: [crispy, fried, golden, beer, battered, thick, cut]
+impliedWords: [crispy, fried, golden, beer, hand, battered, breaded, thick, cut]
 dishCategory: onion-rings
 servings: 2
 
@@ -34,9 +34,9 @@ scratch:
     - section: Fry the rings
       minutes: 9
       text: >-
-        Set the oven to 200°F. Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/3 cup vegetable-oil}. Heat it over medium-high heat to 375°F on a thermometer.
+        Set the oven to 200°F. Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/3 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 375°F on a thermometer.
     - minutes: 15
       text: >-
-        Dip the rings in the batter and lower them in with tongs, about 5 at a time. Fry at 360–375°F for 3–4 minutes, turning once, until puffed and deep golden. Keep them on a rack in the oven while you fry the rest.
+        Dip the rings in the batter and lower them in with tongs, about 5 at a time. Fry at 360–375°F for 3–4 minutes, turning once, until puffed and deep golden. Keep them in the oven on a rack set over a pan while you fry the rest.
     - minutes: 1
       text: Sprinkle with {1/4 tsp salt} and serve with the dip.

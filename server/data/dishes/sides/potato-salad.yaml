@@ -9,7 +9,7 @@ easy:
   steps:
     - minutes: 12
       text: >-
-        Put {1 1/2 lb frozen-diced-potatoes} and {2 tbsp water} in a covered bowl. Microwave 10–12 minutes, stirring twice, or until completely tender. Drain.
+        Put {1 1/2 lb frozen-diced-potatoes} and {2 tbsp water} in a covered bowl. Microwave 3 minutes at a time, stirring in between, until completely tender. Drain.
     - minutes: 24
       text: >-
         Spread the potatoes on a tray and sprinkle with {1 tbsp apple-cider-vinegar} and {1/2 tsp salt}. Refrigerate 20 minutes, until cool.

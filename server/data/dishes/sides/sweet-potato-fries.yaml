@@ -35,7 +35,7 @@ scratch:
     - section: Fry
       minutes: 9
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 350°F on a thermometer.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a thermometer.
     - minutes: 19
       text: >-
         Stir the sticks, let the excess batter drip off and lower them in one by one, a large handful per batch. Fry at 350°F for 5–6 minutes, nudging them apart, until crisp and browned at the tips. Drain on a rack.

@@ -39,7 +39,7 @@ scratch:
     - section: Fry the tots
       minutes: 8
       text: >-
-        Pour oil 1 inch deep into a heavy pot with tall sides; frying uses up only about {1/4 cup vegetable-oil}. Heat it over medium-high heat to 365°F on a thermometer.
+        Pour oil 1 inch deep into a heavy pot with tall sides (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 365°F on a thermometer.
     - minutes: 14
       text: >-
         Fry about 10 tots at a time at 350–365°F for 4 minutes, leaving them alone for the first minute, until deep golden. Drain on paper towels, sprinkle with {1/8 tsp salt} and serve with the dip.
