@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { scaleCents, toCents, toDollars } from '@/domain/money';
 import {
   sendFlatError,
   sendMissingScope,
@@ -25,7 +26,8 @@ function addCartItem({ cartLines }: FakeState, item: z.infer<typeof cartItemSche
     return;
   }
   const product = findProduct(item.upc);
-  const price = (product?.promoPrice || product?.regularPrice) ?? null;
+  const listedPrice = product?.promoPrice || product?.regularPrice;
+  const price = listedPrice ? toDollars(scaleCents(toCents(listedPrice), product.averagePounds ?? 1)) : null;
   cartLines.push({
     ...item,
     name: product?.description ?? `Item ${item.upc}`,

@@ -25,8 +25,9 @@ const DEPARTMENTS: [name: string, brand: string, categories: IngredientCategory[
 const DEPARTMENT_EXCEPTIONS: [namePattern: RegExp, department: string][] = [
   [/^frozen|ice cream/, 'Frozen'],
   [/(wine|beer|sherry|sake|vodka)$/, 'Adult Beverage'],
-  [/panko|breadcrumbs/, 'Baking Goods'],
+  [/panko|breadcrumbs|shredded coconut/, 'Baking Goods'],
   [/^bagged|slaw( mix)?$|salad (mix|kit)|matchstick/, 'Produce'],
+  [/oats|grits|cornflakes/, 'Breakfast'],
   [/tortilla chips|crackers/, 'Snacks'],
 ];
 const LIQUID_PATTERN = /(oil|vinegar|milk|sauce|dressing|juice|broth|wine|heavy cream|syrup|mayonnaise)$/;
@@ -91,6 +92,9 @@ export function createIngredientProducts(row: IngredientRow): ProductDraft[] {
   const department =
     DEPARTMENT_EXCEPTIONS.find(([pattern]) => pattern.test(row.name))?.[1] ?? categoryDepartment;
   const title = formatTitle(row);
+  const looseFields = describeLooseProduce(row, title);
+  const packTitle =
+    looseFields && !row.gramsPerUnit.head && !row.gramsPerUnit.bunch ? pluralize(title) : title;
   const createPackage = (
     brand: string,
     label: string,
@@ -100,12 +104,11 @@ export function createIngredientProducts(row: IngredientRow): ProductDraft[] {
     description: `${brand}® ${label}`,
     brand,
     categories: [department],
-    size: formatSize(row, row.packageGrams * sizeFactor),
+    size: looseFields ? `${sizeFactor} ct` : formatSize(row, row.packageGrams * sizeFactor),
     regularPrice: roundToShelfPrice(row.packagePrice * sizeFactor * priceFactor),
     stockLevel: 'HIGH',
   });
 
-  const looseFields = describeLooseProduce(row, title);
   const standard = {
     ...createPackage(STORE_BRAND, title, 1, 0.85 + hashText(row.id, 20) / 100),
     ...(looseFields && { ...looseFields, brand: undefined }),
@@ -113,8 +116,8 @@ export function createIngredientProducts(row: IngredientRow): ProductDraft[] {
       !/ground|bacon|sausage|chorizo|shrimp|crab/.test(row.name) &&
       describeWeighedProduct(row)),
   };
-  const organic = createPackage(nameBrand, `Organic ${title}`, looseFields ? 2 : 1, 1.45);
-  const large = createPackage(STORE_BRAND, `${title} Value Pack`, looseFields ? 5 : 2, 0.8);
+  const organic = createPackage(nameBrand, `Organic ${packTitle}`, looseFields ? 2 : 1, 1.45);
+  const large = createPackage(STORE_BRAND, `${packTitle} Value Pack`, looseFields ? 5 : 2, 0.8);
   const variantIndex = hashText(`${row.id} variant`, 10);
   return [
     {

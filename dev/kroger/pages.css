@@ -100,6 +100,9 @@ button {
 button:active {
   opacity: 0.75;
 }
+b {
+  white-space: nowrap;
+}
 ul {
   padding: 0;
 }

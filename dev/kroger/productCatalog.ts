@@ -1,9 +1,8 @@
-import pluralize from 'pluralize';
-import { normalizeText } from '@/domain/text';
 import { SOURCE_INGREDIENT_NAMES } from '@/server/grocery/matching/purchasePlan';
 import { loadIngredientTable, type IngredientRow } from '@/server/pricing/ingredientTable';
 import { createIngredientProducts, hashText, type ProductDraft } from './ingredientProducts';
 import type { FakeProduct } from './productJson';
+import { createProductSearch } from './productSearch';
 import { DECOY_PRODUCTS, MULTIPACK_PRODUCTS } from './specialProducts';
 
 export const UNLISTED_INGREDIENT_NAMES = [
@@ -31,8 +30,6 @@ function createRowProducts(row: IngredientRow): ProductDraft[] {
   }));
 }
 
-const extractSearchWords = (text: string) => normalizeText(text).split(' ').map(pluralize.singular);
-
 /** A shorter name is a closer match, so it must come before the result limit. */
 const ROW_PRODUCTS = loadIngredientTable()
   .rows.flatMap(createRowProducts)
@@ -41,14 +38,9 @@ const ROW_PRODUCTS = loadIngredientTable()
 const PRODUCTS = [...DECOY_PRODUCTS, ...MULTIPACK_PRODUCTS, ...ROW_PRODUCTS].map((product) => ({
   ...product,
   upc: String(hashText(`${product.description} ${product.categories}`, 1e11)).padStart(13, '0'),
-  searchWords: new Set(extractSearchWords(product.description)),
 }));
 
 export const findProduct = (upc: string): FakeProduct | undefined =>
   PRODUCTS.find((product) => product.upc === upc);
 
-/** Like Kroger's search, requires every word of `term`. */
-export function searchProducts(term: string): FakeProduct[] {
-  const termWords = extractSearchWords(term);
-  return PRODUCTS.filter(({ searchWords }) => termWords.every((word) => searchWords.has(word)));
-}
+export const searchProducts = createProductSearch(PRODUCTS);

@@ -5,7 +5,7 @@ import type { GroceryConfig } from '@/server/grocery/groceryRoutes';
 import type { LanguageModel } from '@/server/recipes/model/languageModel';
 import { buildFakeKroger } from '../kroger/buildFakeKroger';
 
-export type DevBackendOptions = Partial<Omit<ServerDependencies, 'grocery'>> & {
+export type DevBackendOptions = Partial<ServerDependencies> & {
   /** The browser preview's address. It determines the CORS origin and the default `returnUrl`. */
   appUrl: string;
   /** Both ports default to an ephemeral port. */

@@ -22,11 +22,14 @@ export interface RequiredQuantity {
 const MULTIPACK_PATTERN = /\b(twin|pk|packs?|cans|bottles|each)\b/i;
 /** A multipack word makes the per-piece reading this many times as plausible. */
 const MULTIPACK_PLAUSIBILITY_FACTOR = 2;
+/** Anything heavier than this multiple of the table's piece weight is several pieces. */
+const MAX_PIECE_WEIGHT_RATIO = 3;
 
 /** Resolves "N ct / X oz" to the total, by the reading that is nearer to the table's piece weight or price. */
 function resolveTotalSize(product: KrogerProduct, row: IngredientRow): PackageSize {
   const size = parsePackageSize(product.size);
-  const { grams, cups, count = 1 } = size;
+  const { grams, cups, count } = size;
+  if (!count) return size;
   const statedGrams = grams ?? (cups ?? 0) * FLUID_OUNCES_PER_CUP * GRAMS_PER_OUNCE;
   const pieceGrams = row.gramsPerUnit.each ?? row.gramsPerUnit.slice;
   const expectedGrams = pieceGrams
@@ -48,20 +51,34 @@ function estimatePieceGrams({ averagePoundsPerPiece }: KrogerProduct, row: Ingre
   return row.category === 'produce' && row.gramsPerUnit.each ? row.packageGrams : GRAMS_PER_POUND;
 }
 
+/** False when the count is of containers: "1 ct" of strawberries, "2 pk / 16 oz" of meatballs. */
+function countsPieces(
+  { grams, count = 1 }: PackageSize,
+  { gramsPerUnit: { each = 0 }, packageGrams }: IngredientRow,
+): boolean {
+  const countedGrams = grams ? grams / count : count === 1 ? packageGrams : each;
+  return countedGrams <= each * MAX_PIECE_WEIGHT_RATIO;
+}
+
 function convertPackageToUnit(
-  { grams, cups, count }: PackageSize,
+  size: PackageSize,
   row: IngredientRow,
   { unit, unitGrams }: RequiredQuantity,
 ): number | null {
+  const { grams, cups } = size;
   if (cups && isVolumeUnit(unit)) return (cups * TEASPOONS_PER_UNIT.cup) / TEASPOONS_PER_UNIT[unit];
   // "1 ct" is a head of garlic and a bunch of scallions, but one lime.
   const pieceUnit = (['bunch', 'head', 'each', 'slice', 'sheet'] as const).find(
     (name) => row.gramsPerUnit[name],
   );
-  if (count && (pieceUnit ? unit === pieceUnit : ['each', 'bunch', 'head'].includes(unit))) return count;
+  const pieceCount = pieceUnit === 'each' && !countsPieces(size, row) ? undefined : size.count;
+  if (pieceCount && (pieceUnit ? unit === pieceUnit : ['each', 'bunch', 'head'].includes(unit)))
+    return pieceCount;
   const packageGrams =
     grams ??
-    (cups ? convertToGrams(row, cups, 'cup') : count && pieceUnit && convertToGrams(row, count, pieceUnit));
+    (cups
+      ? convertToGrams(row, cups, 'cup')
+      : pieceCount && pieceUnit && convertToGrams(row, pieceCount, pieceUnit));
   return packageGrams && unitGrams ? packageGrams / unitGrams : null;
 }
 
@@ -74,7 +91,7 @@ export function describeProduct(
   const { isSoldByWeight } = product;
   const pieceGrams = estimatePieceGrams(product, row);
   // A recipe's 2 onions are 2 loose onions, whatever their weight.
-  const isLoosePiece = row.packageGrams === row.gramsPerUnit.each && pieceGrams < 2 * row.packageGrams;
+  const isLoosePiece = row.packageGrams === row.gramsPerUnit.each;
   const size = isSoldByWeight
     ? { grams: pieceGrams, count: isLoosePiece ? 1 : undefined }
     : resolveTotalSize(product, row);

@@ -7,6 +7,7 @@ export const PACKAGE_SPELLINGS = new Map(
     applesauce: 'apple sauce',
     barbecue: 'bbq',
     breadcrumb: 'bread crumbs',
+    chili: 'chili',
     coleslaw: 'cole slaw',
     cornflake: 'corn flakes',
     cornmeal: 'corn meal',
@@ -19,6 +20,8 @@ export const PACKAGE_SPELLINGS = new Map(
     ribeye: 'rib eye',
     sparerib: 'spare ribs',
     portobello: 'portabella',
+    wonton: 'won ton',
+    microwave: '90 second',
   }),
 );
 
@@ -27,11 +30,16 @@ const PHRASE_REPLACEMENTS = [
   ...[...PACKAGE_SPELLINGS].map(([word, spelling]) => [tokenizeName(spelling).join(' '), word]),
   ['half (and |n )?half', 'halfandhalf'],
   ['bone in', 'bonein'],
+  [
+    '(packed )?in (its own |spring |extra |light |heavy |tomato |pineapple |fruit )*(water|brine|juice|syrup|puree)',
+    '',
+  ],
+  ['fired? roasted', 'fire roasted'],
 
   ['(almond|oat|soy|coconut|cashew)milk', '$1 milk'],
   ['(pre ?|fully )cooked', 'cooked'],
-  ['microwave?able|ready to (heat|serve)|second', 'microwave'],
-  ['lunch meat|cold cut', 'lunchmeat'],
+  ['microwave?able|ready to (heat|serve)', 'microwave'],
+  ['lunch ?meat|cold cut', 'deli lunchmeat'],
   ['(plant based|meatless|meat free|vegan)', 'vegan'],
   ['dairy free|non ?dairy', 'nondairy'],
   ['no sugar added|no added sugar', 'unsweetened'],
@@ -41,6 +49,9 @@ const PHRASE_REPLACEMENTS = [
   ['(zero|no) sugar', 'sugarfree'],
   ['(gluten|sugar|lactose|cage|grain|caffeine|salt|soy|nut|egg) free', '$1free'],
   ['non? stick', 'nonstick'],
+  ['(?:no|not|without) (bean|boil|butter|milk|chicken|beef|meat|pulp|msg|nut|yolk)', 'no$1'],
+  ['egg white', 'eggwhite'],
+  ['stir in', ''],
   ['semi sweet', 'semisweet'],
   ['sugar cured', 'cured'],
   ['stone ground', 'stoneground'],
@@ -49,7 +60,7 @@ const PHRASE_REPLACEMENTS = [
   ['mac n', 'mac and'],
 ].map(([pattern, replacement = '']) => [new RegExp(`\\b(?:${pattern})\\b`, 'g'), replacement] as const);
 
-/** Claims and packing media, whose food words do not describe the product. */
+/** Claims whose food words do not describe the product. */
 const CLAIM_PATTERN = new RegExp(
   `\\b(${[
     '(made with )?no artificial.*',
@@ -59,7 +70,7 @@ const CLAIM_PATTERN = new RegExp(
     '(not )?from concentrate',
     'made in store',
     'with (rib meat|sea salt|(the )?mother|(added )?(calcium|vitamin).*)',
-    'in (its own |own |spring |extra |light |heavy |tomato |pineapple |fruit )*(water|brine|juice|syrup|puree)',
+
     '(grass|grain|vegetarian) fed',
     '(mesh|steam in|microwave in) bag',
   ].join('|')})\\b`,
@@ -73,8 +84,9 @@ const KNOWN_BRANDS =
   Chicken of the Sea, Better Than Bouillon, Spice World, Spice Islands, Ken's Steak House, Taco Bell,
   Sweet Baby Ray's, Bob's Red Mill, Green Giant, Red Gold, Red Star, Gold Medal, Birds Eye, Gotham Greens,
   Thai Kitchen, A Taste of Thai, Old El Paso, Sun-Maid, Honeysuckle White, White Lily, Blue Diamond,
-  Ocean Spray, Christopher Ranch, Olive Garden, Cracker Barrel, Boar's Head, Tree Top, Minute Maid, Frank's,
-  Bay Bridge, Red Boat, Blue Plate, Soy Vay, Canada Dry`
+  Ocean Spray, Christopher Ranch, Olive Garden, Cracker Barrel, Boar's Head, Tree Top, Minute Maid, Frank's RedHot,
+  Bay Bridge, Red Boat, Blue Plate, Soy Vay, Canada Dry, Ball Park, Snow Cap, Meal-Ready Sides, Napa Valley,
+  Pepperidge Farm, Land O Lakes, Hidden Valley, Panda Express, Lea & Perrins, Grey Poupon, Sun Luck`
     .split(',')
     .map((brand) => tokenizeName(brand).join(' '));
 

@@ -13,20 +13,21 @@ export const NEUTRAL_WORDS = new Set(
   usda vitamin enriched bleached unbleached pasteurized ultra homogenized cultured iodized ripe ripened young
   raw uncooked caught wild large medium small jumbo colossal extra cut pressed cold first old fashioned new piece
   head crown california florida idaho alaska alaskan atlantic pacific wisconsin vermont local grown soft smooth rich
-  hearty mild whole granulated washed triple trimmed hand milkfat fat free range cagefree pasture`),
+  hearty mild whole granulated washed triple trimmed hand milkfat fat free range cagefree pasture single chub steamable length`),
 );
 
 /** Words for a variety of the same food. The plain product ranks first. */
 export const VARIETY_WORDS = new Set(
-  parseWordList(`organic white yellow red green black brown golden gold purple pink blue dark amber tri color colored
+  parseWordList(`organic white yellow red green black brown mixed golden gold purple pink blue dark amber tri color colored
   light lowsodium sodium low reduced less lean thin thinly thick wide long short coarse finely mini petite baby little
-  sweet hot spicy zesty bold robust tangy creamy crunchy chunky crisp tender juicy firm sharp aged super
+  sweet hot spicy zesty bold robust tangy creamy crunchy chunky tender juicy firm sharp aged super
   salted unsalted lightly unsweetened seedless pitted peeled unpeeled deveined shelled blanched hulled
   boneless skinless bonein fullfat
   sliced slice diced chopped shredded grated crumbled minced halved quartered shaved cubed slivered julienne
   american asian chinese english european french greek indian irish italian japanese korean mediterranean mexican
   spanish thai vietnamese louisiana southern texas restaurant artisan country garden virgin refined unrefined
-  unfiltered filtered angus glutenfree lactosefree refrigerated prepared toasted nonstick stoneground quick`),
+  unfiltered filtered angus glutenfree lactosefree refrigerated prepared toasted nonstick stoneground quick
+  nobean nopulp nomsg rigate flaky stewing halves`),
 );
 
 /**
@@ -53,4 +54,8 @@ export const DISTINGUISHING_WORDS = parseWordList(`
   chia citrus clementine currant espresso fig flaxseed flax fruit grapefruit grapeseed guava hazelnut hemp hickory
   honeydew kiwi lavender macadamia matcha melon mesquite mocha multigrain nectarine papaya passion peppermint plum
   pomegranate prune raspberry rhubarb rum safflower soybean tangerine tequila turnip veal venison watermelon whiskey
-  gizzard foot neck tongue tripe hock jowl cheek tip`);
+  gizzard foot neck tongue tripe hock jowl cheek tip
+  graham stewed harissa chimichurri tabbouleh nochicken nobeef nomeat nobutter nomilk butterfly scampi piccata florentine
+  cordon kiev stroganoff gratin scalloped rancheros bruschetta crostini bisque gumbo jambalaya meatloaf
+  lasagna calzone quesadilla ale cider schnapps margarita soured clotted eggless malt quail goose elk
+  boar rabbit blackeye eyed sanding decorating rock`);

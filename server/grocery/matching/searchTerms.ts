@@ -18,7 +18,7 @@ function formatTerm(
   spellings?: Map<string, string>,
 ): string {
   const typedSpellings = new Map(
-    normalizeText(text)
+    normalizeText(text.replace(/['’]s\b/g, ''))
       .split(' ')
       .map((word) => [tokenizeName(word)[0], word]),
   );
@@ -36,7 +36,10 @@ export function createSearchTerms({ phrases, preferredWords, category }: Ingredi
   if (!requestedPhrase) return [];
   const broadTerm = formatTerm(requestedPhrase, []);
   const terms = [
-    formatTerm(requestedPhrase, preferredWords).replace(FLAVOR_NOUN_PATTERN, (noun) => pluralize(noun)),
+    formatTerm(
+      requestedPhrase,
+      preferredWords.filter((word) => word !== 'fresh'),
+    ).replace(FLAVOR_NOUN_PATTERN, (noun) => pluralize(noun)),
     broadTerm,
     formatTerm(requestedPhrase, [], PACKAGE_SPELLINGS),
     ...substitutes
