@@ -98,7 +98,8 @@ scratch:
       text: >-
         Put everything you chopped in a small blender with the crushed spices,
         {1/2 cup cilantro|chopped cilantro with its stems}, {1/4 cup thai-basil|Thai basil leaves}, the grated
-        zest of {1 lime}, <pasteSeasoning> and {1/4 cup water}. Blend 2 minutes, scraping down often, until smooth.
+        zest of {1 lime}, <pasteSeasoning> and {1/4 cup water}. Blend 2 minutes, scraping down often, until
+        smooth.
     - section: Cook the rice
       minutes: 25
       text: >-
