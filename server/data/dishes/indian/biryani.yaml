@@ -1,5 +1,5 @@
 title: Biryani
-impliedWords: [Hyderabadi, Hyderabad, dum, boneless, basmati rice, spicy, raita]
+impliedWords: [Hyderabadi, Hyderabad, dum, boneless, basmati, spicy, raita]
 dishCategory: biryani
 servings: 2
 
