@@ -45,7 +45,8 @@ easy:
     - minutes: 11
       text: >-
         <prepareProtein> Toss with {2 tsp cornstarch}. Heat {1 1/2 tbsp vegetable-oil} in a large skillet over
-        medium-high heat and sear the <protein>, one layer at a time, for <doneness>.
+        medium-high heat and sear the <protein>, one layer at a time, for <doneness>. Above 4 servings, split
+        everything into batches from this step on.
     - minutes: 3
       text: >-
         With all the <protein> in the pan, stir in {2 tsp ginger-garlic-paste}, then the broccoli,
@@ -81,7 +82,8 @@ scratch:
     - minutes: 7
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in the pan over high heat until it shimmers. Sear the <protein>, one
-        layer at a time, for <doneness>. Move to a plate.
+        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
+        this step on.
     - minutes: 3
       text: >-
         Lower the heat to medium. Cook the garlic and ginger in {1 tsp vegetable-oil} for 20 seconds. Stir the

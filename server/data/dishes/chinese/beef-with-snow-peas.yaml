@@ -38,7 +38,7 @@ easy:
       text: >-
         Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat. Stir-fry {8 oz snow-peas} and
         {1/2 cup matchstick-carrots} for 2 minutes, until vivid and still snappy. Tip them into a bowl and
-        turn off the heat.
+        turn off the heat. Above 4 servings, split everything into batches from this step on.
     - minutes: 10
       text: >-
         <prepareProtein> Toss with {1 tsp cornstarch}. Heat {1 tbsp vegetable-oil} in the skillet over
@@ -71,7 +71,8 @@ scratch:
       minutes: 6
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one
-        layer at a time, for <doneness>. Move to a plate.
+        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
+        this step on.
     - minutes: 3
       text: >-
         Add {2 tsp vegetable-oil} and the carrot and stir-fry over medium-high heat for 1 minute. Add the snow

@@ -34,7 +34,8 @@ easy:
     - minutes: 7
       text: >-
         Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <doneness>. Move to a plate.
+        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
+        from this step on.
     - minutes: 5
       text: >-
         Stir-fry the celery, bell pepper and {1/2 cup cashews} over medium-high heat for 2–3 minutes, until
@@ -70,7 +71,8 @@ scratch:
       minutes: 7
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in the pan over medium-high heat. Stir-fry the <protein>, one layer at
-        a time, for <doneness>. Move to a plate.
+        a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from this
+        step on.
     - minutes: 3
       text: >-
         Add {1 tsp vegetable-oil}, the celery, bell pepper and water chestnuts and stir-fry over medium-high

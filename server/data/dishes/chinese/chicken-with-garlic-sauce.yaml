@@ -5,7 +5,7 @@ servings: 2
 
 fragments:
   searingOil: '{1 1/2 tbsp vegetable-oil}'
-  coat: Toss with {1/8 tsp salt} and {2 tsp cornstarch}.
+  coat: Toss the <main> with {1/8 tsp salt} and {2 tsp cornstarch}.
 
 variants:
   chicken:
@@ -65,7 +65,8 @@ easy:
     - minutes: 8
       text: >-
         Heat <searingOil> in a large nonstick skillet over medium-high heat. Add the <main>, one layer at a
-        time, and <cookMain>. Move to a plate.
+        time, and <cookMain>. Move to a plate. Above 4 servings, split everything into batches from this step
+        on.
     - minutes: 5
       text: >-
         Add {1 tsp vegetable-oil}, the bell pepper and {1/2 cup water-chestnuts|sliced water chestnuts}.
@@ -102,7 +103,8 @@ scratch:
       minutes: 8
       text: >-
         Heat <searingOil> in a wok or large nonstick skillet over medium-high heat. Add the <main>, one layer
-        at a time, and <cookMain>. Move to a plate.
+        at a time, and <cookMain>. Move to a plate. Above 4 servings, split everything into batches from this
+        step on.
     - minutes: 4
       text: >-
         Fry {1 tbsp doubanjiang}, the garlic and the ginger in {1 tbsp vegetable-oil} over medium heat for 1

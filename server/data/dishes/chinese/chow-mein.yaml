@@ -7,7 +7,7 @@ servings: 2
 fragments:
   easySauce: '{1/4 cup stir-fry-sauce}'
   savorySauce: '{2 tbsp oyster-sauce}, {1 tbsp soy-sauce}'
-  season: Toss with {2 tsp ~of the sauce} and {1 tsp cornstarch}.
+  season: Toss the <protein> with {2 tsp ~of the sauce} and {1 tsp cornstarch}.
 
 variants:
   vegetable:
@@ -50,7 +50,7 @@ variants:
   combination:
     title: Combination Chow Mein
     aliases: [House Chow Mein, House Special Chow Mein, Combo Chow Mein]
-    impliedWords: [chicken, pork, shrimp, vegetables]
+    impliedWords: [vegetables]
     fragments:
       protein: meat and shrimp
       prepareProtein: >-
@@ -67,7 +67,8 @@ easy:
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Tease apart
         {14 oz precooked-noodles} and spread them no more than 1 inch deep, in batches if needed. Fry 2–3
-        minutes per side without stirring, until browned in patches. Slide onto a platter.
+        minutes per side without stirring, until browned in patches. Slide onto a platter. Above 4 servings,
+        split everything into batches from this step on.
     - minutes: 4
       text: >-
         Add {1 tbsp vegetable-oil} and stir-fry the <protein> over medium-high heat for <doneness>. Tip onto
@@ -100,7 +101,8 @@ scratch:
       text: >-
         Heat {2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Spread the
         noodles in a layer no more than 1 inch deep, in batches if needed, and fry 3 minutes without stirring,
-        until golden underneath. Flip, crisp the other side for 2–3 minutes and slide onto a platter.
+        until golden underneath. Flip, crisp the other side for 2–3 minutes and slide onto a platter. Above 4
+        servings, split everything into batches from this step on.
     - section: Stir-fry
       minutes: 5
       text: >-

@@ -62,6 +62,7 @@ scratch:
     - section: Fry
       minutes: 16
       text: >-
-        Heat {2 cup vegetable-oil} to 350°F in a heavy pot, with the oil at least 1 inch deep and the pot no
-        more than half full. Fry in small batches for 2–3 minutes, turning, until golden and blistered. Drain
-        on a rack for 3 minutes, as the filling is very hot, and serve with the sauce.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry in small batches
+        for 2–3 minutes, turning, until golden and blistered. Drain on a rack for 3 minutes, as the filling is
+        very hot, and serve with the sauce.

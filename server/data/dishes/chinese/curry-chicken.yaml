@@ -35,7 +35,8 @@ easy:
     - minutes: 10
       text: >-
         <prepareProtein> Rub with {1 tsp curry-powder}. Heat {1 1/2 tbsp vegetable-oil} in a deep skillet over
-        medium-high heat and stir-fry one layer at a time for <doneness>. Move to a plate.
+        medium-high heat and stir-fry one layer at a time for <doneness>. Move to a plate. Above 4 servings,
+        split everything into batches from this step on.
     - minutes: 5
       text: >-
         Add {8 oz frozen-peppers-and-onions} and {1/2 cup frozen-peas-and-carrots}. Cook over medium-high heat
@@ -68,7 +69,8 @@ scratch:
     - minutes: 6
       text: >-
         Heat {1 tbsp vegetable-oil} in a wok or deep skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <doneness>. Move to a plate.
+        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
+        from this step on.
     - section: Make the curry sauce
       minutes: 4
       text: >-

@@ -52,6 +52,15 @@ variants:
       easyFilling: '{3 oz mushrooms}'
       prepareFilling: Chop {6 oz mushrooms} and grate {1 carrot}.
       doneness: 5 minutes, until the pan is dry
+  combination:
+    title: Combination Egg Foo Young
+    aliases: [House Egg Foo Young, House Special Egg Foo Young]
+    fragments:
+      filling: chicken, ham and shrimp
+      easyFilling: '{2 oz rotisserie-chicken}, {2 oz ham}, {2 oz cooked-shrimp|peeled cooked shrimp}'
+      prepareFilling: >-
+        Cut {2 oz ham}, {2 oz shrimp}, peeled and deveined, and {3 oz chicken-thighs} into ½-inch dice.
+      doneness: 4 minutes, until the shrimp are opaque and the chicken is 165°F
 
 easy:
   totalMinutes: 25

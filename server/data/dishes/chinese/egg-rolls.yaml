@@ -80,6 +80,7 @@ scratch:
         far corner with the egg.
     - minutes: 20
       text: >-
-        Heat {3 cup vegetable-oil} to 350°F in a heavy pot, with the oil about 1 inch deep or more and the pot
-        no more than half full. Fry up to 4 rolls at a time for 4–5 minutes, turning often, until blistered
-        and deep gold. Drain on a rack for a few minutes and serve with the sauce.
+        Pour about {4 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry up to 4 rolls at a
+        time for 4–5 minutes, turning often, until blistered and deep gold. Drain on a rack for a few minutes
+        and serve with the sauce.

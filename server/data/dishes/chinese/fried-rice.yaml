@@ -15,7 +15,7 @@ variants:
   egg:
     title: Egg Fried Rice
     easy: { totalMinutes: 15, activeMinutes: 15 }
-    scratch: { totalMinutes: 60, activeMinutes: 25 }
+    scratch: { totalMinutes: 65, activeMinutes: 25 }
     fragments:
       eggs: '{4 egg}'
       additions: eggs
@@ -91,7 +91,6 @@ variants:
         Young Chow Fried Rice,
         Yangzhou Fried Rice,
       ]
-    impliedWords: [chicken, shrimp, ham]
     fragments:
       protein: chicken, shrimp, ham
       easyProtein: >-
@@ -108,23 +107,23 @@ easy:
     - minutes: 5
       text: >-
         Slice {3 scallion} and beat <eggs>. Heat {2 tsp vegetable-oil} in a large nonstick skillet over
-        medium-high heat and scramble the eggs for 1 minute, until just set. Slide them into a bowl.
+        medium-high heat and scramble the eggs for 1 minute, until just set. Slide them into a bowl. Above 4
+        servings, split everything into batches from this step on.
     - except: [egg]
       minutes: 6
       text: <easyProtein> Add to the eggs and wipe out the skillet.
     - minutes: 6
       text: >-
-        Squeeze the pouches of {3 cup microwave-jasmine-rice} to break up the clumps, but do not heat them.
-        Heat {1 tbsp vegetable-oil} in the skillet over medium-high heat. Add the rice, <easyVegetables> and
-        {1/2 tsp garlic-powder} and stir-fry 4–5 minutes, until the grains crackle. Fry no more than 4 cups at
-        a time.
+        Break up the clumps in {3 cup microwave-jasmine-rice}, leaving it cold. Heat {1 tbsp vegetable-oil} in
+        the skillet over medium-high heat. Add the rice, <easyVegetables> and {1/2 tsp garlic-powder} and
+        stir-fry 4–5 minutes, until the grains crackle.
     - minutes: 2
       text: >-
         Add <easySauce> and toss until evenly colored. Fold in the <additions> and scallions, drizzle with
         {1 tsp sesame-oil} and toss 1 minute more, until steaming.
 
 scratch:
-  totalMinutes: 65
+  totalMinutes: 70
   activeMinutes: 30
   steps:
     - section: Cook and dry the rice
@@ -150,7 +149,8 @@ scratch:
       minutes: 2
       text: >-
         Heat {2 tsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Scramble the eggs
-        for 1 minute, until barely set, and move them to a bowl.
+        for 1 minute, until barely set, and move them to a bowl. Above 4 servings, split everything into
+        batches from this step on.
     - except: [egg, combination]
       minutes: 5
       text: >-
@@ -166,7 +166,7 @@ scratch:
       text: >-
         Add {1 1/2 tbsp vegetable-oil}, the onion and the carrot and stir-fry over medium-high heat for 2–3
         minutes, until nearly tender. Add the garlic, crumble in the rice and fry 3–4 minutes, pressing and
-        tossing, until the grains are separate and start to jump. Fry no more than 4 cups at a time.
+        tossing, until the grains are separate and start to jump.
     - minutes: 3
       text: >-
         Add {1/2 cup frozen-peas}, pour the sauce around the edge of the pan and toss until no white patches

@@ -37,9 +37,9 @@ easy:
         the skillet.
     - minutes: 12
       text: >-
-        Mix {1 tbsp flour} and {1 1/2 tbsp water} into a paste. Peel apart {12 spring-roll-wrapper} and put 3
-        tablespoons of filling near one corner of each. Roll halfway, fold in the sides, finish rolling and
-        seal the tip with the paste.
+        Mix {1 tbsp flour} and {1 1/2 tbsp water} into a paste. Peel apart {12 spring-roll-wrapper} (the wheat
+        kind, thawed) and put 3 tablespoons of filling near one corner of each. Roll halfway, fold in the
+        sides, finish rolling and seal the tip with the paste.
     - minutes: 9
       text: >-
         Heat {1/3 cup vegetable-oil} in the skillet over medium heat until it shimmers. Fry the rolls in one
@@ -74,11 +74,12 @@ scratch:
     - section: Roll and fry
       minutes: 15
       text: >-
-        Mix {1 tbsp flour} and {1 1/2 tbsp water} into a paste. Peel apart {12 spring-roll-wrapper} and keep
-        them under a damp towel. Put 3 tablespoons of filling near one corner of each, roll halfway, fold in
-        the sides and roll into a slim, tight cylinder. Seal the tip with the paste.
+        Mix {1 tbsp flour} and {1 1/2 tbsp water} into a paste. Peel apart {12 spring-roll-wrapper} (the wheat
+        kind, thawed) and keep them under a damp towel. Put 3 tablespoons of filling near one corner of each,
+        roll halfway, fold in the sides and roll into a slim, tight cylinder. Seal the tip with the paste.
     - minutes: 18
       text: >-
-        Heat {3 cup vegetable-oil} to 340°F in a heavy pot, with the oil about 1 inch deep or more and the pot
-        no more than half full. Fry up to 4 rolls at a time for 3–4 minutes, turning, until evenly golden.
-        Stand them upright in a colander to drain, and serve with the sauce.
+        Pour about {4 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 340°F over medium-high heat. Fry up to 4 rolls at a
+        time for 3–4 minutes, turning, until evenly golden. Stand them upright in a colander to drain, and
+        serve with the sauce.

@@ -106,9 +106,10 @@ scratch:
         piece and press the coating on.
     - minutes: 17
       text: >-
-        Choose a heavy pot in which {2 cup vegetable-oil} stands at least 1 inch deep and no more than halfway
-        up. Heat it to 365°F. Shake off loose coating and fry in small batches for <doneness>. Drain on a
-        rack, and let the oil recover before the next batch.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 365°F over medium-high heat. Shake off loose coating
+        and fry in small batches for <doneness>. Drain on a rack, and let the oil recover before the next
+        batch.
     - section: Finish
       minutes: 3
       text: Microwave the broccoli in a covered bowl with {2 tbsp water} for 2–3 minutes, until just tender.

@@ -48,9 +48,9 @@ scratch:
         foamy, then whisk in {1/2 cup cornstarch} to make a smooth batter. Stir in the shrimp.
     - minutes: 15
       text: >-
-        Heat {2 cup vegetable-oil} to 360°F in a heavy pot, with the oil at least 1 inch deep and the pot no
-        more than half full. Add the shrimp singly and fry in small batches for 2–3 minutes, until pale gold,
-        crisp and opaque inside. Drain on a rack.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 360°F over medium-high heat. Add the shrimp singly
+        and fry in small batches for 2–3 minutes, until pale gold, crisp and opaque inside. Drain on a rack.
     - section: Serve
       minutes: 2
       text: Fold the hot shrimp through the sauce, scatter with the walnuts and serve at once with the rice.

@@ -36,7 +36,8 @@ easy:
     - minutes: 11
       text: >-
         <prepareProtein> Toss with {1 tbsp cornstarch}. Heat {2 tbsp vegetable-oil} in a large skillet over
-        medium-high heat and sear one layer at a time for <doneness>. Move to a plate.
+        medium-high heat and sear one layer at a time for <doneness>. Move to a plate. Above 4 servings, split
+        everything into batches from this step on.
     - minutes: 6
       text: >-
         Add {12 oz frozen-stir-fry-vegetables} and stir-fry over medium-high heat for 5–6 minutes, until hot
@@ -75,7 +76,8 @@ scratch:
       minutes: 6
       text: >-
         Heat {2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one layer at
-        a time, for <doneness>. Move to a plate.
+        a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from this
+        step on.
     - minutes: 4
       text: >-
         Add the broccoli, bell pepper, baby corn and {3 tbsp water}. Stir-fry over high heat for 3 minutes,

@@ -1,6 +1,6 @@
 title: Kung Pao Chicken
 aliases: [Kung Pao]
-impliedWords: [spicy, hot, peanuts, Szechuan, stir-fried, sauce, bowl]
+impliedWords: [spicy, hot, peanuts, Szechuan, stir-fried, bowl]
 dishCategory: stir-fry
 servings: 2
 
@@ -34,7 +34,6 @@ variants:
   combination:
     title: Kung Pao Triple Delight
     aliases: [Kung Pao Delight, Kung Pao Triple]
-    impliedWords: [chicken, beef, shrimp]
     fragments:
       protein: meat and shrimp
       prepareProtein: >-
@@ -52,7 +51,8 @@ easy:
     - minutes: 7
       text: >-
         Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Add the <protein>, one
-        layer at a time, and <cookProtein>. Move to a plate.
+        layer at a time, and <cookProtein>. Move to a plate. Above 4 servings, split everything into batches
+        from this step on.
     - minutes: 5
       text: >-
         Stir-fry the bell pepper and zucchini over medium-high heat for 3 minutes, until spotted with brown.
@@ -88,7 +88,8 @@ scratch:
       minutes: 8
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Add the
-        <protein>, one layer at a time, and <cookProtein>. Move to a plate.
+        <protein>, one layer at a time, and <cookProtein>. Move to a plate. Above 4 servings, split everything
+        into batches from this step on.
     - minutes: 4
       text: >-
         Turn on the exhaust fan and lower the heat to medium. Sizzle the chiles and Sichuan peppercorns in

@@ -10,8 +10,8 @@ easy:
   steps:
     - minutes: 30
       text: >-
-        Heat the oven to 400°F. Bake {4 frozen-chicken-fillet} on a sheet pan for 20–24 minutes, turning once,
-        until crisp and 165°F inside.
+        Heat the oven to 400°F. Bake {12 oz frozen-chicken-fillet|frozen breaded chicken fillets} on a sheet
+        pan for 20–24 minutes, turning once, until crisp and 165°F inside.
     - minutes: 5
       text: >-
         Meanwhile, cut {1/2 lemon} into thin half-moons and squeeze the juice of {1/2 lemon} into a saucepan.
@@ -54,9 +54,9 @@ scratch:
         damp.
     - minutes: 15
       text: >-
-        Heat {1 1/2 cup vegetable-oil} to 350°F in a deep skillet or wide pot; it should be at least ½ inch
-        deep and no more than halfway up. Fry the cutlets, in batches if they would touch, for 3–4 minutes per
-        side, until pale gold, crisp and 165°F inside. Drain on a rack.
+        Pour about {2 cup vegetable-oil} into a deep skillet, using more or less so that it is ½ inch deep and
+        the pan is at most half full. Heat it to 350°F over medium-high heat. Fry the cutlets, in batches if
+        they would touch, for 3–4 minutes per side, until pale gold, crisp and 165°F inside. Drain on a rack.
     - section: Serve
       minutes: 3
       text: >-

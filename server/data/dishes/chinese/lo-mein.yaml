@@ -8,7 +8,6 @@ fragments:
   savorySauce: '{1 1/2 tbsp oyster-sauce}'
   marinate: Mix with {1 tsp soy-sauce}, {1 tsp cornstarch} and {1 tsp vegetable-oil}.
   easyProtein: <prepareProtein>
-  easyDoneness: <doneness>
 
 variants:
   vegetable:
@@ -57,7 +56,7 @@ variants:
   combination:
     title: Combination Lo Mein
     aliases: [House Lo Mein, Special Lo Mein, House Special Lo Mein, Combo Lo Mein]
-    impliedWords: [chicken, beef, shrimp, vegetables]
+    impliedWords: [vegetables]
     fragments:
       protein: meat and shrimp
       prepareProtein: >-
@@ -75,7 +74,8 @@ easy:
     - minutes: 6
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in your largest skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <easyDoneness>. Move to a plate.
+        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
+        from this step on.
     - minutes: 2
       text: >-
         Add {6 oz coleslaw-mix} and the scallions to the skillet and stir-fry over medium-high heat for 2
@@ -109,7 +109,8 @@ scratch:
       minutes: 6
       text: >-
         Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Stir-fry the <protein>, one
-        layer at a time, for <doneness>. Move to a plate.
+        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
+        this step on.
     - minutes: 3
       text: >-
         Add {1 tbsp vegetable-oil}, the carrot, cabbage, snow peas and garlic. Stir-fry over high heat for 2
@@ -117,5 +118,4 @@ scratch:
     - minutes: 3
       text: >-
         Return the <protein> to the pan with the noodles, sauce and scallions. Lift and turn with tongs for 2
-        minutes, until the noodles are glossy and no sauce pools. If the pan is more than half full, do this
-        in batches.
+        minutes, until the noodles are glossy and no sauce pools.

@@ -35,7 +35,8 @@ easy:
     - minutes: 9
       text: >-
         Drain {1 lb silken-tofu} and cut it into ¾-inch cubes. Slice {2 scallion}. Heat {1 tbsp vegetable-oil}
-        in a deep skillet over medium-high heat. <cookBase>
+        in a deep skillet over medium-high heat. <cookBase> Above 4 servings, split everything into batches
+        from this step on.
     - minutes: 6
       text: >-
         Stir in {1/4 cup mapo-tofu-sauce} and {1/2 cup cold water} mixed with {1 tsp cornstarch}. Slide in the
@@ -66,7 +67,9 @@ scratch:
         Toast {1 tsp sichuan-peppercorns} in a dry wok or deep skillet over medium heat for 1–2 minutes, until
         fragrant. Tip them out and crush them to a powder.
     - minutes: 6
-      text: Heat {2 tbsp vegetable-oil} in the pan over medium-high heat. <cookBase>
+      text: >-
+        Heat {2 tbsp vegetable-oil} in the pan over medium-high heat. <cookBase> Above 4 servings, split
+        everything into batches from this step on.
     - minutes: 3
       text: >-
         Add {2 tbsp doubanjiang} and fry over medium-low heat for 1–2 minutes, until the oil is deep red. Stir

@@ -35,7 +35,8 @@ easy:
     - minutes: 7
       text: >-
         Heat {3 tbsp vegetable-oil} in a large skillet over medium-high heat. Fry the <protein> in uncrowded
-        batches for <doneness>. Spoon off the oil and put all the batches back in the pan.
+        batches for <doneness>. Spoon off the oil and put all the batches back in the pan. Above 4 servings,
+        split everything into batches from this step on.
     - minutes: 2
       text: >-
         Add the scallions, {1/3 cup mongolian-sauce} and {1/4 tsp red-pepper-flakes}. Toss over medium-high
@@ -66,7 +67,7 @@ scratch:
       text: >-
         Dredge the <protein> in {1/4 cup cornstarch} and shake off the excess. Heat {1/4 cup vegetable-oil} in
         a wok or large skillet over medium-high heat until it shimmers. Fry in uncrowded batches for
-        <doneness>. Move to a plate.
+        <doneness>. Move to a plate. Above 4 servings, split everything into batches from this step on.
     - minutes: 5
       text: >-
         Spoon off all but a film of oil. Stir-fry the onion and {4 dried-red-chile} over medium-high heat for

@@ -16,7 +16,8 @@ easy:
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook the mushrooms 4
         minutes, until golden. Add {8 oz frozen-stir-fry-vegetables} and stir-fry 4 minutes, until thawed and
-        dry, then stir in {1 tbsp ginger-garlic-paste}.
+        dry, then stir in {1 tbsp ginger-garlic-paste}. Above 4 servings, split everything into batches from
+        this step on.
     - minutes: 4
       text: >-
         Add {9 oz grilled-chicken-strips} and {1/2 cup water-chestnuts|sliced water chestnuts}. Stir the
@@ -57,7 +58,7 @@ scratch:
         Heat {1 1/2 tbsp vegetable-oil} in the pan over high heat. Stir-fry the mushrooms and carrot for 3–4
         minutes, until the mushrooms are golden. Add the snow peas, garlic, ginger,
         {1/2 cup water-chestnuts|sliced water chestnuts} and {1/2 cup bamboo-shoots}, drained, and toss 1
-        minute.
+        minute. Above 4 servings, split everything into batches from this step on.
     - minutes: 3
       text: >-
         Stir the sauce and add it with the chicken. Simmer 1–2 minutes, until it turns clear and lightly coats

@@ -5,7 +5,7 @@ dishCategory: stir-fry
 servings: 2
 
 fragments:
-  marinate: Mix with {1 tsp soy-sauce} and {1 tsp cornstarch}.
+  marinate: Toss the <main> with {1 tsp soy-sauce} and {1 tsp cornstarch}.
 
 variants:
   pork:
@@ -50,7 +50,7 @@ easy:
       text: >-
         Heat {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat. Scramble the eggs 1
         minute, until set, and move them to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for
-        <doneness>. Add to the eggs.
+        <doneness>. Add to the eggs. Above 4 servings, split everything into batches from this step on.
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil} and the mushrooms and cook over medium-high heat for 2 minutes. Add
@@ -95,7 +95,7 @@ scratch:
       text: >-
         Heat {2 tsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Scramble the eggs
         1 minute, until set, and move them to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for
-        <doneness>. Add to the eggs.
+        <doneness>. Add to the eggs. Above 4 servings, split everything into batches from this step on.
     - minutes: 6
       text: >-
         Add {1 tbsp vegetable-oil}, the ginger and both kinds of mushrooms and stir-fry over medium-high heat

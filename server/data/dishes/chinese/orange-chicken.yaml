@@ -3,12 +3,6 @@ impliedWords: [crispy, fried, flavor, flavored, peel, sauce, glazed, spicy, bowl
 dishCategory: glazed-chicken
 servings: 2
 
-fragments:
-  coatProtein: >-
-    Beat {1 egg} and stir it into the <protein>. Mix {1/2 cup cornstarch}, {1/4 cup flour} and
-    {1/2 tsp baking-powder} in a wide bowl. Lift out a few pieces at a time, press them into the mixture until
-    no wet spots show, and lay them on a tray.
-
 variants:
   chicken:
     title: Orange Chicken
@@ -99,12 +93,15 @@ scratch:
         {2 clove garlic} and {2 tsp ginger}, and thinly slice {2 scallion}.
     - section: Coat and fry
       minutes: 6
-      text: <coatProtein>
+      text: >-
+        Beat {1 egg} and stir it into the <protein>. Mix {1/2 cup cornstarch}, {1/4 cup flour} and
+        {1/2 tsp baking-powder} in a wide bowl. Lift out a few pieces at a time, press them into the mixture
+        until no wet spots show, and lay them on a tray.
     - minutes: 16
       text: >-
-        Pour {2 cup vegetable-oil} into a deep, heavy pot; it should be at least 1 inch deep and fill the pot
-        no more than halfway. Heat it to 350°F over medium-high heat. Fry the <protein> in uncrowded batches
-        for <doneness>. Drain on a rack, and let the oil reheat between batches.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry the <protein> in
+        uncrowded batches for <doneness>. Drain on a rack, and let the oil reheat between batches.
     - minutes: 4
       text: >-
         Raise the oil to 375°F and fry each batch again for 45–60 seconds, until deep gold and hard to the

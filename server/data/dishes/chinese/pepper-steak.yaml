@@ -12,7 +12,8 @@ easy:
       text: >-
         Cut {12 oz sirloin-steak} across the grain into ¼-inch strips and toss with {2 tsp cornstarch} and
         {1/2 tsp black-pepper}. Heat {1 tbsp vegetable-oil} in a large skillet over high heat. Sear one layer
-        at a time for 1–2 minutes per side, until browned and 145°F inside. Move to a plate.
+        at a time for 1–2 minutes per side, until browned and 145°F inside. Move to a plate. Above 4 servings,
+        split everything into batches from this step on.
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil} and {12 oz frozen-peppers-and-onions}, still frozen; they will spatter.
@@ -51,6 +52,7 @@ scratch:
       text: >-
         Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat until it shimmers. Stir-fry the
         bell peppers and onion for 3 minutes, until charred in spots but still crisp. Tip them into a bowl.
+        Above 4 servings, split everything into batches from this step on.
     - minutes: 5
       text: >-
         Add {1 tbsp vegetable-oil} and sear the steak over high heat, one layer at a time, for 1–2 minutes per

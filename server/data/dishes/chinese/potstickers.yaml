@@ -120,11 +120,11 @@ scratch:
     - section: Shape the dumplings
       minutes: 13
       text: >-
-        Dust the counter with {2 tbsp flour}. Roll the dough into 1-inch-thick rope and cut it into
-        {16 ~piece}. Roll each into a 3½-inch round, thinner at the rim, and keep them under a towel.
+        Dust the counter with {2 tbsp flour}. Roll the dough into a rope 1 inch thick and cut it into
+        {16 ~piece}. Roll each into a 3¼-inch round, thinner at the rim, and keep them under a towel.
     - minutes: 13
       text: >-
-        Put 1 level tablespoon of filling on each round. Fold it in half, pinch the top, then pleat one side
+        Put 1 scant tablespoon of filling on each round. Fold it in half, pinch the top, then pleat one side
         toward the middle and press the seam shut. Stand each dumpling up to flatten its base.
     - section: Cook the dumplings
       only: [pork, chicken, vegetable]

@@ -94,13 +94,14 @@ scratch:
       minutes: 8
       text: >-
         <prepareProtein> Season with {1/4 tsp salt} and {1/4 tsp white-pepper}. In a large bowl, whisk
-        {1/3 cup flour}, {1/3 cup cornstarch}, {1/2 tsp baking-powder}, {1 egg} and {1/4 cup cold water} into
-        a smooth batter that runs off the whisk in a ribbon. Fold in the <protein>.
+        {1/3 cup flour}, {1/3 cup cornstarch}, {1/2 tsp baking-powder} and {1 egg}, adding up to
+        {1/4 cup cold water} until the batter is smooth and runs off the whisk in a ribbon. Fold in the
+        <protein>.
     - minutes: 16
       text: >-
-        Heat {2 cup vegetable-oil} to 350°F in a heavy pot that holds it at least 1 inch deep and is no more
-        than half full. Lower in the pieces one by one so they stay separate, and fry in batches for
-        <doneness>. Lift onto a rack.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Lower in the pieces one
+        by one so they stay separate, and fry in batches for <doneness>. Lift onto a rack.
     - minutes: 4
       text: >-
         Bring the oil to 375°F and fry the batches once more for 1 minute, until crunchy and a shade darker.

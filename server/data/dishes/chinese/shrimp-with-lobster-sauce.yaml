@@ -12,7 +12,7 @@ easy:
         Sizzle {1 tbsp ginger-garlic-paste} in {2 tsp vegetable-oil} in a deep skillet over medium heat for 30
         seconds. Whisk {2 tbsp cornstarch} into {1 1/2 cup chicken-broth} and add it with {2 tsp soy-sauce},
         {1/4 tsp white-pepper} and {3/4 cup frozen-peas-and-carrots}. Simmer 4–5 minutes, stirring, until
-        clear and thick.
+        clear and thick. Above 4 servings, split everything into batches from this step on.
     - minutes: 4
       text: >-
         Lightly beat {2 egg}, drizzle over the sauce and simmer 1 minute without stirring, until set. Fold in
@@ -45,7 +45,7 @@ scratch:
       text: >-
         Heat {1 tbsp vegetable-oil} in a wok or deep skillet over medium-high heat. Cook {4 oz ground-pork}
         for 3–4 minutes, crumbling it finely, until no longer pink and 160°F. Stir in the garlic and ginger,
-        then {1 tbsp shaoxing-wine}.
+        then {1 tbsp shaoxing-wine}. Above 4 servings, split everything into batches from this step on.
     - minutes: 4
       text: >-
         Add the broth, {2 tsp soy-sauce}, {1/2 tsp sugar} and {1/4 tsp white-pepper} and bring to a boil. Add

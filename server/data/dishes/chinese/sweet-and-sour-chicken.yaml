@@ -77,16 +77,16 @@ scratch:
       minutes: 5
       text: >-
         <prepareProtein> Toss with {1/2 tsp salt}, {1/4 tsp garlic-powder} and {1 tbsp cornstarch}.
-    - minutes: 8
+    - minutes: 3
       text: >-
-        Put {2 cup vegetable-oil} in a heavy pot, at least 1 inch deep and no more than half full, and bring
-        it to 350°F over medium-high heat. Staying by the stove, whisk {1/2 cup flour}, {1/4 cup cornstarch},
-        {1 tsp baking-powder}, {2 tsp vegetable-oil} and {1/2 cup cold water} until smooth and thick enough to
-        coat a finger.
-    - minutes: 14
+        For the batter, whisk {1/2 cup flour}, {1/4 cup cornstarch}, {1 tsp baking-powder},
+        {2 tsp vegetable-oil} and {1/2 cup cold water} until smooth and thick enough to coat a finger.
+    - minutes: 19
       text: >-
-        Dip the pieces in the batter, let the excess drip off and slip them into the oil singly. Fry at 350°F
-        in uncrowded batches, turning, for <doneness>. Drain on a rack.
+        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
+        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Dip the pieces in the
+        batter, let the excess drip off and slip them into the oil singly. Fry in uncrowded batches, turning,
+        for <doneness>. Drain on a rack.
     - section: Finish
       minutes: 4
       text: >-

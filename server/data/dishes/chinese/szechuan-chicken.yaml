@@ -32,7 +32,8 @@ easy:
     - minutes: 6
       text: >-
         Heat {2 tbsp vegetable-oil} in a large skillet over medium-high heat. Stir-fry the <protein>, one
-        layer at a time, for <doneness>. Lift onto a plate.
+        layer at a time, for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches
+        from this step on.
     - minutes: 4
       text: >-
         Stir-fry the celery, bell pepper and {1 cup matchstick-carrots} over medium-high heat for 2 minutes,
@@ -68,7 +69,7 @@ scratch:
       minutes: 6
       text: >-
         Heat {2 tbsp vegetable-oil} in the pan over high heat. Stir-fry the <protein>, one layer at a time,
-        for <doneness>. Lift onto a plate.
+        for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches from this step on.
     - minutes: 4
       text: >-
         Over medium heat, fry {1 1/2 tbsp doubanjiang}, {6 dried-red-chile}, the garlic and the ginger in

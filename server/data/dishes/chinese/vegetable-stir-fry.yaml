@@ -7,7 +7,7 @@ fragments:
   easySauce: '{1/3 cup stir-fry-sauce}'
   easyVegetables: '{12 oz frozen-stir-fry-vegetables}'
   sauceBase: '{1/2 cup chicken-broth}, {1 1/2 tbsp oyster-sauce}, {1 tbsp soy-sauce}'
-  coat: Toss with {1 tsp soy-sauce} and {2 tsp cornstarch}.
+  coat: Toss the <main> with {1 tsp soy-sauce} and {2 tsp cornstarch}.
 
 variants:
   vegetable:
@@ -53,7 +53,7 @@ variants:
   happy-family:
     title: Happy Family
     aliases: [Triple Delight, Combination Stir-Fry]
-    impliedWords: [chicken, beef, shrimp, vegetables]
+    impliedWords: [vegetables]
     fragments:
       main: meat and shrimp
       prepareMain: >-
@@ -68,7 +68,8 @@ easy:
     - minutes: 11
       text: >-
         <prepareMain> Heat {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Cook
-        the <main>, one layer at a time, for <doneness>. Move to a plate.
+        the <main>, one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything
+        into batches from this step on.
     - minutes: 7
       text: >-
         Add {2 tsp vegetable-oil} and <easyVegetables>, straight from the freezer. Stir-fry over medium-high
@@ -101,7 +102,8 @@ scratch:
       minutes: 7
       text: >-
         Heat {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Cook the
-        <main>, one layer at a time, for <doneness>. Move to a plate.
+        <main>, one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into
+        batches from this step on.
     - minutes: 6
       text: >-
         Add {1 tbsp vegetable-oil}, the broccoli and the carrot and stir-fry over medium-high heat for 1

@@ -10,7 +10,7 @@ easy:
     - minutes: 7
       text: >-
         Put {4 cup chicken-broth}, {1 tsp ginger-paste} and {2 tsp soy-sauce} in a pot over high heat. While
-        it comes to a boil, quarter and rinse {2 bok-choy} and slice {2 scallion}.
+        it comes to a boil, quarter and rinse {6 oz bok-choy} and slice {2 scallion}.
     - minutes: 7
       text: >-
         Add {20 frozen-wontons} and simmer 3–4 minutes, or as the package directs, until they float and are
@@ -44,7 +44,7 @@ scratch:
       minutes: 13
       text: >-
         Bring a large pot of water to a boil; cooking the wontons apart keeps the broth clear. Simmer them, up
-        to 20 at a time, for 4–5 minutes, until they float and the filling is 160°F. Add {2 bok-choy},
+        to 20 at a time, for 4–5 minutes, until they float and the filling is 160°F. Add {6 oz bok-choy},
         quartered and rinsed, for the last minute. Lift everything into bowls.
     - minutes: 3
       text: >-

@@ -3,13 +3,16 @@ impliedWords: [rice, bowl, egg, vegetables, gochujang]
 dishCategory: bibimbap
 servings: 2
 
+fragments:
+  easySide: '{1/2 cup kimchi}'
+
 variants:
   beef:
     title: Beef Bibimbap
     keywords: [beef, bulgogi, steak]
     fragments:
       topping: beef
-      easyTopping: Add {8 oz ground-beef} and cook 5 minutes, breaking it up, until browned and 160°F.
+      easyTopping: Add {8 oz ground-beef} and cook 5 minutes, breaking it up, until browned and 160°F. Spoon off the fat.
       prepareTopping: Cut {8 oz sirloin-steak} across the grain into thin strips.
       doneness: 3 minutes, until browned and at least 145°F
   chicken:
@@ -24,6 +27,8 @@ variants:
     keywords: [tofu, vegetable]
     fragments:
       topping: tofu
+      # Most kimchi contains fish sauce.
+      easySide: '{1/2 cup pickled-daikon-and-carrot}'
       easyTopping: Add {7 oz baked-tofu}, diced, and cook 4 minutes, turning, until browned.
       prepareTopping: Press {10 oz extra-firm-tofu} dry and cut it into ½-inch batons.
       doneness: 5–6 minutes, until browned on both sides
@@ -49,7 +54,7 @@ easy:
     - minutes: 4
       text: >-
         Heat {2 cup microwave-sticky-rice} for about 90 seconds per tray and divide it among bowls. Arrange
-        the <topping>, carrots, spinach and {1/2 cup kimchi} around the top with an egg in the middle. Add
+        the <topping>, carrots, spinach and <easySide> around the top with an egg in the middle. Add
         {1/4 cup gochujang-sauce} and {1 tsp sesame-seeds}, and mix well at the table.
 
 scratch:

@@ -64,7 +64,7 @@ easy:
         <protein>, the scallions and {1 tsp sesame-seeds}, and serve with {1/2 cup kimchi}.
 
 scratch:
-  totalMinutes: 75
+  totalMinutes: 85
   activeMinutes: 35
   steps:
     - section: Slice and marinate

@@ -12,7 +12,7 @@ easy:
       text: >-
         Snip {1 cup kimchi} and {4 slice precooked-bacon} into small pieces with scissors. Melt
         {1 tbsp butter} in a large nonstick skillet over medium-high heat and fry them 3–4 minutes, until the
-        kimchi browns at the edges.
+        kimchi browns at the edges. Above 4 servings, split everything into batches from this step on.
     - minutes: 5
       text: >-
         Add {3 cup microwave-sticky-rice}, unheated, with {2 tbsp gochujang-sauce} and
@@ -30,7 +30,7 @@ scratch:
     - section: Cook and cool the rice
       minutes: 25
       text: >-
-        Rinse {1 cup sushi-rice} well and bring it to a boil in a saucepan with {1 1/8 cup water}. Cover and
+        Rinse {1 cup sushi-rice} well and bring it to a boil in a saucepan with {1 1/4 cup water}. Cover and
         cook over low heat for 15 minutes, until the water is absorbed. Rest it 5 minutes with the lid on.
     - minutes: 20
       text: Spread the rice on a sheet pan and refrigerate it uncovered for 20 minutes, until dry on the surface.
@@ -43,12 +43,13 @@ scratch:
     - minutes: 9
       text: >-
         Cook the bacon in a large nonstick skillet over medium heat for 4–5 minutes, until nearly crisp. Add
-        the onion and kimchi and fry in the fat for 4 minutes, until the kimchi darkens.
+        the onion and kimchi and fry in the fat for 4 minutes, until the kimchi darkens. Above 4 servings,
+        split everything into batches from this step on.
     - minutes: 6
       text: >-
         Add the rice and the gochujang mixture and stir-fry over medium-high heat for 3 minutes, until evenly
-        red, no more than 4 cups of rice at a time. Stir in {2 tsp sesame-oil}, press the rice flat and leave
-        it 2 minutes, until it crackles and forms a crust.
+        red. Stir in {2 tsp sesame-oil}, press the rice flat and leave it 2 minutes, until it crackles and
+        forms a crust.
     - section: Top and serve
       minutes: 5
       text: >-

@@ -47,8 +47,8 @@ scratch:
     - section: Season the chicken
       minutes: 25
       text: >-
-        Pat {1 1/2 lb chicken-wings}, split at the joints, dry. Rub with {1 tsp ginger|grated ginger},
-        {1/2 tsp salt} and {1/4 tsp black-pepper} and refrigerate 20 minutes.
+        Split {1 1/2 lb chicken-wings} at the joints if they are whole, and pat them dry. Rub with
+        {1 tsp ginger|grated ginger}, {1/2 tsp salt} and {1/4 tsp black-pepper} and refrigerate 20 minutes.
     - section: Make the pickle and glaze
       minutes: 7
       text: >-
@@ -62,9 +62,9 @@ scratch:
     - section: Fry twice
       minutes: 10
       text: >-
-        Heat {3 cup vegetable-oil} to 330°F in a heavy pot, with the oil at least 1½ inches deep and the pot
-        no more than half full; use a second pot for a crowd. Mix {1/2 cup potato-starch} with
-        {1/2 tsp baking-powder}, press the wings into it and shake off the excess.
+        Mix {1/2 cup potato-starch} with {1/2 tsp baking-powder}, press the wings into it and shake off the
+        excess. Pour about {3 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1½
+        inches deep and the pot is at most half full. Heat it to 330°F over medium-high heat.
     - minutes: 20
       text: >-
         Fry at 330°F in uncrowded batches for 8–9 minutes, until pale gold and 165°F at the bone. Rest them on

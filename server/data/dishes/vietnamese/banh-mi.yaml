@@ -69,9 +69,10 @@ scratch:
     - section: Marinate the <protein>
       minutes: 11
       text: >-
-        Peel {1 stalk lemongrass} and mince the tender bottom 4 inches with {1 shallot} and {2 clove garlic}.
-        Mix with <savorySauce>, {1 tbsp brown-sugar}, {2 tsp vegetable-oil} and {1/4 tsp black-pepper}.
-        <prepareProtein> Coat with the marinade and refrigerate while you make the pickles.
+        For the marinade, peel {1 stalk lemongrass} and mince the tender bottom 4 inches with {1 shallot} and
+        {2 clove garlic}. Mix with <savorySauce>, {1 tbsp brown-sugar}, {2 tsp vegetable-oil} and
+        {1/4 tsp black-pepper}. <prepareProtein> Coat with the marinade and refrigerate while you make the
+        pickles.
     - section: Pickle the vegetables
       minutes: 8
       text: >-

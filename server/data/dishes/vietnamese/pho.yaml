@@ -19,7 +19,7 @@ variants:
     title: Chicken Pho
     keywords: [chicken, ga]
     impliedWords: [shredded]
-    scratch: { totalMinutes: 120, activeMinutes: 40 }
+    scratch: { totalMinutes: 130, activeMinutes: 40 }
     fragments:
       easyProtein: Shred {8 oz rotisserie-chicken} into the broth and simmer 2 minutes, until hot through.
       protein: chicken
@@ -31,7 +31,7 @@ easy:
   steps:
     - minutes: 12
       text: >-
-        Slice {1/2 onion} paper-thin. Put half of it in a pot with {4 cup pho-broth}, {1 cup water} and
+        Slice {1/2 onion} paper-thin. Put half the slices in a pot with {4 cup pho-broth}, {1 cup water} and
         {4 slice ginger}. Cover and simmer 8 minutes, until fragrant.
     - minutes: 12
       text: >-
@@ -45,7 +45,7 @@ easy:
         <protein> over them. Serve with {4 sprig thai-basil}, {1 lime} in wedges and {2 tbsp hoisin-sauce}.
 
 scratch:
-  totalMinutes: 240
+  totalMinutes: 255
   activeMinutes: 45
   steps:
     - section: Make the broth

@@ -51,8 +51,8 @@ easy:
         shake very dry.
     - minutes: 4
       text: >-
-        <easyProtein> Set out {1 cup bagged-shredded-lettuce}, {1/2 cup matchstick-carrots}, {18 leaf mint}
-        and {6 rice-paper}.
+        <easyProtein> Set out {1 cup bagged-shredded-lettuce}, {1/2 cup matchstick-carrots},
+        {1/4 cup mint|mint leaves} and {6 rice-paper}.
     - minutes: 13
       text: >-
         Dip one wrapper in warm water for 3 seconds and lay it on a damp board; it softens as you work. Pile a
@@ -74,7 +74,8 @@ scratch:
     - minutes: 5
       text: >-
         Tear the stiff ribs out of {6 leaf butter-lettuce}, since they would pierce the wrappers. Cut
-        {1 persian-cucumber} into matchsticks, and rinse and dry {18 leaf mint} and {6 sprig cilantro}.
+        {1 persian-cucumber} into matchsticks, and rinse and dry {1/4 cup mint|mint leaves} and
+        {6 sprig cilantro}.
     - section: Make the peanut sauce
       minutes: 6
       text: >-

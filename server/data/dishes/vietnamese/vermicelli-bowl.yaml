@@ -73,8 +73,8 @@ easy:
     - minutes: 4
       text: >-
         Divide {2 cup bagged-shredded-lettuce} and the noodles among bowls. Top with the <protein>, cucumber,
-        {1/2 cup pickled-daikon-and-carrot}, {1/4 cup mint} and the peanuts. Dress with <easyDressing> and
-        toss.
+        {1/2 cup pickled-daikon-and-carrot}, {1/4 cup mint|mint leaves} and the peanuts. Dress with
+        <easyDressing> and toss.
 
 scratch:
   totalMinutes: 55
@@ -83,14 +83,15 @@ scratch:
     - section: Marinate the <protein>
       minutes: 12
       text: >-
-        Peel {2 stalk lemongrass} and mince the pale bottom 4 inches with {1 shallot} and {2 clove garlic}.
-        Stir in <marinadeSauce>, {1 tbsp honey}, {1 tbsp vegetable-oil} and {1/2 tsp black-pepper}.
-        <prepareProtein> Coat with the marinade and refrigerate while you prepare the rest.
+        For the marinade, peel {2 stalk lemongrass} and mince the pale bottom 4 inches with {1 shallot} and
+        {2 clove garlic}. Stir in <marinadeSauce>, {1 tbsp honey}, {1 tbsp vegetable-oil} and
+        {1/2 tsp black-pepper}. <prepareProtein> Coat with the marinade and refrigerate while you prepare the
+        rest.
     - section: Make the dressing and pickle
       minutes: 6
       text: >-
-        Dissolve {2 tbsp sugar} in {1/3 cup warm water}. Add <dressingSauce> and the juice of {1 lime}, then
-        {1 clove garlic} and {1 thai-chile}, both minced.
+        For the dressing, dissolve {2 tbsp sugar} in {1/3 cup warm water}. Add <dressingSauce> and the juice
+        of {1 lime}, then {1 clove garlic} and {1 thai-chile}, both minced.
     - minutes: 5
       text: >-
         Cut {1 carrot} into fine matchsticks and toss with {2 tbsp rice-vinegar} and {2 tsp sugar}. Leave to
@@ -102,8 +103,8 @@ scratch:
         water and leave in the colander to dry.
     - minutes: 7
       text: >-
-        Shred {4 leaf leaf-lettuce}, cut {1 persian-cucumber} into matchsticks and tear {1/4 cup mint} and
-        {1/4 cup cilantro}. Divide among wide bowls and put the noodles on top.
+        Shred {4 leaf leaf-lettuce}, cut {1 persian-cucumber} into matchsticks and tear
+        {1/4 cup mint|mint leaves} and {1/4 cup cilantro}. Divide among wide bowls and put the noodles on top.
     - section: Sear and serve
       minutes: 3
       text: >-
