@@ -6,7 +6,7 @@ import { parsePackageSize } from '@/server/grocery/matching/packageSize';
 import { createProductSearch } from '@/dev/kroger/productSearch';
 import { readSamples, type SamplePair } from './readSamples';
 
-/** The matching rules were written from the `development` names only. */
+/** A fixed split, so that a rule change made from one half can be measured on the other. */
 const getSplit = (name: string) =>
   createHash('sha256').update(name).digest().readUInt8(0) % 2 === 0 ? 'development' : 'held-out';
 

@@ -5,6 +5,8 @@ import { DISTINGUISHING_WORDS, NEUTRAL_WORDS, VARIETY_WORDS } from './productVoc
 
 const PENALTY_BY_WORD_CLASS = { neutral: 0, allowed: 0.25, variety: 0.75, unknown: 1.5, food: Infinity };
 const SUBSTITUTE_PENALTY = 2;
+/** Text after a comma is mostly advertising copy. */
+const OTHER_CLAUSE_WEIGHT = 0.3;
 const MAX_UNKNOWN_WORD_COUNT = 2;
 /** Further unknown words that a name without a recognized brand can have. */
 const UNRECOGNIZED_BRAND_WORD_COUNT = 2;
@@ -41,6 +43,7 @@ export function createNameScorer(table: IngredientTable) {
     ...tablePhrases.flatMap(({ requiredWords }) => requiredWords),
   ]);
 
+  const foodNames = new Set(tablePhrases.map(({ requiredWords }) => requiredWords.join(' ')));
   const phrasesByHeadNoun = new Map<string | undefined, typeof tablePhrases>();
   // A frozen row's name is the plain vegetable's, so only the department can select it.
   for (const phrase of tablePhrases.filter(({ row }) => row.category !== 'frozen')) {
@@ -86,21 +89,31 @@ export function createNameScorer(table: IngredientTable) {
     const classifyWords = (list: string[]) => list.map((word) => classifyWord(query, phrase, word));
     if (!statesPhrase(phrase, text) || classifyWords(words).includes('food')) return Infinity;
 
-    // Later clauses are advertising copy, in which only a food word matters.
     const isRequired = (word: string) => phrase.requiredWords.includes(word);
     const nameClause = text.clauses.find((clause) => clause.some(isRequired)) ?? text.clauses[0] ?? [];
     const wordClasses = classifyWords(nameClause);
     // English puts the head noun last, so an unknown word there names the product: "Chicken Breast Zingers".
-    if (wordClasses.includes('unknown', nameClause.findLastIndex(isRequired) + 1)) return Infinity;
+    const lastRequiredIndex = nameClause.findLastIndex(isRequired);
+    if (wordClasses.includes('unknown', lastRequiredIndex + 1)) return Infinity;
+    // So does another food of the phrase: "Bean Chili" is not "chili beans".
+    const followsHeadNoun =
+      phrase.requiredWords.length > 1 && nameClause[lastRequiredIndex - 1] === phrase.requiredWords.at(-1);
+    if (followsHeadNoun && foodNames.has(nameClause[lastRequiredIndex] ?? '')) return Infinity;
+
     const unknownWordCount = wordClasses.filter((wordClass) => wordClass === 'unknown').length;
     // In a dairy product an unknown word is usually a flavor.
     const unknownWordLimit =
       (query.category === 'dairy' ? 0 : MAX_UNKNOWN_WORD_COUNT) +
       (text.brandWords.length > 0 ? 0 : UNRECOGNIZED_BRAND_WORD_COUNT);
     if (unknownWordCount > unknownWordLimit) return Infinity;
-    return [...wordClasses, ...classifyWords(text.additionWords)].reduce(
-      (penalty, wordClass) => penalty + PENALTY_BY_WORD_CLASS[wordClass],
-      (phrase === query.phrases[0] ? 0 : SUBSTITUTE_PENALTY) + scoreOtherRows(query, phrase, words),
+
+    const sumPenalties = (list: string[]) =>
+      classifyWords(list).reduce((penalty, wordClass) => penalty + PENALTY_BY_WORD_CLASS[wordClass], 0);
+    return (
+      sumPenalties([...nameClause, ...text.additionWords]) +
+      sumPenalties(text.clauses.filter((clause) => clause !== nameClause).flat()) * OTHER_CLAUSE_WEIGHT +
+      (phrase === query.phrases[0] ? 0 : SUBSTITUTE_PENALTY) +
+      scoreOtherRows(query, phrase, words)
     );
   }
 

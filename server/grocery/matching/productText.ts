@@ -40,7 +40,7 @@ const PHRASE_REPLACEMENTS = [
   ['(pre ?|fully )cooked', 'cooked'],
   ['microwave?able|ready to (heat|serve)', 'microwave'],
   ['lunch ?meat|cold cut', 'deli lunchmeat'],
-  ['(plant based|meatless|meat free|vegan)', 'vegan'],
+  ['(plant based|meatless|(meat|chicken|beef|pork|turkey|fish) ?(free|less)(?! range)|vegan)', 'vegan'],
   ['dairy free|non ?dairy', 'nondairy'],
   ['no sugar added|no added sugar', 'unsweetened'],
   ['no salt', 'unsalted'],

@@ -55,7 +55,7 @@ export const DISTINGUISHING_WORDS = parseWordList(`
   honeydew kiwi lavender macadamia matcha melon mesquite mocha multigrain nectarine papaya passion peppermint plum
   pomegranate prune raspberry rhubarb rum safflower soybean tangerine tequila turnip veal venison watermelon whiskey
   gizzard foot neck tongue tripe hock jowl cheek tip
-  graham stewed harissa chimichurri tabbouleh nochicken nobeef nomeat nobutter nomilk butterfly scampi piccata florentine
+  graham animal stewed harissa chimichurri tabbouleh nochicken nobeef nomeat nobutter nomilk butterfly scampi piccata florentine
   cordon kiev stroganoff gratin scalloped rancheros bruschetta crostini bisque gumbo jambalaya meatloaf
   lasagna calzone quesadilla ale cider schnapps margarita soured clotted eggless malt quail goose elk
   boar rabbit blackeye eyed sanding decorating rock`);

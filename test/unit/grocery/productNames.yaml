@@ -193,7 +193,8 @@ canned black beans:
 canned crushed tomatoes: [Alder Crushed Tomatoes in Tomato Puree | canned, Alder Diced Tomatoes | canned]
 canned tomato sauce:
   [Alder Tomato Sauce | canned, Alder Sardines in Tomato Sauce | canned, Alder Tomatoes in Sauce | canned]
-canned chili beans: [Alder Mild Chili Beans | canned, Alder Chili No Beans | canned]
+canned chili beans:
+  [Alder Mild Chili Beans | canned, Alder Chili No Beans | canned, Alder Black Bean Chili | canned]
 coconut milk:
   [
     Alder Unsweetened Coconut Milk | International,
@@ -251,6 +252,14 @@ roasted peanuts:
     Alder Honey Roasted Peanuts | snacks,
     Alder Circus Peanuts | candy,
   ]
+basmati rice: [Alder White Basmati Rice | pasta, Alder Brown Basmati Rice | pasta]
+precooked grilled chicken strips:
+  [Alder Grilled Chicken Breast Strips | frozen, Alder Chicken Free Grilled Strips | frozen]
+microwave white rice: [Alder 90 Second White Rice | pasta, Alder Spanish Style Ready Rice | pasta]
+rice flour: [Alder White Rice Flour | baking, Alder Sweet White Rice Flour | baking]
+frozen breaded chicken fillet:
+  [Alder Breaded Chicken Breast Fillets | frozen, Alder Breaded Chicken Breast Tenders | frozen]
+crackers: [Alder Original Crackers | snacks, Alder Graham Crackers | snacks, Alder Animal Crackers | snacks]
 cream of tartar: [Alder Cream of Tartar | baking, Alder Creamy Tartar Sauce | condiments]
 orecchiette: [Alder Orecchiette Pasta | pasta, Alder Orecchiette with Sausage | frozen]
 raspberries:
