@@ -1,7 +1,7 @@
 # Comma-separated words for dish matching; see docs/catalog.md. Case, accents, punctuation and plurals are ignored.
 
 # Removed from every name and query.
-connectors: a, an, and, the, with, in, of, on, n, w, de, con, y, al, alla, la, el, s
+connectors: a, an, and, the, with, in, of, on, n, nd, w, de, con, y, al, ala, alla, la, el, s
 
 # A query may add these words to any dish. A catalog name that contains one, such as House Salad, requires it.
 neutralWords: >-
@@ -25,6 +25,8 @@ synonyms:
   large: extra large, x large, xl, lg
   small: sm
   medium: med
+  single: for one
+  kid: for kids
   junior: jr
   piece: pc
   # "Fried Chicken with Rice" is not Chicken Fried Rice. The key is implied for each dish that lists rice.
@@ -52,6 +54,7 @@ synonyms:
   omelet: omelette
   sandwich: sando, sammy
   fried: deep fried
+  fried rice: fired rice, fry rice
   stirfry: stir fry, stir fried
   grilled: chargrilled, char grilled, charbroiled, flame grilled
   # Italian
@@ -74,7 +77,7 @@ synonyms:
   szechuan: sichuan, szechwan, schezwan
   # Thai, Vietnamese, Korean and Japanese
   pad: phad, phat
-  pad thai: padthai, pad tai, pat thai
+  pad thai: padthai, pad tai, pad tie, pat thai
   see ew: see eiw, see iw, si ew, si io, se ew, see you, seew, siew
   kra pao: kra pow, ka prow, ka pow, krapow, krapao, kaprao, kaprow, kapow, gra pow, gaprao
   panang: penang, phanaeng
@@ -102,6 +105,11 @@ excludedNames: >-
 
 # Real words that are never corrected as typos, in addition to every word of the catalog and the ingredient table.
 protectedWords: >-
-  batter, beer, beet, bison, boar, bunny, carp, clam, conch, crawfish, deer, duck, eel, elk, frog, goat,
-  goose, lamb, liver, matar, mutter, mutton, pike, port, quail, rabbit, sole, squab, tart, tarta, torte,
-  tripe, trout, veal, vegan, venison, wine
+  basa, bass, batter, bear, beast, beer, beet, bhaji, bison, bitter, boar, boba, brain, brat, bundt, bunny,
+  bunt, buttercream, cake, cala, carp, chaat, churro, clam, cold, conch, cone, crawfish, curd, custard,
+  dahi, deer, dosa, duck, eel, elk, feet, fishball, flan, float, frog, fruta, frutti, gator, goat, goose,
+  hake, handi, hare, harira, heart, hongo, hush, kheer, king, kofte, kulfi, laab, lamb, larb, lassi, liver,
+  maiz, malai, matar, mochi, moose, mutter, mutton, pasty, pato, paya, perch, pike, pina, poha, port, puri,
+  quail, rabbit, riced, saba, scone, shake, shark, snack, snail, snake, sole, sope, soya, spiced, squab,
+  suon, taro, tart, tarta, tartare, tendon, tikki, tongue, toro, torte, tres, tripe, trout, ube, vada, veal,
+  vegan, venison, whitefish, wine

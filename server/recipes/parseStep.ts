@@ -10,6 +10,7 @@ const AMOUNT_PATTERN = /^(?:(?:(\d+) )?(\d+)\/(\d+)|(\d*\.?\d+)) (.+)$/;
 /** Water and ice scale with the servings but are not on the grocery list. */
 export const WATER_PATTERN =
   /^(?:(?:very|cold|cool|warm|lukewarm|hot|boiling|iced?|tap|filtered|more|fresh|reserved|pasta|cooking|room|temperature)[ -])*(?:water|ice|ice[ -]cubes?)$/i;
+const FAHRENHEIT_PATTERN = /(?<=\d{3}) ?(?:(?:[°º˚] ?|deg(?:rees|\.)? )?F(?:ahrenheit)?\b|℉)/g;
 const UNSUPPORTED_UNIT_PATTERN =
   /^(?:g|gram|kg|ml|l|liter|fl|fluid|quart|pint|gallon|pinch|dash|can|jar|bottle|package|packet|bag|box|block|stick|inch|handful|to)(?:e?s)? /i;
 const UNITS_BY_NAME = new Map<string, Unit>([
@@ -69,7 +70,7 @@ function parseQuantity(markup: string, resolveIngredient: IngredientResolver): S
  * `{2 tbsp ~of the sauce}` for an amount that scales but is not bought. docs/catalog.md has the full syntax.
  */
 export function parseStep(step: DraftStep, resolveIngredient: IngredientResolver): ParsedStep {
-  const text = collapseWhitespace(step.text);
+  const text = collapseWhitespace(step.text).replace(FAHRENHEIT_PATTERN, '°F');
   const markupFindings: string[] = [];
   // Splitting on a pattern with one capture group puts the text between braces at the odd indexes.
   const segments = text.split(QUANTITY_PATTERN).map((part, partIndex) => {

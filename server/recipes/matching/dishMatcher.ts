@@ -35,16 +35,18 @@ export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
       entriesByToken.set(token, [...(entriesByToken.get(token) ?? []), entry]);
   }
   const listCorrections = createSpellingCorrector(
-    new Set([...entriesByToken.keys(), ...entries.flatMap((entry) => [...entry.impliedTokens])]),
+    new Set([...entriesByToken.keys(), ...entries.flatMap((entry) => entry.impliedPhrases.flat())]),
   );
 
   function findByWords(words: readonly string[]): CatalogVariant | undefined {
     const tokens = convertToTokens(words);
     const meaningfulTokens = tokens.filter(isMeaningfulToken);
     if (VOCABULARY.excludedNames.has(meaningfulTokens.join(' '))) return undefined;
+    const isImplied = (token: string, { impliedPhrases }: NameEntry) =>
+      impliedPhrases.some((phrase) => phrase.includes(token) && tokens.includes(phrase.at(-1) ?? ''));
     const matchesQuery = (entry: NameEntry) =>
       entry.tokens.every((token) => tokens.includes(token)) &&
-      meaningfulTokens.every((token) => entry.tokens.includes(token) || entry.impliedTokens.has(token));
+      meaningfulTokens.every((token) => entry.tokens.includes(token) || isImplied(token, entry));
     return [...new Set(meaningfulTokens)]
       .flatMap((token) => entriesByToken.get(token)?.filter(matchesQuery) ?? [])
       .sort(compareBySpecificity)[0]?.variant;
@@ -62,7 +64,9 @@ export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
   }
 
   function suggestDishNames(dishName: string): string[] {
-    const closestNames = rankClosestVariants(splitQueryWords(dishName), entriesByToken, entries.length).map(
+    const words = splitQueryWords(dishName);
+    const [correctedWords = words] = listCorrections(words);
+    const closestNames = rankClosestVariants(correctedWords, entriesByToken, entries.length).map(
       ({ title }) => title,
     );
     const names = closestNames.length > 0 ? closestNames : POPULAR_DISHES.map(({ name }) => name);

@@ -7,8 +7,12 @@ export interface NameEntry {
   name: string;
   /** Unique and sorted. A query must contain all of them. */
   tokens: readonly string[];
-  /** The other meaningful tokens that a query may contain. */
-  impliedTokens: ReadonlySet<string>;
+  titleTokens: readonly string[];
+  /**
+   * The other meaningful tokens that a query may contain. A phrase applies only when the query has its last
+   * token, so "rice noodles" allows "noodles" but not "rice" alone.
+   */
+  impliedPhrases: readonly (readonly string[])[];
   /** True for a keyword joined to a name of the dish. A name that a file states takes precedence. */
   isDerived: boolean;
   dish: CatalogDish;
@@ -32,17 +36,16 @@ export const listStatedNames = (dish: CatalogDish, variant: CatalogVariant): str
 
 function listVariantEntries(dish: CatalogDish, variant: CatalogVariant): NameEntry[] {
   const { title, keywords, impliedWords } = variant;
+  const titleTokens = tokenizeDishName(title);
   const impliedPhrases = [
-    title,
-    ...keywords,
-    ...impliedWords,
-    ...(isServedWithRice(variant) ? ['with rice'] : []),
+    ...[...titleTokens, ...keywords.flatMap(tokenizeDishName)].map((token) => [token]),
+    ...[...impliedWords, ...(isServedWithRice(variant) ? ['with rice'] : [])].map(tokenizeDishName),
   ];
-  const impliedTokens = new Set(impliedPhrases.flatMap(tokenizeDishName));
   const createEntry = (name: string, isDerived: boolean): NameEntry => ({
     name,
     tokens: [...new Set(tokenizeDishName(name))].sort(),
-    impliedTokens,
+    titleTokens,
+    impliedPhrases,
     isDerived,
     dish,
     variant,

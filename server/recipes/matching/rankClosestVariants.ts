@@ -2,7 +2,7 @@ import type { CatalogDish, CatalogVariant } from '../catalog/dishFiles';
 import type { NameEntry } from './nameEntries';
 import { convertToTokens, isMeaningfulToken } from './vocabulary';
 
-const MIN_SIMILARITY = 0.25;
+const MIN_SIMILARITY = 0.1;
 /** The head noun says what kind of dish it is: Duck Fried Rice is closer to any rice than to any duck. */
 const HEAD_NOUN_WEIGHT = 2.5;
 
@@ -21,9 +21,12 @@ export function rankClosestVariants(
     (token === headNoun ? HEAD_NOUN_WEIGHT : 1);
   const sumWeights = (values: readonly string[]) =>
     values.reduce((total, token) => total + getWeight(token), 0);
+  const calculateOverlap = (nameTokens: readonly string[]) =>
+    sumWeights(tokens.filter((token) => nameTokens.includes(token))) /
+    sumWeights([...new Set([...tokens, ...nameTokens])]);
+  // The title counts too because it is what the user sees: "Garlic Rolls" is an alias of Garlic Knots.
   const calculateSimilarity = (entry: NameEntry) =>
-    sumWeights(entry.tokens.filter((token) => tokens.includes(token))) /
-    sumWeights([...new Set([...tokens, ...entry.tokens])]);
+    (calculateOverlap(entry.tokens) + calculateOverlap(entry.titleTokens)) / 2;
 
   const rankedEntries = [...new Set(tokens.flatMap((token) => entriesByToken.get(token) ?? []))]
     .map((entry) => ({ entry, similarity: calculateSimilarity(entry) }))

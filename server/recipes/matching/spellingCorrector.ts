@@ -1,14 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 import pluralize from 'pluralize';
 import { loadIngredientTable } from '../../pricing/ingredientTable';
-import { splitWords, VOCABULARY } from './vocabulary';
+import { isMeaningfulToken, splitWords, VOCABULARY } from './vocabulary';
 
 const MAX_MISSPELLED_WORD_COUNT = 3;
 const MAX_CANDIDATES_PER_WORD = 4;
-const MIN_TARGET_LENGTH = 4;
+/** A shorter word is corrected only for swapped or doubled letters: "pda" is "pad", but "pan" is not. */
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
 /** Short words that differ in their first letter are different words: ring, king, wing. */
 const MIN_LENGTH_FOR_FIRST_LETTER_EDIT = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
+/** A correction to a neutral word discards the word, so it must be distinctive: "beast" is not "best". */
+const MIN_NEUTRAL_TARGET_LENGTH = 6;
 
 function isTransposition(word: string, target: string): boolean {
   const index = [...word].findIndex((letter, letterIndex) => letter !== target[letterIndex]);
@@ -20,15 +23,18 @@ function isTransposition(word: string, target: string): boolean {
 
 const removeDoubledLetters = (word: string) => word.replace(/(.)\1+/g, '$1');
 
-function isMisspellingOf(word: string, target: string): boolean {
-  if (target.length < MIN_TARGET_LENGTH || Math.abs(word.length - target.length) > 2) return false;
-  if (word[0] !== target[0] && target.length < MIN_LENGTH_FOR_FIRST_LETTER_EDIT) return false;
-  const editCount = distance(word, target);
-  if (editCount !== 2) return editCount < 2;
+/** `form` is `target` or its plural. */
+function isMisspellingOf(word: string, form: string, target: string): boolean {
+  if (Math.abs(word.length - form.length) > 2) return false;
+  const editCount = distance(word, form);
+  if (editCount > 2) return false;
+  if (isTransposition(word, form)) return true;
+  if (word[0] !== form[0]) return editCount === 1 && target.length >= MIN_LENGTH_FOR_FIRST_LETTER_EDIT;
+  // "fries" is long enough for an edit although "fry" is not, but "bars" is as short as "bar".
+  const length = Math.max(target.length, form.length - 1);
   return (
-    (target.length >= MIN_LENGTH_FOR_TWO_EDITS && word[0] === target[0]) ||
-    isTransposition(word, target) ||
-    removeDoubledLetters(word) === removeDoubledLetters(target)
+    length >= (editCount === 1 ? MIN_LENGTH_FOR_ONE_EDIT : MIN_LENGTH_FOR_TWO_EDITS) ||
+    removeDoubledLetters(word) === removeDoubledLetters(form)
   );
 }
 
@@ -40,17 +46,19 @@ export function createSpellingCorrector(
   catalogTokens: Iterable<string>,
 ): (words: readonly string[]) => string[][] {
   const synonymWords = [...VOCABULARY.synonyms.keys()].flatMap((phrase) => phrase.split(' '));
-  const targetWords = new Set([...catalogTokens, ...synonymWords, ...VOCABULARY.neutralWords]);
-  const targetForms = [...targetWords].map((word) => ({ word, forms: [word, pluralize.plural(word)] }));
+  const targetWords = new Set([
+    ...catalogTokens,
+    ...synonymWords,
+    ...VOCABULARY.neutralWords,
+    ...VOCABULARY.connectors,
+  ]);
+  const targetForms = [...targetWords]
+    .filter((word) => isMeaningfulToken(word) || word.length >= MIN_NEUTRAL_TARGET_LENGTH)
+    .map((word) => ({ word, forms: [word, pluralize.plural(word)] }));
   const ingredientWords = loadIngredientTable()
     .rows.flatMap((row) => [row.name, ...row.aliases].flatMap(splitWords))
     .map(pluralize.singular);
-  const realWords = new Set([
-    ...targetWords,
-    ...ingredientWords,
-    ...VOCABULARY.protectedWords,
-    ...VOCABULARY.connectors,
-  ]);
+  const realWords = new Set([...targetWords, ...ingredientWords, ...VOCABULARY.protectedWords]);
 
   /** Splits "friedrice" into "fried rice". */
   const listSplits = (word: string) =>
@@ -63,7 +71,7 @@ export function createSpellingCorrector(
   const listCandidates = (word: string) =>
     [
       ...targetForms
-        .filter(({ forms }) => forms.some((form) => isMisspellingOf(word, form)))
+        .filter((target) => target.forms.some((form) => isMisspellingOf(word, form, target.word)))
         .map((target) => [target.word]),
       ...listSplits(word),
     ].slice(0, MAX_CANDIDATES_PER_WORD);

@@ -47,7 +47,7 @@ const MAX_FRYING_OIL_GRAMS_PER_SERVING = 900;
 const TOTAL_GRAMS_PER_SERVING = { min: 20, max: 1800 };
 
 const SALT_GRAMS_PER_TEASPOON = 6;
-export const MAX_SALT_TEASPOONS_PER_SERVING = 1.5;
+const MAX_SALT_TEASPOONS_PER_SERVING = 1.5;
 /** Grams of salt in one gram of the ingredient. */
 const SALT_RATIOS: [pattern: RegExp, ratio: number][] = [
   [/\bsalt$/i, 1],

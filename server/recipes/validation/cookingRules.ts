@@ -5,12 +5,12 @@ import { collectFindings, collectStepFindings } from './findings';
 const COOKING_VERB_PATTERN =
   /(?:^|[.,;:!] |\b(?:and|then|let (?:it|them)) )(?:\w+ly )?(?:(?:stir|deep|pan|shallow|air|dry)[- ])?(bake|roast|broil|grill|fry|sear|saut[eé]|simmer|boil|parboil|steam|poach|braise|cook|toast|microwave|brown(?= (?:the|it|them|§))|blanch|scramble)(?= (?!(?:is|are|will|can|should|marks|pan|escapes?|rises?)\b))/i;
 const HEAT_PATTERN =
-  /\b(?:low|medium|high)(?:est)? heat|\b(?:over|on|to|at) (?:low|medium|high)\b|\b(?:2[2-9]|[3-5]\d)\d ?°F|\b(?:simmer|boil|parboil|broil|steam|microwav|toaster|waffle (?:iron|maker))/i;
+  /\b(?:low|medium|high)(?:est)? heat|\b(?:over|on|to|at) (?:low|medium|high)\b|\b(?:2[2-9]|[3-5]\d)\d°F|\b(?:simmer|boil|parboil|broil|steam|microwav|toaster|waffle (?:iron|maker))/i;
 const DURATION_PATTERN =
   /(\d+(?:\.\d+)?)[¼½¾]?(?:(?: ?[-–] ?| to | or )[\d.¼½¾]+)?[ -](?:more )?(sec|min|hour)(?:ond|ute)?s?\b/gi;
 const OPTIONAL_DURATION_PATTERN = /\b(?:up to|within|as long as) [^.,;]*/gi;
-const DONENESS_CUE_PATTERN = /\b(?:until|when|should|once)\b/i;
-const TEMPERATURE_PATTERN = /\b(\d{3})(?:(?: ?[-–] ?| to )\d{3})? ?°F/g;
+const DONENESS_CUE_PATTERN = /\b(?:until|till|when|should|once|comes out|1[4-9]\d°F)\b/i;
+const TEMPERATURE_PATTERN = /\b(\d{3})(?:(?: ?[-–] ?| to )\d{3})?°F/g;
 /** A higher temperature describes the oven or the oil, not the food. */
 const MAX_INTERNAL_TEMPERATURE_F = 210;
 const MINUTES_PER_UNIT: Record<string, number> = { sec: 1 / 60, min: 1, hour: 60 };

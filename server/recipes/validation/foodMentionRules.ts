@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { isModifier, tokenizeName } from '../../pricing/ingredientName';
 import {
   loadIngredientTable,
@@ -35,9 +36,9 @@ const RAW_CATEGORIES: IngredientCategory[] = [
   'nut',
   'oil',
 ];
-/** Comparisons and exclusions name a food without using it: "pea-size", "as thick as honey", "with no oil". */
+/** Comparisons, exclusions and cues name a food without using it: "pea-size", "as thick as honey", "the oil separates". */
 const NON_USE_PATTERN =
-  /[\p{L}]+-(?:sized?|colou?red|like|shaped|free|thick)\b|\b(?:like|as \w+ as|than|resembles?|without|no|instead of|(?:size|colou?r|texture|consistency|thickness) of)(?: [\p{L}-]+){1,4}/giu;
+  /\b[a-z]+-(?:sized?|colou?red|like|shaped|free|thick)\b|\boil (?:\w+ to )?(?:separate|split|rise|pool)s?\b|\b(?:like|as \w+ as|than|resembles?|without|no|instead of|(?:size|colou?r|texture|consistency|thickness) of)(?: [\p{L}-]+){1,4}/giu;
 const MAX_NAME_WORD_COUNT = 5;
 
 let rowsByName: Map<string, IngredientRow> | undefined;
@@ -78,6 +79,16 @@ function findFoodMentions(words: string[]): FoodMention[] {
   return mentions;
 }
 
+/** Variants share most of their steps, and tokenizing them again would dominate the catalog's load time. */
+const mentionsByText = new LRUCache<string, FoodMention[]>({
+  max: 500,
+  memoMethod: (text) =>
+    text
+      .replace(NON_USE_PATTERN, '§')
+      .split(/[.,;:()§]/)
+      .flatMap((clause) => findFoodMentions(tokenizeName(clause))),
+});
+
 /** Reports foods that the prose names although the recipe neither lists nor makes them. */
 export function checkFoodMentions(recipe: ParsedRecipe): string[] {
   const availableNames = [
@@ -106,8 +117,8 @@ export function checkFoodMentions(recipe: ParsedRecipe): string[] {
   return collectStepFindings(recipe, ({ prose, quantities }) => {
     // The names of unbought amounts and labels are free text, so they are checked like prose.
     const freeNames = quantities.filter(({ row, name }) => name !== row?.name).map(({ name }) => name);
-    const unlistedNames = [...prose.replace(NON_USE_PATTERN, '§').split(/[.,;:()§]/), ...freeNames]
-      .flatMap((clause) => findFoodMentions(tokenizeName(clause)))
+    const unlistedNames = [prose, ...freeNames]
+      .flatMap((text) => mentionsByText.memo(text))
       .filter((mention) => !isAvailable(mention))
       .map(({ words }) => words.join(' '));
     return [...new Set(unlistedNames)].map(

@@ -11,6 +11,7 @@ const STAPLE_DISH_PATTERN =
   /^(naan|roti|paratha|kulcha|focaccia|cornbread|pretzel|breadstick|gnocchi|ravioli|tortellini|kimchi|hummus|granola)$/;
 /** Breads that are the dish itself unless they are filled: Corn Tortillas, but not Chicken Pita. */
 const FILLABLE_BREAD_PATTERN = /^(pita|tortilla|bagel|biscuit|croissant|baguette|flatbread|muffin|bun|roll)$/;
+const PREPARED_ITEM_PATTERN = /\b(?:store.?bought|pre-?made|ready.made|rotisserie)\b/i;
 const FILLING_CATEGORIES: IngredientCategory[] = [
   'poultry',
   'beef',
@@ -64,6 +65,10 @@ function checkScratchStyle(recipe: ParsedRecipe): string[] {
         );
       }),
     ),
+    ...collectStepFindings(recipe, ({ prose }) => {
+      const word = PREPARED_ITEM_PATTERN.exec(prose)?.[0];
+      return [word && `"${word}" suggests a shortcut, which From scratch forbids; remove it.`];
+    }),
     (sections.includes(null) || sectionRuns.length < 2) &&
       'From scratch needs every step in a section, such as "Make the sauce", and at least 2 sections.',
     repeatedSection &&

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { POPULAR_DISHES } from '@/domain/recipe/popularDishes';
 import { loadCatalog } from '@/server/recipes/catalog/loadCatalog';
 
@@ -44,6 +44,8 @@ test.each([
   ['mac n cheese', 'Macaroni and Cheese'],
   ['Gen. Tso Chicken', "General Tso's Chicken"],
   ['cole slaw', 'Coleslaw'],
+  ['Kung Poa Chiken', 'Kung Pao Chicken'],
+  ['Fish adn Chips', 'Fish and Chips'],
   ['Cheese Burger', 'Cheeseburger'],
   ['Broccoli Beef', 'Beef with Broccoli'],
   ['Orange Chicken w/ Rice', 'Orange Chicken'],
@@ -62,6 +64,11 @@ test.each([
   'Beet Burrito',
   'Beer Pad Thai',
   'Mutter Paneer',
+  'Larb Biryani',
+  'Churro Beans',
+  'Crispy Taro',
+  'Beast Style Fries',
+  'Pad Thai Rice',
   'Vegan Pepperoni Pizza',
   'Pad Thai w/o Peanuts',
   'Pad Thai Pizza',

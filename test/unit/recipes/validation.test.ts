@@ -83,6 +83,8 @@ test.each([
   'Cut {2 tomato} into 8 wedges each. Put 1 tablespoon of the mixture on each plate.',
   'Heat {4 cup vegetable-oil} to 350°F. Deep-fry {1 onion} for 3 minutes, until orange at the edges.',
   'Grill {8 oz chicken-thighs} over medium-high heat for 10 to 12 minutes, until the chicken reads 175°F.',
+  'Bake {8 oz ground-turkey} at 350 F for 15 mins, to an internal temperature of 165 degrees F.',
+  'Simmer {1 cup coconut-milk} for 5 minutes, until the oil starts to separate.',
   'Leave space so that the pieces do not steam and the grill stays hot.',
 ])('step %j has no finding', (text) => {
   expect(compileSteps([text]).findings).toEqual([]);
@@ -163,6 +165,12 @@ describe('From scratch', () => {
     'corn-tortilla',
     'wonton-wrapper',
   ])('%s is an allowed staple', (id) => expect(getFindings(`Add {1 oz ${id}}.`)).toEqual([]));
+
+  test('a store-bought item in prose is reported although makes names it', () => {
+    expect(getFindings('Add store-bought pesto.', { makes: ['pesto'] })).toEqual([
+      expect.stringContaining('suggests a shortcut'),
+    ]);
+  });
 
   test.each([
     ['Pita Bread', 'Warm {2 pita}.', 1],
