@@ -140,7 +140,9 @@ export function detectLineFrames(image: GrayImage): TextFrame[] {
     const textHeight = Math.max(shorter.height, glyphHeight);
     const isPunctuation =
       shorter === word && word.width < 0.6 * line.height && line.width > 1.5 * line.height;
-    if (taller.height > 2 * textHeight && !isPunctuation) return false;
+    // A square shape is more likely a logo than a word with both ascenders and descenders.
+    const maxHeightRatio = taller.width < 1.4 * taller.height ? 1.5 : 2;
+    if (taller.height > maxHeightRatio * textHeight && !isPunctuation) return false;
     return measureHorizontalGap(line, word) <= MAX_WORD_GAP * Math.min(taller.height, 1.5 * textHeight);
   }
   return mergeIntoRuns(words, glyphHeight, continuesLine)

@@ -1,18 +1,41 @@
-// Usage: generateScreenshots.ts OUTPUT_DIRECTORY [--held-out] [--count PER_LAYOUT] [--seed TEXT]
+// Usage: generateScreenshots.ts OUTPUT_DIRECTORY [--set apps|mixed|held-out] [--count PER_LAYOUT] [--seed TEXT] [--menu CSV]
+// The CSV file supplies real names in the columns `restaurant` and `name`.
 // Writes <layout>-<n>.png with its label, <layout>-<n>.expected.json, and its error-free text, <layout>-<n>.lines.json.
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
+import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 import { findChromiumPath } from '../findChromium';
 import { CART_LAYOUTS } from './layouts/carts';
 import { HELD_OUT_LAYOUTS } from './layouts/heldOut';
+import { MIXED_LAYOUT } from './layouts/mixed';
 import { RECEIPT_LAYOUTS } from './layouts/receipts';
 import { createScreenParts, type Layout } from './markup';
 import { calculateSubtotal, calculateTotal, generateOrder, type Order } from './orderData';
 import { createRandom, type Random } from './random';
 import { BUNDLED_FONT_FAMILY, renderScreenshot, type Theme } from './screenshotRenderer';
+
+const LAYOUT_SETS = new Map<string, Record<string, Layout>>([
+  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS }],
+  ['mixed', { mixed: MIXED_LAYOUT }],
+  ['held-out', HELD_OUT_LAYOUTS],
+]);
+
+interface MenuRow {
+  restaurant: string;
+  name: string;
+}
+
+function replaceNames(order: Order, menuRows: readonly MenuRow[], { pickElement }: Random): Order {
+  if (menuRows.length === 0) return order;
+  const removeMarkup = (text: string) => text.replace(/[<>]/g, '');
+  const { restaurant } = pickElement(menuRows);
+  const dishes = menuRows.filter((row) => row.restaurant === restaurant);
+  const items = order.items.map((item) => ({ ...item, name: removeMarkup(pickElement(dishes).name) }));
+  return { ...order, restaurant: removeMarkup(restaurant), items };
+}
 
 function generateTheme({ pickElement, pickBoolean }: Random, { desktopWidth }: Layout): Theme {
   return {
@@ -56,7 +79,8 @@ async function generateScreenshots(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      'held-out': { type: 'boolean' },
+      set: { type: 'string', default: 'apps' },
+      menu: { type: 'string' },
       count: { type: 'string', default: '6' },
       seed: { type: 'string', default: '1' },
     },
@@ -65,14 +89,19 @@ async function generateScreenshots(): Promise<void> {
   if (!outputDirectory) throw new Error('OUTPUT_DIRECTORY is required');
   if (!/^[1-9]\d*$/.test(values.count))
     throw new Error(`--count must be a positive integer, received ${values.count}`);
+  const layouts = LAYOUT_SETS.get(values.set);
+  if (!layouts) throw new Error(`--set must be apps, mixed or held-out, received ${values.set}`);
+  const menuRows = values.menu
+    ? parse<MenuRow>(await readFile(values.menu), { columns: true, bom: true })
+    : [];
   await mkdir(outputDirectory, { recursive: true });
 
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
-  const layouts = values['held-out'] ? HELD_OUT_LAYOUTS : { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS };
+
   for (const [layoutName, layout] of Object.entries(layouts)) {
     for (let index = 1; index <= Number(values.count); index++) {
       const random = createRandom(`${index} ${values.seed} ${layoutName}`);
-      const order = generateOrder(random);
+      const order = replaceNames(generateOrder(random), menuRows, random);
       const theme = generateTheme(random, layout);
       const { png, lines } = await renderScreenshot(
         browser,

@@ -32,8 +32,21 @@ function describeBlock(block: readonly OrderRow[]) {
     pricedRow.font.size < 0.96 * first.font.size ||
     isModifierText(pricedRow) ||
     isWrappedLine(first, second, price.frame.left);
-  const isCentered = Math.abs(offset) < 0.35 && isUnderName && first.font.size < 1.25 * price.fontSize;
-  return { first, pricedRow, isCentered, isTopAligned: pricedRow === first && offset < -0.45 };
+  const isMidway = Math.abs(offset) < 0.35 && first.font.size < 1.3 * price.fontSize;
+  return {
+    first,
+    pricedRow,
+    isMidway,
+    isCentered: isMidway && isUnderName,
+    isTopAligned: pricedRow === first && offset < -0.45,
+    // The name's row holds a struck-through price that was not read.
+    isDisplaced:
+      isUnderName &&
+      !first.price &&
+      first.quantity !== null &&
+      pricedRow === second &&
+      second.quantity === null,
+  };
 }
 
 /** Where a list centers each price and quantity against the item's lines, moves them to the first line. */
@@ -41,10 +54,10 @@ export function moveCenteredPricesToNames(rows: readonly OrderRow[]): OrderRow[]
   const blocks = splitIntoBlocks(rows).map((block) => ({ block, layout: describeBlock(block) }));
   const countBlocks = (alignment: 'isCentered' | 'isTopAligned') =>
     blocks.filter(({ layout }) => layout?.[alignment]).length;
-  if (countBlocks('isTopAligned') >= countBlocks('isCentered')) return [...rows];
+  const isCenteredList = countBlocks('isCentered') > countBlocks('isTopAligned');
 
   return blocks.flatMap(({ block, layout }) => {
-    if (!layout?.isCentered) return block;
+    if (!layout || !(layout.isDisplaced || (isCenteredList && layout.isMidway))) return block;
     const { first, pricedRow } = layout;
     const quantityRow = block.find((row) => row.quantity !== null);
     const rightLimit = Math.min(
@@ -56,7 +69,8 @@ export function moveCenteredPricesToNames(rows: readonly OrderRow[]): OrderRow[]
       rightLimit,
       price: pricedRow.price,
       quantity: quantityRow?.quantity ?? null,
-      hasLeadingQuantity: quantityRow !== undefined,
+      hasLeadingQuantity:
+        quantityRow !== undefined && (quantityRow.hasLeadingQuantity || quantityRow.label === ''),
     };
     const detailRows = block
       .filter((row) => row !== first && row.label !== '')

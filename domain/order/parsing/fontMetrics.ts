@@ -32,7 +32,7 @@ export function estimateTextWidth(text: string): number {
 /** Returns how far `text` extends above and below its baseline, in em. */
 export function estimateTextExtent(text: string): { ascent: number; descent: number } {
   const ascent = /[$(]/.test(text) ? 0.79 : /[^acegmnopqrsuvwxyz .,:+-]/.test(text) ? 0.74 : 0.55;
-  const descent = /[gjpqy]/.test(text) ? 0.21 : /[()@]/.test(text) ? 0.17 : /[$,/]/.test(text) ? 0.1 : 0;
+  const descent = /[gjpqy|]/.test(text) ? 0.21 : /[()[\]@]/.test(text) ? 0.17 : /[$,/Q]/.test(text) ? 0.1 : 0;
   return { ascent, descent };
 }
 

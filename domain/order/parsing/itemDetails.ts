@@ -7,7 +7,7 @@ import { isModifierText, isWrappedLine } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
 
-const MAX_NAME_LINE_COUNT = 4;
+const MAX_NAME_LINE_COUNT = 6;
 const MAX_BARE_QUANTITY = 20;
 /** A customer's free text, which can hold anything and is never stored. */
 const NOTE_PATTERN =
@@ -22,22 +22,24 @@ export interface ItemDraft {
   modifiers: string[];
   /** The sum of the modifiers' prices, which some receipts leave out of the item's price. */
   modifiersCents: number;
+  /** A price directly below the item's, which replaces it after a discount. */
+  priceBelowCents: number | undefined;
 }
 
 function selectNameRows({ nameRow, followingRows, price }: ItemBlock, pageRight: number): OrderRow[] {
   const nameRows = [nameRow];
   const nearbyRows = followingRows.slice(0, 2 * MAX_NAME_LINE_COUNT);
   const nameRight = nameRow.frame.left + nameRow.frame.width;
-  const controlLefts = nearbyRows
-    .slice(0, 3)
-    .flatMap((row) => (row.quantity && !row.price ? (row.label ? (row.rightLimit ?? []) : row.left) : []));
+  const controlLefts = nearbyRows.flatMap((row) =>
+    row.quantity && !row.price ? (row.label ? (row.rightLimit ?? []) : row.left) : [],
+  );
   const rightLimit = Math.min(
     nameRow.rightLimit ?? pageRight,
     ...controlLefts.filter((left) => left > nameRight),
   );
   let upperRow = nameRow;
   for (const row of nearbyRows) {
-    if (row.price && row.price !== price) break;
+    if (row.price && row.price !== price && (row.price.isInline || row.price.sign || row.label === '')) break;
     if (row.label === '' || row.frame.left + row.frame.width < nameRow.left) continue;
     const isText = row.role === 'content' || row.role === 'interface';
     if (!isText || nameRows.length === MAX_NAME_LINE_COUNT || !isWrappedLine(upperRow, row, rightLimit))
@@ -61,7 +63,7 @@ function selectModifierRows(
       // A section's or a participant's heading is set apart, and no smaller than the names.
       const isHeading =
         (pitch > 1.9 || measureIndent(nameRow, row) < -1) && row.font.size > 0.95 * nameRow.font.size;
-      if (isHeading && !isModifierText(row)) break;
+      if (isHeading && !isModifierText(row) && !row.price && measureIndent(nameRow, row) < 0.5) break;
       modifierRows.push(row);
     }
     upperRow = row;
@@ -113,6 +115,7 @@ function buildItemDraft(block: ItemBlock, pageRight: number): ItemDraft {
     quantity: nameRow.quantity ?? quantityRow?.quantity ?? null,
     price,
     modifiers: splitModifiers(modifierRows, pageRight),
+    priceBelowCents: followingRows[0]?.price?.isInline ? undefined : followingRows[0]?.price?.readings[0],
     modifiersCents: sumCents(modifierRows.map((row) => row.price?.readings[0] ?? 0)),
   };
 }

@@ -1,6 +1,6 @@
 import { normalizeText } from '../../text';
 import { ITEMS_HEADING_PATTERN, MENU_PAGE_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
-import type { OrderRow } from './orderRow';
+import { hasMultiplier, type OrderRow } from './orderRow';
 
 const isItemCandidate = (row: OrderRow) =>
   row.role === 'content' && (row.price !== null || row.hasLeadingQuantity);
@@ -11,7 +11,7 @@ function removeUpsellSections(rows: readonly OrderRow[]): OrderRow[] {
   return rows.filter((row) => {
     if (row.role === 'upsellHeading') return (isInUpsell = true);
     const isSummary = row.role === 'subtotal' || row.role === 'total';
-    const isOrderedItem = row.hasLeadingQuantity && row.price !== null && /^\d+ ?[x×]/i.test(row.text);
+    const isOrderedItem = row.price !== null && hasMultiplier(row);
     if (isSummary || isOrderedItem || ITEMS_HEADING_PATTERN.test(row.normalizedLabel)) isInUpsell = false;
     return !isInUpsell;
   });
@@ -24,9 +24,7 @@ export function isMenuPage(rows: readonly OrderRow[]): boolean {
   const isMenuRow = (row: OrderRow) =>
     MENU_PAGE_PATTERN.test(row.normalizedLabel) || MENU_PAGE_PATTERN.test(normalizeText(row.text));
   return (
-    !rows.some(isOrderRow) &&
-    rows.some(isMenuRow) &&
-    !rows.some((row) => row.price && /^\d+ ?[x×]/i.test(row.text))
+    !rows.some(isOrderRow) && rows.some(isMenuRow) && !rows.some((row) => row.price && hasMultiplier(row))
   );
 }
 

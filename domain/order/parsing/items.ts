@@ -5,7 +5,8 @@ import { splitIntoItemBlocks } from './itemBlocks';
 import { buildItemDrafts, type ItemDraft } from './itemDetails';
 import { listItemPriceRowSets, mergeStackedPrices } from './itemPriceRows';
 import { selectItemSection } from './itemSection';
-import type { OrderRow } from './orderRow';
+import { ORDER_PAGE_PATTERN } from '../vocabulary/screen';
+import { hasMultiplier, type OrderRow } from './orderRow';
 import { findReadingsWithSum } from './readingSearch';
 import type { OrderSummary } from './summary';
 import { repairGlyphs } from './textRepair';
@@ -21,6 +22,7 @@ const LINE_TOTAL_RULES: readonly ((cents: number, draft: ItemDraft) => number)[]
   (cents) => cents,
   (cents, { modifiersCents }) => cents + modifiersCents,
   (cents, { quantity }) => cents * (quantity ?? 1),
+  (cents, { priceBelowCents }) => priceBelowCents ?? cents,
   (cents, { quantity, modifiersCents }) => cents + modifiersCents * (quantity ?? 1),
   (cents, { quantity, modifiersCents }) => (cents + modifiersCents) * (quantity ?? 1),
 ];
@@ -94,8 +96,12 @@ export function extractItems(
       if (itemList) return itemList;
     }
   }
+  // Without prices, a number before a text is a quantity only on a screen that is known to be an order.
+  const isOrderPage = total !== null || allRows.some((row) => ORDER_PAGE_PATTERN.test(row.normalizedLabel));
+  const startsWithQuantity = (row: OrderRow) =>
+    isOrderPage ? row.hasLeadingQuantity || /^\d /.test(row.label) : hasMultiplier(row);
   const unpricedRows = rows.filter(
-    (row) => row.role === 'content' && row.hasLeadingQuantity && /\p{L}{3}/u.test(row.label),
+    (row) => row.role === 'content' && startsWithQuantity(row) && /\p{L}{3}/u.test(row.label),
   );
   return createItemList(candidates[0] ?? buildDrafts(unpricedRows));
 }

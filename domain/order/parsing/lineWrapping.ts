@@ -1,3 +1,4 @@
+import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
 import { INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
 import { estimateTextWidth } from './fontMetrics';
@@ -27,8 +28,9 @@ function scoreWording(upper: OrderRow, lower: OrderRow): number {
   if (/^(?:[&(]|(?:and|with|in|of|on|over|de|con) |w\/)/.test(lower.label)) return 0.7;
   let score = 0;
   if (INSTRUCTION_PATTERN.test(lower.normalizedLabel) && !/^with /.test(lower.normalizedLabel)) score -= 2;
-  if (OPTION_PATTERN.test(lower.normalizedLabel)) score -= 0.6;
-  if (/[,·•:] | [-+] /.test(lower.label)) score -= 1;
+  if (OPTION_PATTERN.test(normalizeText(lower.label.split(',')[0] ?? ''))) score -= 0.6;
+  if (upper.label.endsWith(')')) score -= 1;
+  if (/[,·•:] | [-+|*«»] /.test(lower.label) && !upper.label.includes(',')) score -= 1.3;
   if (isSentenceCase(lower.label) && !isSentenceCase(upper.label)) score -= 1.5;
   if (/\p{Ll}/u.test(lower.label) && !/\p{Ll}/u.test(upper.label)) score -= 1.5;
   return score;
@@ -40,18 +42,28 @@ function scoreWording(upper: OrderRow, lower: OrderRow): number {
  */
 export function isWrappedLine(upper: OrderRow, lower: OrderRow, rightLimit: number): boolean {
   const fontSize = upper.font.size;
-  const isAligned =
-    Math.abs(measureIndent(upper, lower)) < 0.6 || Math.abs(lower.left - upper.left) < 0.4 * fontSize;
+  // A bare quantity is still a part of the label, and the gap after it widens the frame.
+  const startsWithNumber = !upper.hasLeadingQuantity && /^\d{1,2} /.test(upper.label);
+  const indent = measureIndent(upper, lower);
+  const isHanging = startsWithNumber && indent > 0.6 && indent < 2.8;
+  const isAligned = isHanging || Math.abs(indent) < 0.6 || Math.abs(lower.left - upper.left) < 0.4 * fontSize;
   if (!isAligned || lower.isBulleted || measureLinePitch(upper, lower) > MAX_TIGHT_PITCH) return false;
 
-  const firstWordWidth = estimateTextWidth(` ${lower.label.split(' ')[0]}`) * upper.font.sizeFromWidth;
+  const hasEstimatedLeft = isHanging || (upper.hasLeadingQuantity && indent > 0);
+  const upperSizeFromWidth = hasEstimatedLeft
+    ? (getRight(upper.frame) - lower.frame.left) /
+      estimateTextWidth(isHanging ? upper.label.replace(/^\d+ /, '') : upper.label)
+    : upper.font.sizeFromWidth;
+  const firstWordWidth = estimateTextWidth(` ${lower.label.split(' ')[0]}`) * upperSizeFromWidth;
   const unusedWidth = (rightLimit - getRight(upper.frame) - firstWordWidth) / fontSize;
   const fitScore = clampValue(1.5 - 0.33 * unusedWidth, -4, 1);
-  // The width of a short word says little about its font.
-  const widthWeight = lower.label.length < 8 ? 0.3 : 0.5;
+  // A short word says less about its font, so its size counts for less.
+  const isShort = lower.label.length < 8;
+  const widthWeight = isShort ? 0.5 : 0.7;
   const sizeRatio =
-    (lower.font.sizeFromWidth / upper.font.sizeFromWidth) ** widthWeight *
+    (lower.font.sizeFromWidth / upperSizeFromWidth) ** widthWeight *
     (lower.font.sizeFromHeight / upper.font.sizeFromHeight) ** (1 - widthWeight);
-  const sizeScore = sizeRatio > 1.25 ? -3 : clampValue(25 * (sizeRatio - 0.94), -3, 1);
+  const sizeScore =
+    sizeRatio > 1.25 ? -3 : clampValue(isShort ? 20 * (sizeRatio - 0.93) : 30 * (sizeRatio - 0.95), -3, 1);
   return fitScore + sizeScore + scoreWording(upper, lower) > 0.3;
 }

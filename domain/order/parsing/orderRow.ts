@@ -49,6 +49,10 @@ export type PricedRow = OrderRow & { price: Price };
 
 export const isPriced = (row: OrderRow): row is PricedRow => row.price !== null;
 
+/** Returns whether the row starts like "2× Pad Thai", which only an ordered item does. */
+export const hasMultiplier = (row: OrderRow): boolean =>
+  row.hasLeadingQuantity && /^\d+ ?[x×]/i.test(row.text);
+
 /** Returns the distance between two baselines, in em. */
 export const measureLinePitch = (upper: OrderRow, lower: OrderRow): number =>
   (lower.font.baseline - upper.font.baseline) / Math.max(upper.font.size, lower.font.size);

@@ -1,7 +1,7 @@
 import { normalizeText } from '../../text';
 import { calculateMedian } from '../geometry';
 import { RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
-import { ITEM_COUNT_PATTERN, MENU_PAGE_PATTERN } from '../vocabulary/screen';
+import { ITEM_COUNT_PATTERN, MENU_PAGE_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
 import { isModifierText } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
@@ -36,7 +36,7 @@ function cleanName(text: string): string | null {
   const brand = name.replace(/ \(.*\)$/, '');
   const isName =
     /\p{L}{2}/u.test(brand) && name.length <= MAX_NAME_LENGTH && !/[$£€₹] ?\d|^us$|\.com\b/.test(name);
-  return isName && !isInterfaceText(normalizeText(brand)) && !hasContactDetail(brand) ? name : null;
+  return isName && !isInterfaceText(brand) && !hasContactDetail(brand) ? name : null;
 }
 
 /** Returns the row's label together with its wrapped lines, which have the same font and alignment. */
@@ -107,6 +107,13 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
       1.5,
     ],
     [/add items|view (?:store|menu)/i.test(row.text), 1.5],
+    // The subtitle of a title bar.
+    [
+      previous !== undefined &&
+        ORDER_PAGE_PATTERN.test(previous.normalizedLabel) &&
+        measureLinePitch(previous, row) < 1.6,
+      1,
+    ],
     [previous?.role === 'payment' && next?.role === 'total', 3],
     // In an address block, the plain line above the street is the recipient.
     [

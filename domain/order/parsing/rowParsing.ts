@@ -69,7 +69,10 @@ export function parseRow(lines: readonly TextLine[], format: AmountFormat): Orde
   const label = labelCell && trimLabel(labelCell);
   const price = selectPrice(amountCells, labelCell);
   const quantityCells = cells.filter((cell) => cell.quantity);
-  const quantityCell = quantityCells.find((cell) => /\D/.test(cell.text)) ?? quantityCells[0];
+  const quantityCell =
+    quantityCells.find((cell) => /[x×q]/i.test(cell.text)) ??
+    quantityCells.find((cell) => /^[-+\d ]+$/.test(cell.text)) ??
+    quantityCells[0];
   const mainCell = label ?? amountCells[0] ?? quantityCell;
   if (!mainCell?.text) return null;
 
@@ -87,7 +90,10 @@ export function parseRow(lines: readonly TextLine[], format: AmountFormat): Orde
     frame: mainCell.frame,
     font,
     left: (hasLeadingQuantity ? quantityCell : (labelCell ?? mainCell)).frame.left,
-    rightLimit: (labelCell && cells[cellsBefore.length + 1]?.frame.left) ?? null,
+    rightLimit:
+      (labelCell &&
+        cells.slice(cellsBefore.length + 1).find((cell) => !/^ \(?[x×]/i.test(cell.text))?.frame.left) ??
+      null,
     isBulleted: !hasLeadingQuantity && /^[-+•·*=»«>↳◦]/.test(labelCell?.text ?? ''),
     quantity: quantityCell?.quantity ?? null,
     hasLeadingQuantity,

@@ -1,3 +1,4 @@
+import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
 import { RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
 import { PERSON_MENTION_PATTERN, PERSONAL_LABEL_PATTERN } from '../vocabulary/personal';
@@ -12,12 +13,15 @@ import { measureLinePitch, type OrderRow, type RowRole } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
 import { classifySummaryLabel } from './summaryLabels';
 
-/** Returns whether normalized text is a title, status, date, button or message. */
-export function isInterfaceText(normalizedText: string): boolean {
+/** Returns whether `text` is a title, status, date, button or message. */
+export function isInterfaceText(text: string): boolean {
+  const normalizedText = normalizeText(text);
+  const hasPossessive = /\b(?!here|it|what|today)\w+'s\b/i.test(text);
   return (
-    normalizedText
-      .split(' ')
-      .every((word) => INTERFACE_WORDS.has(word) || /^(?:\d+[a-z]?|[a-z]|\d+items?)$/.test(word)) ||
+    (!hasPossessive &&
+      normalizedText
+        .split(' ')
+        .every((word) => INTERFACE_WORDS.has(word) || /^(?:\d+[a-z]?|[a-z]|\d+items?)$/.test(word))) ||
     DATE_PATTERN.test(normalizedText) ||
     SENTENCE_PATTERN.test(normalizedText)
   );
@@ -49,7 +53,7 @@ function classifyRow(row: OrderRow): RowRole {
   if (summaryRole) return summaryRole;
   if (!price && UPSELL_HEADING_PATTERN.test(normalizedLabel)) return 'upsellHeading';
   if (mentionsPerson(row)) return 'personal';
-  return isInterfaceText(normalizedLabel) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
+  return isInterfaceText(label) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
 }
 
 /** Gives a summary label without a price the price that stands alone below it, or above it on a button. */
@@ -109,7 +113,12 @@ export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
   }));
   return classifiedRows.map((row, index) => {
     if (row.role !== 'content' || row.price || row.quantity) return row;
-    const [previous, next] = [classifiedRows[index - 1], classifiedRows[index + 1]];
+    // A button beside a two-line text forms a row between its lines.
+    const findNeighbor = (step: number) =>
+      [classifiedRows[index + step], classifiedRows[index + 2 * step]].find(
+        (other) => other && other.frame.left < getRight(row.frame) && getRight(other.frame) > row.frame.left,
+      );
+    const [previous, next] = [findNeighbor(-1), findNeighbor(1)];
     const followsLabel =
       previous?.role === 'personal' &&
       PERSONAL_LABEL_PATTERN.test(previous.normalizedLabel) &&

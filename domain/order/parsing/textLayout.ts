@@ -60,7 +60,7 @@ function selectPricedLabels(labelRows: readonly TextRow[], count: number): TextR
     const isSummary =
       classifySummaryLabel(row.label) !== null && !/^(?:your )?(?:order|items?)\b(?!.*total)/.test(label);
     const isUnpriced =
-      isInterfaceText(label) ||
+      isInterfaceText(row.label) ||
       INSTRUCTION_PATTERN.test(label) ||
       OPTION_PATTERN.test(label) ||
       /[,·•]/.test(row.label);

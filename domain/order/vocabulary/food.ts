@@ -60,7 +60,7 @@ export const PROTEIN_CHOICE_PATTERN = new RegExp(
 const OPTION_WORD =
   joinTerms(`${PROTEIN}, small, medium, large, regular, half, full, mild, hot, spicy, spice, sweet,
   thin, thick, crust, hand, tossed, white, brown, steamed, grilled, rice, corn, flour, tortillas?, rare, well, done,
-  iced?, level, size, \\d+, fl, oz, floz, pieces?, pcs?`);
+  iced?, pint, quart, level, size, \\d+, fl, oz, floz, pieces?, pcs?`);
 
 /** Text that reads as an option of a dish more than as a dish. */
 export const OPTION_PATTERN = new RegExp(`^(?:${OPTION_WORD}(?: |$)){1,4}$`);

@@ -9,7 +9,7 @@ const createStreetPattern = (houseNumber: string, suffixes: string) =>
 export const ADDRESS_PATTERN = createSearchPattern(`
   ${createStreetPattern('\\d{1,6}', 'st, street, ave, avenue, blvd, boulevard, rd, ln, lane, pkwy, parkway, hwy, highway, terrace, crescent, drive, court, mews')},
   ${createStreetPattern('\\d{2,6}', 'road, way, dr, pl, place, close, circle, cir, square, sq, trail, loop, plaza, gardens, row')},
-  ^\\d{3,6} (?:\\w+ ){1,4}(?:st|street|ave|avenue|blvd|rd|road|dr|drive|ln|lane|way|ct), ^\\d{1,2} (?!rocky)\\w+ road$,
+  ^\\d{3,6} (?:\\w+ ){1,4}(?:st|street|ave|avenue|blvd|rd|road|dr|drive|ln|lane|way|ct), ^\\d (?!rocky)\\w+ (?:road|close|place|gardens)$, ^(?:home|work|office) \\d+ \\w+,
   ^\\d{3,6} (?:[nsew]|north|south|east|west|broadway|el camino|calle|via|rue), ${UNIT} [a-z]?\\d+[a-z]?, po box`);
 
 /** Applies to printed text: a state and ZIP code, postcode, phone number, email address or masked card number. */

@@ -3,7 +3,7 @@ import { createExactPattern, createSearchPattern, createWordSet, joinTerms } fro
 
 /** Text that consists only of these words and numbers is a title, status, label or button. */
 export const INTERFACE_WORDS =
-  createWordSet(`a about accepted account active activity add added address again ago all am
+  createWordSet(`a about accepted almost appetit bon congrats congratulations finalize good great heading hooray near nearby news set soon success there welcome what account active activity add added address again ago all am
   amount an and another app apply are arrival arrive arrived arrives arriving as asap at back bag basket been being bill
   breakdown browse by call cancel canceled cancelled carryout cart carts change chat check checkout clear close code
   collection com complete completed confirm confirmation confirmed contact continue cooking copy coupon curbside current
@@ -74,4 +74,4 @@ export const SENTENCE_PATTERN =
 export const MENU_CATEGORY_PATTERN =
   createSearchPattern(`items, entrees?, mains?, appetizers?, starters?, sides, drinks,
   beverages, desserts?, specials?, specialties, favou?rites, popular, most ordered, dishes, plates, combos, meals, menu,
-  condiments, snacks, salads, soups, sandwiches, burgers, pizzas?, noodles, curries, tacos, burritos, bowls, rolls, breads`);
+  condiments, from the, signatures?, classics, featured, lunch, dinner, breakfast, a la carte, snacks, salads, soups, sandwiches, burgers, pizzas?, noodles, curries, tacos, burritos, bowls, rolls, breads`);
