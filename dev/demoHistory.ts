@@ -59,8 +59,8 @@ async function createDemoRecipe(
 /** Returns the storage records of a history that ends at `now`, with recipes from the backend. */
 export async function createDemoRecords(
   httpClient: AxiosInstance,
-  size: DemoHistorySize,
   now: Date,
+  size: DemoHistorySize = { recipeCount: 10, cookEventCount: 44, dayCount: 335 },
 ): Promise<Record<string, unknown>> {
   const { recipeCount, cookEventCount, dayCount } = size;
   const recipes: SavedRecipe[] = [];

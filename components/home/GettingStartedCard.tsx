@@ -7,10 +7,10 @@ export function GettingStartedCard() {
   const { t } = useTranslation();
   return (
     <Card className="gap-1 p-4 pt-5">
-      <AppText role="heading" variant="subheading" className="text-center">
+      <AppText role="heading" variant="heading" className="max-w-60 self-center text-center">
         {t('home.emptyTitle')}
       </AppText>
-      <MutedText className="mb-3 text-center">{t('home.emptyMessage')}</MutedText>
+      <MutedText className="mb-3 max-w-64 self-center text-center">{t('home.emptyMessage')}</MutedText>
       <ShareInstructions />
     </Card>
   );

@@ -67,7 +67,9 @@ export function IngredientList({ saved: { recipe, ingredients } }: { saved: Save
         <MutedText variant="caption">{t('recipe.ingredientsHint')}</MutedText>
       </SectionHeading>
       {INGREDIENT_GROUPS.map((group) => {
-        const groupIngredients = ingredients.filter((ingredient) => ingredient.group === group);
+        const groupIngredients = ingredients
+          .filter((ingredient) => ingredient.group === group)
+          .sort((left, right) => right.unitCost - left.unitCost);
         if (groupIngredients.length === 0) return null;
         return (
           <Card key={group} className="gap-0.5 px-4 pb-2 pt-4">

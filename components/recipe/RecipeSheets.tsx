@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { createNextDishDraft } from '@/domain/order/reviewDraft';
 import { getGroceryLocation } from '@/domain/profile';
 import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { useOtherStyle } from '@/hooks/useOtherStyle';
 import { useProfile } from '@/hooks/useProfile';
 import { useRepricing } from '@/hooks/useRepricing';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { openReviewDraft } from '@/stores/importStore';
 import { BottomSheet } from '../shared/BottomSheet';
 import { ListRow } from '../shared/ListRow';
+import { APPEARANCE_BY_STYLE } from '../style/styleAppearance';
 import { CalculationSheet } from './CalculationSheet';
 import { DeleteRecipeSheet } from './DeleteRecipeSheet';
 import { PaidPriceSheet } from './PaidPriceSheet';
@@ -26,8 +28,13 @@ export function RecipeSheets({ saved, openSheet, onChangeSheet }: RecipeSheetsPr
   const navigation = useStackNavigation();
   const location = getGroceryLocation(useProfile());
   const { mutate: repriceRecipe } = useRepricing(saved);
+  const { otherStyle, otherVersion, openOtherStyle } = useOtherStyle(saved);
   const nextDishDraft = createNextDishDraft(saved.orderImport);
   const closeSheet = () => onChangeSheet(null);
+  const switchStyle = () => {
+    closeSheet();
+    void openOtherStyle();
+  };
   const requestLivePrices = () => {
     closeSheet();
     if (location) repriceRecipe(location);
@@ -37,6 +44,13 @@ export function RecipeSheets({ saved, openSheet, onChangeSheet }: RecipeSheetsPr
     <>
       <BottomSheet isOpen={openSheet === 'menu'} onClose={closeSheet} title={t('recipe.options')}>
         <View>
+          <ListRow
+            icon={APPEARANCE_BY_STYLE[otherStyle].icon}
+            tone={APPEARANCE_BY_STYLE[otherStyle].tone}
+            title={t(`twoWays.create.${otherStyle}`)}
+            description={t(otherVersion ? 'twoWays.alreadySaved' : 'twoWays.newRecipe')}
+            onPress={switchStyle}
+          />
           <ListRow
             icon="tag"
             title={t(location ? 'recipe.reprice' : 'grocery.connect')}

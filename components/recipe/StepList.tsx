@@ -9,6 +9,9 @@ import { Pill } from '../shared/Pill';
 import { SectionHeading } from '../shared/SectionHeading';
 import { formatDuration } from './recipeLabels';
 
+/** Keeps a number on the same line as its unit. */
+const NO_BREAK_SPACE = '\u00A0';
+
 export function StepList({
   recipe: { stepDetails, servings, baseServings, activeMinutes },
 }: {
@@ -42,7 +45,7 @@ export function StepList({
                     ({ text, isQuantity }, segmentIndex) =>
                       isQuantity ? (
                         <AppText key={segmentIndex} variant="bodyStrong">
-                          {text}
+                          {text.replace(' ', NO_BREAK_SPACE)}
                         </AppText>
                       ) : (
                         text

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoney } from '@/domain/money';
 import { calculateComparison } from '@/domain/recipe/comparison';
-import { createOtherStyleRequest, getOtherStyle } from '@/domain/recipe/generationRequest';
-import { findOtherStyle, setServings, type SavedRecipe } from '@/domain/recipe/savedRecipe';
-import { useGenerationStart } from '@/hooks/useGenerationStart';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { updateRecipe, useRecipeStore } from '@/stores/recipeStore';
+import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { useOtherStyle } from '@/hooks/useOtherStyle';
 import { FreeRecipeFootnote } from '../membership/FreeRecipeFootnote';
 import { AppText, MutedText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -17,8 +14,8 @@ import { APPEARANCE_BY_STYLE } from '../style/styleAppearance';
 import { StyleLabel } from '../style/StyleLabel';
 import { describeTimeAndSteps, formatDuration } from './recipeLabels';
 
-const listShortcutNames = ({ ingredients }: SavedRecipe) =>
-  ingredients.filter(({ isShortcut }) => isShortcut).map(({ name }) => name);
+const countShortcuts = ({ ingredients }: SavedRecipe) =>
+  ingredients.filter(({ isShortcut }) => isShortcut).length;
 
 function describeDifference(t: TFunction, easy: SavedRecipe, scratch: SavedRecipe, servings: number): string {
   const extraMinutes = scratch.recipe.totalMinutes - easy.recipe.totalMinutes;
@@ -31,16 +28,19 @@ function describeDifference(t: TFunction, easy: SavedRecipe, scratch: SavedRecip
     : t('twoWays.costOnly', { cost });
 }
 
-/** Both versions are compared at the servings of the open one, and a switch keeps those servings. */
-function StyleSwitch({ saved, other }: { saved: SavedRecipe; other: SavedRecipe }) {
+/** Both versions are compared at the servings of the open one. */
+function StyleSwitch({
+  saved,
+  other,
+  onSwitch,
+}: {
+  saved: SavedRecipe;
+  other: SavedRecipe;
+  onSwitch(): void;
+}) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { servings, cookingStyle } = saved.recipe;
   const versions = cookingStyle === 'easy' ? ([saved, other] as const) : ([other, saved] as const);
-  const openVersion = async (recipeId: string) => {
-    await updateRecipe(recipeId, (version) => setServings(version, servings));
-    navigation.setParams({ recipeId });
-  };
   return (
     <>
       <View role="radiogroup" aria-label={t('styles.label')} className="flex-row gap-2.5">
@@ -48,7 +48,7 @@ function StyleSwitch({ saved, other }: { saved: SavedRecipe; other: SavedRecipe 
           <OptionCard
             key={version.recipe.id}
             isSelected={version === saved}
-            onSelect={() => openVersion(version.recipe.id)}
+            onSelect={() => version === other && onSwitch()}
             className="flex-1 p-2.5"
           >
             <StyleLabel cookingStyle={version.recipe.cookingStyle} />
@@ -57,7 +57,7 @@ function StyleSwitch({ saved, other }: { saved: SavedRecipe; other: SavedRecipe 
             </AppText>
             <MutedText variant="caption">{describeTimeAndSteps(version.recipe)}</MutedText>
             <MutedText variant="caption">
-              {t('twoWays.shortcutCount', { count: listShortcutNames(version).length })}
+              {t('twoWays.shortcutCount', { count: countShortcuts(version) })}
             </MutedText>
           </OptionCard>
         ))}
@@ -67,33 +67,28 @@ function StyleSwitch({ saved, other }: { saved: SavedRecipe; other: SavedRecipe 
   );
 }
 
-function OtherStyleOffer({ saved }: { saved: SavedRecipe }) {
-  const { t } = useTranslation();
-  const { startGeneration } = useGenerationStart();
-  const otherStyle = getOtherStyle(saved.recipe.cookingStyle);
-  return (
-    <>
-      <MutedText>{t(`twoWays.offer.${otherStyle}`)}</MutedText>
-      <Button
-        variant="tonal"
-        icon={APPEARANCE_BY_STYLE[otherStyle].icon}
-        label={t(`twoWays.create.${otherStyle}`)}
-        onPress={() => startGeneration(createOtherStyleRequest(saved))}
-      />
-      <FreeRecipeFootnote />
-    </>
-  );
-}
-
 export function StyleComparisonCard({ saved }: { saved: SavedRecipe }) {
   const { t } = useTranslation();
-  const other = useRecipeStore(({ recipes }) => findOtherStyle(recipes, saved.recipe));
+  const { otherStyle, otherVersion, openOtherStyle } = useOtherStyle(saved);
   return (
     <Card className="gap-2.5 p-4">
       <AppText role="heading" variant="subheading">
         {t('twoWays.title')}
       </AppText>
-      {other ? <StyleSwitch saved={saved} other={other} /> : <OtherStyleOffer saved={saved} />}
+      {otherVersion ? (
+        <StyleSwitch saved={saved} other={otherVersion} onSwitch={openOtherStyle} />
+      ) : (
+        <>
+          <MutedText>{t(`twoWays.offer.${otherStyle}`)}</MutedText>
+          <Button
+            variant="tonal"
+            icon={APPEARANCE_BY_STYLE[otherStyle].icon}
+            label={t(`twoWays.create.${otherStyle}`)}
+            onPress={openOtherStyle}
+          />
+          <FreeRecipeFootnote />
+        </>
+      )}
     </Card>
   );
 }

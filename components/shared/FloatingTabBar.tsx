@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '@/hooks/usePalette';
 import type { TabParamList } from '@/lib/navigation';
 import { SHADOWS } from '@/lib/theme/tokens';
 import { openEntrySheet } from '@/stores/sheetStore';
@@ -36,9 +38,14 @@ export function useTabListProps() {
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const { background } = usePalette();
   const bottom = useTabBarInset() - TAB_BAR_HEIGHT;
   return (
     <View style={[styles.container, { bottom }]}>
+      <LinearGradient
+        colors={[`${background}00`, background, background]}
+        style={[styles.fade, { bottom: -bottom }]}
+      />
       <View role="tablist" className="h-16 flex-row rounded-sheet bg-surface px-1" style={SHADOWS.floating}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
@@ -77,6 +84,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', top: 0, left: -16, right: -16, pointerEvents: 'none' },
   container: {
     position: 'absolute',
     left: 16,

@@ -7,6 +7,7 @@ import { hideToast, useToastStore } from '@/stores/toastStore';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const HEADER_CLEARANCE = 72;
 const TOAST_KINDS = {
   success: { icon: 'check-circle', durationMs: 3000 },
   info: { icon: 'info', durationMs: 4500 },
@@ -29,7 +30,13 @@ export function ToastView() {
     <Animated.View
       key={toast.message}
       entering={FadeInUp.duration(MOTION_DURATION_MS)}
-      style={{ position: 'absolute', top: top + 8, left: 16, right: 16, pointerEvents: 'none' }}
+      style={{
+        position: 'absolute',
+        top: top + HEADER_CLEARANCE,
+        left: 16,
+        right: 16,
+        pointerEvents: 'none',
+      }}
     >
       <View
         role="alert"

@@ -27,7 +27,7 @@ export const openKrogerCart = async (httpClient: AxiosInstance) =>
 export async function loadDemoHistory(httpClient: AxiosInstance) {
   const records = await createDemoRecords(
     httpClient,
-    { recipeCount: 10, cookEventCount: 44, dayCount: 335 },
+
     adjustableClock.now(),
   );
   await eraseRecords();

@@ -1,5 +1,12 @@
 import pluralize from 'pluralize';
-import { isVolumeUnit, isWeightUnit, OUNCES_PER_UNIT, TEASPOONS_PER_UNIT, type Unit } from './units';
+import {
+  isVolumeUnit,
+  isWeightUnit,
+  OUNCES_PER_UNIT,
+  TEASPOONS_PER_UNIT,
+  type Unit,
+  type WeightUnit,
+} from './units';
 
 export interface Quantity {
   amount: number;
@@ -7,7 +14,10 @@ export interface Quantity {
   name: string;
 }
 
-type DisplayQuantity = { value: number; unit: Unit } | 'pinch';
+type DisplayQuantity = { value: number; unit: Unit; extraTablespoons?: number } | 'pinch';
+
+pluralize.addUncountableRule(/(shrimp|bok choy|pepperoncini|naan|squash|okra|gyoza|ravioli)$/i);
+pluralize.addIrregularRule('chili', 'chilies');
 
 const FRACTION_GLYPHS = new Map([
   [1 / 8, '⅛'],
@@ -21,7 +31,7 @@ const HALVES = [1 / 2];
 const QUARTERS = [1 / 4, 1 / 2, 3 / 4];
 const CUP_FRACTIONS = [...QUARTERS, 1 / 3, 2 / 3];
 /** A larger unit is used only when rounding to its fractions changes the amount by at most this ratio. */
-const MAX_ROUNDING_ERROR = 0.07;
+const MAX_ROUNDING_ERROR = 0.05;
 const INDIVISIBLE_ITEM_PATTERN =
   /\b(egg|yolk|white|tortilla|shell|bun|roll|wrapper|pita|naan|muffin|biscuit|bagel|wing|drumstick|patty|patties|meatball|hot dog|pod|anise|bag|lea(f|ves))s?$/i;
 
@@ -40,8 +50,17 @@ const isWithinRoundingError = (rounded: number, exact: number) =>
 
 function roundVolume(teaspoons: number): DisplayQuantity {
   const cups = teaspoons / TEASPOONS_PER_UNIT.cup;
-  const roundedCups = roundToFractions(cups, cups < 4 ? CUP_FRACTIONS : HALVES);
-  if (cups >= 1 || isWithinRoundingError(roundedCups, cups)) return { value: roundedCups, unit: 'cup' };
+  const roundedCups = roundToFractions(cups, cups < 6 ? CUP_FRACTIONS : HALVES);
+  if (isWithinRoundingError(roundedCups, cups)) return { value: roundedCups, unit: 'cup' };
+  if (cups > 1 / 2) {
+    const flooredCups = Math.floor(cups * 4) / 4;
+    const extraTeaspoons = teaspoons - flooredCups * TEASPOONS_PER_UNIT.cup;
+    return {
+      value: flooredCups,
+      unit: 'cup',
+      extraTablespoons: Math.round(extraTeaspoons / TEASPOONS_PER_UNIT.tbsp),
+    };
+  }
 
   const tablespoons = teaspoons / TEASPOONS_PER_UNIT.tbsp;
   const roundedTablespoons = roundToFractions(tablespoons, tablespoons < 5 ? HALVES : []);
@@ -55,19 +74,22 @@ function roundVolume(teaspoons: number): DisplayQuantity {
   return { value: roundToFractions(teaspoons, teaspoons < 1 ? [1 / 8, ...QUARTERS] : QUARTERS), unit: 'tsp' };
 }
 
-function roundWeight(ounces: number): DisplayQuantity {
+function roundWeight(amount: number, unit: WeightUnit): DisplayQuantity {
+  const ounces = amount * OUNCES_PER_UNIT[unit];
   const pounds = ounces / OUNCES_PER_UNIT.lb;
   const roundedPounds = roundToFractions(pounds, QUARTERS);
-  if (pounds >= 1 && isWithinRoundingError(roundedPounds, pounds))
+  // A can or jar size, such as 28 oz, stays as its label states it.
+  const suitsPounds = unit === 'lb' || pounds >= 3 || Number.isInteger(pounds * 2);
+  if (pounds >= 1 && suitsPounds && isWithinRoundingError(roundedPounds, pounds))
     return { value: roundedPounds, unit: 'lb' };
   return { value: roundToFractions(ounces, ounces < 2 ? QUARTERS : ounces < 8 ? HALVES : []), unit: 'oz' };
 }
 
-const getHeadNoun = (name: string) => name.replace(/\s*[,(].*$/, '');
+const getHeadNoun = (name: string) => name.replace(/(\s*[,(]| (in|with|of|on) ).*$/, '');
 
 function roundForDisplay({ amount, unit, name }: Quantity): DisplayQuantity {
   if (isVolumeUnit(unit)) return roundVolume(amount * TEASPOONS_PER_UNIT[unit]);
-  if (isWeightUnit(unit)) return roundWeight(amount * OUNCES_PER_UNIT[unit]);
+  if (isWeightUnit(unit)) return roundWeight(amount, unit);
   const isDivisible =
     unit === 'each'
       ? !INDIVISIBLE_ITEM_PATTERN.test(getHeadNoun(name))
@@ -86,7 +108,8 @@ function formatMixedNumber(value: number): string {
 
 function formatDisplayQuantity(quantity: DisplayQuantity): string {
   if (quantity === 'pinch') return 'a pinch';
-  const { value, unit } = quantity;
+  const { value, unit, extraTablespoons } = quantity;
+  if (extraTablespoons) return `${formatDisplayQuantity({ value, unit })} + ${extraTablespoons} tbsp`;
   if (unit === 'each') return formatMixedNumber(value);
   const isAbbreviation = unit !== 'cup' && (isVolumeUnit(unit) || isWeightUnit(unit));
   return `${formatMixedNumber(value)} ${value > 1 && !isAbbreviation ? pluralize(unit) : unit}`;
@@ -106,5 +129,12 @@ export function inflectName(quantity: Quantity): string {
 /** Formats the amount and name with matching plurals: "2 eggs", "1 clove garlic", "a pinch of salt". */
 export function formatAmountWithName(quantity: Quantity): string {
   const rounded = roundForDisplay(quantity);
+  if (rounded !== 'pinch' && rounded.unit === 'leaf') {
+    return formatAmountWithName({
+      ...quantity,
+      unit: 'each',
+      name: quantity.name.replace(/( lea(f|ves))?$/, ' leaf'),
+    });
+  }
   return `${formatDisplayQuantity(rounded)}${rounded === 'pinch' ? ' of' : ''} ${inflectName(quantity)}`;
 }
