@@ -1,48 +1,29 @@
 import type { DishCategory } from '@/domain/recipe/dishCategories';
 import { drawBibimbap, drawBurritoBowl, drawPokeBowl, drawRiceBowl } from './dishes/bowls';
 import { drawEggs, drawPancakes, drawWaffle } from './dishes/breakfasts';
+import { drawBreakfastSandwich, drawBurger, drawChickenSandwich } from './dishes/burgers';
 import { drawBiryani, drawCurry, drawGreenCurry, drawNaan, drawSamosa } from './dishes/curries';
 import { drawFalafel, drawGuacamoleDish, drawHummus, drawNachos, drawQueso } from './dishes/dips';
 import {
   drawCutlet,
   drawFishAndChips,
-  drawFriedBites,
   drawFriedChicken,
   drawFriedShrimp,
-  drawFries,
-  drawOnionRings,
   drawWings,
 } from './dishes/friedDishes';
+import { drawFriedBites, drawFries, drawOnionRings } from './dishes/friedSides';
 import { drawGrilledPlate, drawKebab, drawRibs, drawSalmon } from './dishes/grilledDishes';
-import {
-  drawCheesePizza,
-  drawCreamPasta,
-  drawGarlicBread,
-  drawLasagna,
-  drawPepperoniPizza,
-  drawTomatoPasta,
-} from './dishes/italianDishes';
 import { drawOtherDish } from './dishes/neutralPlate';
+import { drawPho, drawRamen } from './dishes/noodleSoups';
+import { drawCreamPasta, drawLasagna, drawTomatoPasta } from './dishes/pastas';
+import { drawCheesePizza, drawGarlicBread, drawPepperoniPizza } from './dishes/pizzas';
 import { drawDumplings, drawEggRolls, drawSummerRolls, drawSushiRoll } from './dishes/rolls';
-import {
-  drawBreakfastSandwich,
-  drawBurger,
-  drawChickenSandwich,
-  drawHotDog,
-  drawSandwich,
-  drawSub,
-} from './dishes/sandwiches';
+import { drawHotDog, drawSandwich, drawSub } from './dishes/sandwiches';
 import { drawBeans, drawMacAndCheese, drawMashedPotatoes, drawSalad, drawSlaw } from './dishes/sides';
-import { drawClearSoup, drawPho, drawRamen, drawRedSoup } from './dishes/soups';
-import {
-  drawBurrito,
-  drawEnchiladas,
-  drawFajitas,
-  drawQuesadilla,
-  drawTacos,
-  drawWrap,
-} from './dishes/tortillaDishes';
+import { drawClearSoup, drawRedSoup } from './dishes/soups';
+import { drawEnchiladas, drawFajitas, drawQuesadilla, drawTacos } from './dishes/tortillaDishes';
 import { drawFriedRice, drawGlazedChicken, drawLoMein, drawPadThai, drawStirFry } from './dishes/wokDishes';
+import { drawBurrito, drawWrap } from './dishes/wraps';
 import type { Shape } from './primitives';
 
 export const DISH_DRAWINGS: Record<DishCategory, () => Shape> = {

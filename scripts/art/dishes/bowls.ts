@@ -1,27 +1,27 @@
+import { drawFriedEgg } from '../ingredients/eggs';
 import {
   drawBasilLeaf,
-  drawCilantroLeaf,
+  drawCilantroSprig,
   drawCitrusWedge,
-  drawDollop,
-  drawSauce,
   LIME,
   scatterHerbs,
   scatterScallions,
   scatterSesame,
 } from '../ingredients/garnishes';
+import { drawBeefStrip, drawGrilledChunk, drawSalmonCube, drawSlicedFillet } from '../ingredients/proteins';
 import {
-  drawBeefStrip,
-  drawChickenSlice,
-  drawFriedEgg,
-  drawGrilledChunk,
-  drawSalmonCube,
-} from '../ingredients/proteins';
-import { drawCarrotSlice, drawLettuceLeaf, drawMushroomSlice } from '../ingredients/saladVegetables';
+  drawCarrotSlice,
+  drawLettuceLeaf,
+  drawMushroomSlice,
+  scatterShreddedLettuce,
+} from '../ingredients/saladVegetables';
+import { drawDollop, drawDrizzle } from '../ingredients/sauces';
 import { drawRice } from '../ingredients/starches';
-import { drawBowl, RIM_COLORS } from '../ingredients/tableware';
+import { drawBowl, LIGHT_BLUE_COLOR, RIM_COLORS } from '../ingredients/tableware';
 import {
   drawAvocadoFan,
   drawBean,
+  drawBeanSprout,
   drawBroccoli,
   drawCornKernel,
   drawCube,
@@ -33,10 +33,10 @@ import {
 } from '../ingredients/vegetables';
 import {
   arrangeInRing,
-  arrangeInRow,
   createBlob,
   createWave,
   drawStrand,
+  fillBlurredPath,
   positionShape,
   scatterShapes,
   type Area,
@@ -62,53 +62,58 @@ export const drawBurritoBowl = () =>
   drawBowl(RIM_COLORS.terracotta, [
     drawRice([0, 0, 392]),
     scatterHerbs(110, [0, 0, 380]),
-    scatterShapes(70, [20, 280, 135, 75], () => drawShred(110, 18, ['#8cc84b', '#b7de78', '#68b03a'])),
+    scatterShreddedLettuce(110, [10, 265, 145, 95]),
     scatterShapes(85, [-235, 150, 120, 130], () => drawBean(['#3a242b', '#4a2c31'])),
     scatterShapes(135, [-240, -125, 120, 130], drawCornKernel),
     scatterPicoDeGallo(80, [250, -105, 115, 135]),
     positionShape(230, 155, drawGuacamole(128)),
-    scatterShapes(21, [0, -195, 125, 165], drawGrilledChunk),
+    scatterShapes(22, [0, -190, 140, 165], drawGrilledChunk),
     positionShape(-10, 75, drawDollop(88)),
     positionShape(105, 0, drawCitrusWedge(LIME), -50),
-    scatterShapes(7, [0, -40, 230], drawCilantroLeaf),
+    positionShape(-75, -5, drawCilantroSprig(), -30, 1.1),
   ]);
 
 export const drawRiceBowl = () =>
   drawBowl(
     RIM_COLORS.navy,
     [
-      drawRice([0, 0, 385]),
-      scatterShapes(7, [-205, 170, 115, 105], drawBroccoli),
-      scatterShapes(12, [20, 280, 85, 60], drawCarrotSlice),
-      scatterShapes(40, [225, 175, 95], () => drawPea(25, 17)),
+      drawRice([0, 0, 388]),
+      scatterShapes(9, [-190, 175, 135, 115], drawBroccoli),
+      scatterShapes(16, [25, 250, 85, 95], drawCarrotSlice),
+      scatterShapes(54, [230, 150, 105, 115], () => drawPea(25, 17)),
       positionShape(
-        0,
-        -105,
+        -5,
+        -110,
         [
-          drawSauce(createBlob(290, 150, 0.1, 16), '#84380f'),
-          arrangeInRow(7, [235, 15, 16, 1.3], [-235, 5, -4], () => drawChickenSlice('#b4561a')),
-          scatterSesame(70, [0, 0, 260, 125]),
-          scatterScallions(16, [0, 0, 230, 100]),
+          fillBlurredPath(createBlob(300, 160, 0.06, 16), '#a85418', 8, 0.85),
+          drawSlicedFillet(7, 320, 190, {
+            color: '#c8641e',
+            shadeColor: '#66240a',
+            bevel: 9,
+            gloss: 0.85,
+            texture: [42, 0.35, 5],
+            mottle: ['#7d300c', 50, 0.5],
+          }),
+          drawDrizzle(500, 130, '#7a3012'),
+          scatterSesame(64, [0, 0, 270, 150]),
+          scatterScallions(15, [0, 0, 230, 120]),
         ],
-        -8,
+        -10,
       ),
     ],
-    '#3a3331',
+    LIGHT_BLUE_COLOR,
   );
 
 export function drawBibimbap(): Shape {
   const area: Area = [0, 0, 92, 105];
   const toppings = [
-    scatterShapes(24, area, () => positionShape(0, 0, drawBeefStrip(), 0, 0.8)),
+    scatterShapes(24, area, () => positionShape(0, 0, drawBeefStrip('#a2562a'), 0, 0.8)),
     scatterShapes(90, area, () => drawShred(105, 11, ['#f67d1f', '#ff9a38']), 40),
     scatterShapes(26, area, () => drawBasilLeaf('#2f7d2c')),
     scatterShapes(16, area, drawMushroomSlice),
     scatterShapes(9, [0, 0, 72, 88], drawCucumberSlice),
     scatterShapes(22, area, () => positionShape(0, 0, drawLettuceLeaf(['#e2481c', '#ea6428']), 0, 0.52)),
-    scatterShapes(64, area, () => [
-      drawShred(90, 11, ['#fffbea']),
-      positionShape(45, 0, drawShred(12, 17, ['#f8d548'])),
-    ]),
+    scatterShapes(64, area, drawBeanSprout),
   ];
   return drawBowl(
     RIM_COLORS.charcoal,

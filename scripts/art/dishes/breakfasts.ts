@@ -1,7 +1,9 @@
-import { drawDollop, scatterFlakes, scatterHerbs } from '../ingredients/garnishes';
-import { drawBaconStrip, drawFriedEgg } from '../ingredients/proteins';
+import { drawFriedEgg } from '../ingredients/eggs';
+import { scatterFlakes, scatterHerbs } from '../ingredients/garnishes';
+import { drawBaconStrip } from '../ingredients/proteins';
 import { drawTomatoSlice } from '../ingredients/saladVegetables';
 import { createDisc } from '../ingredients/sandwichLayers';
+import { drawDollop } from '../ingredients/sauces';
 import { BREAD_CRUST, drawButterPat } from '../ingredients/starches';
 import { CELADON_COLOR, drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import {
@@ -131,7 +133,7 @@ export const drawWaffle = (): Shape => [
   drawPlate(RIM_COLORS.teal),
   drawSolid(
     createBlob(348, 348, 0.012, 30),
-    { ...BREAD_CRUST, color: '#f5c062', bevel: 14, elevation: 14 },
+    { ...BREAD_CRUST, color: '#f2b654', mottle: undefined, bevel: 14, elevation: 14 },
     drawWaffleGrid(),
   ),
   scatterFlakes(420, [60, -40, 260], ['#ffffff'], 2),

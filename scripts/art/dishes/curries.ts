@@ -1,26 +1,27 @@
+import { drawBoiledEggHalf } from '../ingredients/eggs';
 import { drawDrumstick } from '../ingredients/friedFoods';
 import {
   drawBasilCluster,
-  drawBasilLeaf,
   drawChiliSlice,
-  drawCilantroCluster,
-  drawCilantroLeaf,
+  drawCilantroSprig,
+  drawCitrusWedge,
+  LEMON,
   scatterFlakes,
   scatterHerbs,
 } from '../ingredients/garnishes';
-import { drawBoiledEggHalf, drawGrilledChunk, drawSimmeredChunk } from '../ingredients/proteins';
-import { drawBellPepperStrip, drawRedOnionSlice, drawSnowPea } from '../ingredients/saladVegetables';
+import { drawSimmeredChunk } from '../ingredients/proteins';
+import { drawBellPepperStrip, drawSnowPea } from '../ingredients/saladVegetables';
 import { drawRice, FLATBREAD, scatterCharSpots } from '../ingredients/starches';
 import { drawBowl, drawDipCup, drawPlate, RIM_COLORS, SLATE_COLOR } from '../ingredients/tableware';
-import { drawCube, drawPea, drawShred } from '../ingredients/vegetables';
+import { drawCube, drawPea } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   arrangeInRow,
-  clipShape,
   createBlob,
-  createEllipse,
   createSpiral,
+  createWave,
   drawSolid,
+  drawStrand,
   fillBlurredPath,
   positionShape,
   scatterShapes,
@@ -33,8 +34,8 @@ const drawCurrySauce = (color: string, oilColor: string) =>
     color,
     bevel: 14,
     elevation: 0,
-    gloss: 0.45,
-    texture: [60, 0.25],
+    gloss: 0.25,
+    texture: [90, 0.14],
     mottle: [oilColor, 70, 0.42],
   });
 
@@ -56,45 +57,73 @@ const drawNaanPiece = (): Shape => [
   scatterHerbs(50, [-20, 0, 210, 110]),
 ];
 
+const drawRiceSide = () => positionShape(0, 0, drawRice([-258, 0, 130, 225]), -22);
+
 export const drawGreenCurry = () =>
-  drawBowl(RIM_COLORS.charcoal, [
-    drawCurrySauce('#c9d67c', '#9dba48'),
-    strokeBlurredPath(createSpiral(350, 2.2), '#f7f8dc', 16, 0.7),
-    scatterShapes(8, [0, 0, 310], drawSnowPea),
-    scatterShapes(17, [0, 0, 305], () => drawSimmeredChunk('#f3e8b4')),
-    scatterShapes(8, [0, 0, 290], () => drawBellPepperStrip(['#e5341f'])),
-    scatterShapes(26, [0, 0, 345], drawPea),
-    scatterShapes(6, [0, 0, 310], drawBasilLeaf),
-    positionShape(0, -40, drawBasilCluster(), 0, 1.2),
-    scatterShapes(5, [0, -40, 170], () => drawChiliSlice('#e02d1b')),
-  ]);
+  drawBowl(
+    RIM_COLORS.terracotta,
+    [
+      drawCurrySauce('#cdd374', '#a3b842'),
+      strokeBlurredPath(createSpiral(350, 2.2), '#f7f8dc', 16, 0.6),
+      drawRiceSide(),
+      scatterShapes(9, [95, -20, 220, 290], drawSnowPea),
+      scatterShapes(17, [95, -20, 225, 300], () =>
+        positionShape(0, 0, drawSimmeredChunk('#f6dfa0'), 0, 1.25),
+      ),
+      scatterShapes(7, [80, -50, 240, 270], () => drawBellPepperStrip(['#e5341f'])),
+      scatterShapes(16, [70, -40, 270, 310], drawPea),
+      positionShape(55, -70, drawBasilCluster(), 15, 1.2),
+      arrangeAtPoses(
+        [
+          [-215, -190, 0, 1.2],
+          [-150, -265, 40, 1.2],
+          [90, 290, 0, 1.2],
+        ],
+        () => drawChiliSlice('#e02d1b'),
+      ),
+    ],
+    '#5a4a40',
+  );
 
 export const drawCurry = () =>
-  drawBowl('#b9772f', [
-    drawCurrySauce('#e56a20', '#c9440f'),
-    clipShape(createEllipse(410), drawRice([-235, 130, 190, 240])),
-    scatterShapes(19, [85, -50, 235, 265], () => drawSimmeredChunk('#e9772a')),
-    positionShape(75, -60, strokeBlurredPath(createSpiral(175, 2.2), '#fff3dc', 12, 0.95)),
-    scatterHerbs(50, [70, -40, 260]),
-    positionShape(75, -65, drawCilantroCluster(), 0, 1.4),
-    positionShape(20, 290, drawNaanPiece(), -12, 0.68),
-  ]);
+  drawBowl(
+    '#b9772f',
+    [
+      drawCurrySauce('#df5c18', '#bd3a0c'),
+      drawRiceSide(),
+      scatterShapes(19, [70, -65, 255, 255], () => positionShape(0, 0, drawSimmeredChunk('#f08a30'), 0, 1.3)),
+      positionShape(70, -70, drawStrand(createWave(330, 170, 9), '#fff3dc', 10), 35),
+      scatterHerbs(50, [70, -40, 270]),
+      positionShape(70, -75, drawCilantroSprig(), 15, 1.3),
+      positionShape(75, 275, drawNaanPiece(), -20, 0.72),
+    ],
+    '#e0ac62',
+  );
 
 export const drawBiryani = () =>
   drawBowl(
     '#b9772f',
     [
-      drawRice([0, 0, 378], ['#f6c552', '#fff6dc', '#fbd978', '#f29a26', '#fffbf0']),
-      scatterShapes(8, [0, 20, 300], () => drawGrilledChunk('#cf6a26')),
-      scatterShapes(60, [0, 0, 320], () => drawShred(48, 7, ['#8a4216', '#a85a1e'])),
+      drawRice([0, 0, 385], ['#f6c552', '#fff6dc', '#fbd978', '#f29a26', '#fffbf0']),
+      scatterFlakes(70, [0, 0, 330], ['#a8561c', '#c97a28'], 9),
       arrangeAtPoses(
         [
-          [-85, -110, -125, 0.8],
-          [85, -50, -45, 0.85],
+          [-275, 40, 20, 1.15],
+          [-170, 225, 70, 1.15],
+          [30, 290, 0, 1.15],
+          [285, -95, 40],
+          [-245, -175, 100],
+        ],
+        () => drawSimmeredChunk('#dc7a2c'),
+      ),
+      arrangeAtPoses(
+        [
+          [-75, -150, -52, 0.95],
+          [85, -55, -42, 1],
         ],
         () =>
           drawDrumstick({
-            color: '#d4621f',
+            color: '#dc6a22',
             bevel: 22,
             elevation: 13,
             gloss: 0.45,
@@ -104,15 +133,16 @@ export const drawBiryani = () =>
       ),
       arrangeAtPoses(
         [
-          [-180, 130, -40, 0.9],
-          [190, 170, 30, 0.9],
+          [245, 105, 60, 0.9],
+          [155, 195, 110, 0.9],
         ],
         drawBoiledEggHalf,
       ),
-      scatterShapes(3, [0, 170, 70], drawRedOnionSlice),
-      scatterShapes(12, [0, 0, 320], drawCilantroLeaf),
+      scatterHerbs(56, [0, 0, 330]),
+      positionShape(-125, 70, drawCilantroSprig(), -40, 1.4),
+      positionShape(-20, 130, drawCitrusWedge(LEMON), -15),
     ],
-    '#e9bd78',
+    '#9c6230',
   );
 
 export const drawNaan = (): Shape => [
@@ -125,7 +155,7 @@ export const drawNaan = (): Shape => [
     ],
     drawNaanPiece,
   ),
-  positionShape(30, 70, drawCilantroCluster(), 0, 1.3),
+  positionShape(30, 70, drawCilantroSprig(), 0, 1.3),
 ];
 
 const drawSamosaPiece = () =>
@@ -169,6 +199,6 @@ export const drawSamosa = (): Shape => [
       [-195, -235, -40, 1.4],
       [195, -235, 40, 1.4],
     ],
-    drawCilantroCluster,
+    drawCilantroSprig,
   ),
 ];

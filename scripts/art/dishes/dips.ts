@@ -1,10 +1,8 @@
 import { BREADING, drawTortillaChip } from '../ingredients/friedFoods';
 import {
   drawChiliSlice,
-  drawCilantroCluster,
+  drawCilantroSprig,
   drawCitrusWedge,
-  drawDollop,
-  drawSauce,
   LIME,
   scatterChiliFlakes,
   scatterFlakes,
@@ -13,6 +11,7 @@ import {
 } from '../ingredients/garnishes';
 import { scatterGroundBeef } from '../ingredients/proteins';
 import { drawLettuceLeaf, drawOliveSlice } from '../ingredients/saladVegetables';
+import { drawDollop, drawSauce } from '../ingredients/sauces';
 import { drawPitaWedge } from '../ingredients/starches';
 import { drawHerbDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import { drawCube, drawGuacamole, scatterPicoDeGallo } from '../ingredients/vegetables';
@@ -20,7 +19,6 @@ import {
   arrangeAtPoses,
   arrangeInRing,
   arrangeInRow,
-  createArc,
   createBlob,
   createEllipse,
   createSpiral,
@@ -32,7 +30,6 @@ import {
   sampleOffset,
   scatterShapes,
   strokeBlurredPath,
-  strokePath,
   type Material,
   type Shape,
 } from '../primitives';
@@ -51,11 +48,10 @@ const drawDipPlatter = (rimColor: string, drawDipper: () => Shape, contents: Sha
 export const drawGuacamoleDish = () =>
   drawDipPlatter(RIM_COLORS.charcoal, drawTortillaChip, [
     drawGuacamole(226),
-    scatterShapes(26, [0, 0, 190], () => drawCube(34, ['#c5da68', '#8fb93c'])),
     scatterShapes(20, [0, 0, 190], () => drawCube(16, ['#a8488f', '#f3dcec'])),
     scatterPicoDeGallo(16, [0, 0, 170]),
     positionShape(105, -110, drawCitrusWedge(LIME), -140, 0.9),
-    positionShape(-15, -15, drawCilantroCluster(), 0, 1.25),
+    positionShape(-15, -15, drawCilantroSprig(), 0, 1.25),
   ]);
 
 const drawSwirledDip = (color: string, gloss: number) =>
@@ -87,12 +83,13 @@ const drawChickpea = () => drawSolid(createBlob(20, 18, 0.1), { color: '#e6b566'
 
 export const drawHummus = () =>
   drawDipPlatter(RIM_COLORS.navy, drawPitaWedge, [
-    drawSwirledDip('#efd29a', 0.2),
-    strokePath(createArc(128, 150, 400), '#d9ae1c', 20, 0.8),
+    drawSwirledDip('#f3d9a2', 0.2),
+    strokeBlurredPath(createSpiral(150, 2.25), '#e3b01e', 15, 0.85),
     drawSauce(createBlob(92, 84), '#dcb224'),
     scatterShapes(15, [0, -5, 66], drawChickpea),
-    arrangeInRing(5, 165, () => scatterFlakes(60, [0, 0, 34, 22], ['#c93c16', '#dd5a20'], 2.8)),
-    scatterHerbs(36, [0, 0, 170]),
+    scatterFlakes(190, [0, 0, 165], ['#c93c16', '#dd5a20'], 2.8),
+    scatterHerbs(26, [0, 0, 170]),
+    positionShape(70, -75, drawCilantroSprig(), 40),
   ]);
 
 export const drawNachos = (): Shape => [

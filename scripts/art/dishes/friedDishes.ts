@@ -1,36 +1,25 @@
 import { BATTER, BREADING, drawDrumstick, drawFry } from '../ingredients/friedFoods';
-import {
-  drawBasilLeaf,
-  drawCitrusWedge,
-  drawDrizzle,
-  LEMON,
-  scatterFlakes,
-  scatterHerbs,
-} from '../ingredients/garnishes';
-import { drawShrimpTail } from '../ingredients/proteins';
-import { drawLettuceLeaf, drawTomatoSlice } from '../ingredients/saladVegetables';
+import { drawCitrusWedge, LEMON, scatterHerbs } from '../ingredients/garnishes';
+import { drawShrimpTail, drawSlicedFillet } from '../ingredients/proteins';
+import { drawLeafStrip, drawLettuceLeaf, drawTomatoSlice } from '../ingredients/saladVegetables';
+import { drawDrizzle } from '../ingredients/sauces';
 import {
   drawCheckeredNapkin,
   drawDipCup,
   drawHerbDipCup,
-  drawKetchupCup,
   drawPlate,
   RIM_COLORS,
   SLATE_COLOR,
 } from '../ingredients/tableware';
-import { drawShred } from '../ingredients/vegetables';
 import {
-  applyMaterial,
   arrangeAtPoses,
   arrangeInRing,
   arrangeInRow,
   createBlob,
   createBox,
-  createEllipse,
   drawMound,
   drawSolid,
   positionShape,
-  sampleRange,
   scatterShapes,
   strokePath,
   type Material,
@@ -42,22 +31,22 @@ export const drawFriedChicken = (): Shape => [
   drawCheckeredNapkin('#dc4536', -16),
   arrangeAtPoses(
     [
-      [-165, 190, 30],
-      [85, 250, -10],
-      [-60, 20, 0],
+      [-175, 195, 30],
+      [65, 255, -10],
+      [-40, 60, 0],
     ],
-    () => drawSolid(createBlob(150, 112, 0.15), BATTER),
+    () => drawSolid(createBlob(155, 118, 0.15), BATTER),
   ),
   arrangeAtPoses(
     [
-      [-215, -70, -105, 1.05],
-      [170, 0, -38, 1.12],
-      [5, -160, -62, 1.15],
+      [-215, -65, -102, 1.12],
+      [170, -15, -40, 1.15],
+      [0, -155, -68, 1.2],
     ],
     () => drawDrumstick(BATTER),
   ),
-  drawHerbDipCup(262, 170),
   scatterHerbs(26, [-30, 20, 270]),
+  drawHerbDipCup(258, 168),
 ];
 
 const BUFFALO_GLAZE: Material = {
@@ -79,30 +68,33 @@ const drawCeleryStick = () =>
 
 export const drawWings = (): Shape => [
   drawPlate(RIM_COLORS.charcoal),
-  arrangeInRow(4, [235, 75, 62], [335, 20, 80], drawCeleryStick),
+  arrangeInRow(4, [250, 95, 72], [345, 40, 88], drawCeleryStick),
   arrangeAtPoses(
     [
-      [-230, 170, 50],
-      [-50, 290, 5],
-      [135, 245, -35],
-      [-290, -40, 95],
-      [-50, 10, 20],
-      [-60, -290, -10],
+      [-235, 170, 50],
+      [-60, 285, 5],
+      [140, 245, -35],
+      [-295, -30, 95],
+      [-60, 0, 20],
+      [-50, -290, -10],
+      [-110, -160, 60],
+      [90, -20, 100],
+      [0, 170, 0],
     ],
-    () => drawSolid(createBlob(112, 64, 0.12), { ...BUFFALO_GLAZE, bevel: 16 }),
+    () => drawSolid(createBlob(128, 76, 0.12), { ...BUFFALO_GLAZE, color: '#dc5616', bevel: 17 }),
   ),
   arrangeAtPoses(
     [
-      [-70, 160, 160, 0.72],
-      [-200, -165, -130, 0.72],
-      [105, 85, 50, 0.74],
-      [-150, 0, 150, 0.72],
-      [10, -145, -60, 0.78],
+      [-110, 165, 140, 0.85],
+      [-190, -170, -135, 0.85],
+      [110, 115, 50, 0.85],
+      [-165, 0, 172, 0.85],
+      [25, -160, -72, 0.9],
     ],
     () => drawDrumstick(BUFFALO_GLAZE),
   ),
-  drawHerbDipCup(235, -180),
   scatterHerbs(46, [-70, 0, 240, 300]),
+  drawHerbDipCup(240, -175),
 ];
 
 export const drawFishAndChips = (): Shape => [
@@ -142,106 +134,27 @@ export const drawFriedShrimp = (): Shape => [
   positionShape(20, 105, drawCitrusWedge(LEMON), -12),
 ];
 
-export const drawFries = (): Shape => [
-  drawPlate(RIM_COLORS.red),
-  drawCheckeredNapkin('#dc4536', 24),
-  scatterShapes(56, [-15, 15, 265], drawFry),
-  scatterShapes(34, [-35, 0, 215], () => positionShape(0, 0, drawFry(280), -55), 40),
-  scatterFlakes(110, [-20, 10, 270], ['#ffffff'], 2.8),
-  scatterHerbs(22, [-20, 10, 260]),
-  drawKetchupCup(225, -205),
-];
-
-function drawOnionRing(): Shape {
-  const radius = sampleRange(80, 104);
-  return applyMaterial(
-    strokePath(createBlob(radius, radius * 0.94, 0.04), BREADING.color, 50),
-    createEllipse(radius + 32),
-    { ...BREADING, bevel: 11, elevation: 12 },
-  );
-}
-
-export const drawOnionRings = (): Shape => [
-  drawPlate(RIM_COLORS.teal),
-  drawCheckeredNapkin('#3f9094', -20),
-  arrangeInRing(8, 262, drawOnionRing),
-  scatterShapes(6, [-30, -15, 195], drawOnionRing),
-  drawKetchupCup(235, -185),
-];
-
-function drawSplitMozzarellaStick(): Shape {
-  const cheese = drawSolid(
-    'M-80 -36 Q0 -6 80 -36 L80 36 Q0 14 -80 36Z',
-    { color: '#fff8dc', bevel: 7, elevation: 8, gloss: 0.4 },
-    strokePath('M-70 -16 Q0 0 70 -16 M-70 16 Q0 8 70 14', '#ecd596', 3),
-  );
-  return [
-    cheese,
-    arrangeAtPoses(
-      [
-        [-135, 4, -5],
-        [135, 4, 5],
-      ],
-      () => drawSolid(createBox(150, 88, 28), BREADING),
-    ),
-  ];
-}
-
-export const drawFriedBites = (): Shape => [
-  drawPlate(RIM_COLORS.charcoal, SLATE_COLOR),
-  scatterShapes(8, [140, 215, 175, 115], () => drawSolid(createBlob(72, 56, 0.16), BREADING)),
-  arrangeInRow(5, [-215, 160, -14], [-115, -255, 22], () => drawSolid(createBox(300, 86, 36, 3), BREADING)),
-  drawDipCup(205, -170, 150, '#cf3018', scatterHerbs(16, [0, 0, 85])),
-  positionShape(-60, -20, drawSplitMozzarellaStick(), 48, 1.08),
+export const drawCutlet = (): Shape => [
+  drawPlate(RIM_COLORS.navy, SLATE_COLOR),
+  drawMound(190, [-70, 225, 170, 105], '#dcedb0', () =>
+    drawLeafStrip(120, 9, ['#e6f3c2', '#c2e088', '#f4f9de', '#a3d066']),
+  ),
+  positionShape(
+    -8,
+    -75,
+    [
+      drawSlicedFillet(7, 350, 205, BREADING),
+      positionShape(0, 0, drawDrizzle(520, 90, '#7a3012'), 6),
+      scatterHerbs(34, [0, 0, 280, 150]),
+    ],
+    -16,
+  ),
+  positionShape(285, 120, drawCitrusWedge(LEMON), -50, 1.15),
   arrangeAtPoses(
     [
-      [300, 45, 20],
-      [215, 40, 150],
+      [165, 215, 0],
+      [160, 295, 30],
     ],
-    () => drawBasilLeaf('#55a83c'),
+    () => drawTomatoSlice(50),
   ),
-  scatterHerbs(46, [-50, 40, 290]),
 ];
-
-export function drawCutlet(): Shape {
-  const drawSlice = (index: number): Shape => {
-    const height = 350 * Math.sqrt(1 - ((index - 3) / 3.75) ** 2);
-    return [
-      positionShape(
-        14,
-        0,
-        drawSolid(createBox(78, height - 14, 22), {
-          color: '#fcefd6',
-          bevel: 5,
-          elevation: 8,
-          texture: [18, 0.2],
-        }),
-      ),
-      positionShape(-6, 0, drawSolid(createBox(76, height, 24, 4), { ...BREADING, bevel: 10, elevation: 3 })),
-    ];
-  };
-  return [
-    drawPlate(RIM_COLORS.navy),
-    drawMound(230, [-95, 235, 165, 95], '#d5e8a4', () =>
-      drawShred(100, 8, ['#e6f3c2', '#c2e088', '#f4f9de', '#a3d066']),
-    ),
-    positionShape(
-      0,
-      -80,
-      [
-        arrangeInRow(7, [290, 0, 4], [-290, 0, -4], drawSlice),
-        drawDrizzle(520, 85, '#7a3012'),
-        scatterHerbs(30, [0, 0, 270, 130]),
-      ],
-      -14,
-    ),
-    positionShape(275, 135, drawCitrusWedge(LEMON), -50, 1.1),
-    arrangeAtPoses(
-      [
-        [135, 215, 0],
-        [160, 295, 30],
-      ],
-      () => drawTomatoSlice(),
-    ),
-  ];
-}

@@ -76,8 +76,8 @@ export const drawRibs = (): Shape => [
 
 export const drawGrilledPlate = (): Shape => [
   drawPlate(RIM_COLORS.charcoal),
-  positionShape(130, 255, drawCornCob(), -24),
-  scatterShapes(9, [-190, 205, 125, 100], drawRoastPotato),
+  positionShape(165, 215, drawCornCob(), -32, 1.12),
+  scatterShapes(11, [-175, 215, 145, 115], drawRoastPotato),
   scatterHerbs(26, [-190, 205, 130, 100]),
   positionShape(
     -10,

@@ -7,6 +7,7 @@ import {
   drawStrand,
   fillPath,
   positionShape,
+  strokeBlurredPath,
   type Material,
   type Shape,
 } from '../primitives';
@@ -18,7 +19,10 @@ const KNIFE_BLADE = 'M16 40 L18 -280 Q14 -298 -2 -282 C-44 -230 -52 -110 -44 -40
 const SPOON_HEAD = 'M-11 40 L-10 -100 C-86 -130 -66 -286 0 -286 C66 -286 86 -130 10 -100 L11 40Z';
 
 const drawUtensil = (headPath: string): Shape => [
-  drawSolid(headPath, STEEL),
+  drawSolid(headPath, STEEL, [
+    strokeBlurredPath('M-22 -250 Q-40 -190 -14 -125', '#ffffff', 18, 0.9),
+    strokeBlurredPath('M22 -250 Q40 -190 10 -120', '#7f8a96', 20, 0.6),
+  ]),
   drawSolid(
     'M-17 20 L17 20 L25 255 C25 292 -25 292 -25 255Z',
     { color: '#a9632c', bevel: 10, gloss: 0.35 },

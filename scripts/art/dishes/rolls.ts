@@ -1,7 +1,6 @@
 import {
   drawBasilCluster,
   drawCitrusWedge,
-  drawDollop,
   LIME,
   scatterPeanuts,
   scatterScallions,
@@ -9,6 +8,7 @@ import {
 } from '../ingredients/garnishes';
 import { drawSalmonCube, drawShrimp, scatterGroundBeef } from '../ingredients/proteins';
 import { drawLettuceLeaf } from '../ingredients/saladVegetables';
+import { drawDollop } from '../ingredients/sauces';
 import { drawRice } from '../ingredients/starches';
 import {
   CELADON_COLOR,
@@ -109,7 +109,7 @@ const drawEggRollHalf = (): Shape => [
 
 export const drawEggRolls = (): Shape => [
   drawPlate(RIM_COLORS.red),
-  scatterShapes(12, [-50, -30, 260], drawLettuceLeaf),
+  scatterShapes(24, [-10, 0, 320], drawLettuceLeaf),
   arrangeInRow(3, [-240, -60, -68], [20, 60, -68], () =>
     drawSolid(createBox(460, 134, 58, 4), FRIED_WRAPPER, [
       strokeBlurredPath('M-110 -70 Q-30 20 110 70', '#8f440e', 7, 0.7),
@@ -143,9 +143,9 @@ export const drawSummerRolls = (): Shape => [
   drawPlate(RIM_COLORS.sage, SLATE_COLOR),
   arrangeAtPoses(
     [
-      [-70, -225, -20],
-      [-50, -60, -20, 1.04],
-      [-75, 122, -20],
+      [-45, -225, -18, 1.08],
+      [-60, -45, -18, 1.14],
+      [-85, 140, -18, 1.06],
     ],
     drawSummerRoll,
   ),
@@ -179,6 +179,7 @@ export const drawSushiRoll = (): Shape => [
       arrangeInRow(4, [-303, 80, 0], [303, 80, 0], drawMakiPiece),
     ],
     -8,
+    0.96,
   ),
   drawSoyCup(40, 298),
   scatterShapes(7, [-150, 290, 40, 30], () =>

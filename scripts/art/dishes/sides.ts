@@ -1,39 +1,40 @@
 import { BREADING } from '../ingredients/friedFoods';
 import {
   drawChiliSlice,
-  drawCilantroCluster,
+  drawCilantroSprig,
   drawCitrusWedge,
-  drawSauce,
   LIME,
   scatterFlakes,
-  scatterGratedCheese,
   scatterHerbs,
   scatterPepper,
+  scatterShreddedCheese,
 } from '../ingredients/garnishes';
-import { drawLettuceLeaf, drawRedOnionSlice, drawTomatoSlice } from '../ingredients/saladVegetables';
-import { drawButterPat } from '../ingredients/starches';
-import { drawBowl, RIM_COLORS } from '../ingredients/tableware';
 import {
-  drawBean,
-  drawCube,
-  drawCucumberSlice,
-  drawShred,
-  scatterPicoDeGallo,
-} from '../ingredients/vegetables';
+  drawLeafStrip,
+  drawLettuceLeaf,
+  drawRedOnionSlice,
+  drawTomatoSlice,
+} from '../ingredients/saladVegetables';
+import { drawSauce } from '../ingredients/sauces';
+import { drawButterPat } from '../ingredients/starches';
+import { CELADON_COLOR, drawBowl, LIGHT_BLUE_COLOR, RIM_COLORS } from '../ingredients/tableware';
+import { drawBean, drawCube, drawCucumberSlice, scatterPicoDeGallo } from '../ingredients/vegetables';
 import {
   arrangeInRing,
   arrangeInRow,
   createBlob,
   createBox,
   createEllipse,
+  createLobedCircle,
+  createSeries,
   drawMound,
   drawSolid,
   fillPath,
   positionShape,
   sampleItem,
   sampleOffset,
-  sampleRange,
   scatterShapes,
+  strokeBlurredPath,
 } from '../primitives';
 
 const drawCrouton = () =>
@@ -46,10 +47,10 @@ export const drawSalad = () =>
       fillPath(createEllipse(365), '#2c6420'),
       arrangeInRing(15, 315, () => positionShape(0, 0, drawLettuceLeaf(), sampleOffset(40) - 90)),
       scatterShapes(44, [0, 0, 300], drawLettuceLeaf),
-      scatterShapes(7, [0, 0, 310], drawCucumberSlice),
+      scatterShapes(9, [0, 0, 345], drawCucumberSlice),
       scatterShapes(8, [0, 0, 300], drawRedOnionSlice),
-      scatterShapes(10, [0, -10, 315], drawTomatoSlice),
-      scatterShapes(12, [0, 0, 290], drawCrouton),
+      scatterShapes(11, [0, 0, 345], drawTomatoSlice),
+      scatterShapes(12, [0, 0, 335], drawCrouton),
       scatterShapes(18, [0, 0, 300], () => drawCube(28, ['#fffaea'])),
       scatterPepper(60, [0, 0, 300]),
     ],
@@ -57,23 +58,22 @@ export const drawSalad = () =>
   );
 
 export const drawSlaw = () =>
-  drawBowl(RIM_COLORS.blue, [
-    drawMound(760, [0, 0, 345], '#e9edbd', () =>
-      drawShred(135, sampleRange(10, 17), [
-        '#f9f8dc',
-        '#eef4c6',
-        '#fffcec',
-        '#d3e89c',
-        '#f9f8dc',
-        '#b4d974',
-        '#ff9433',
-        '#a3479f',
+  drawBowl(
+    RIM_COLORS.teal,
+    [
+      drawMound(420, [0, 0, 335], '#f4f2c4', () =>
+        drawLeafStrip(170, 22, ['#fbf9de', '#eaf3bc', '#fffcec', '#d3e89c', '#b4d974']),
+      ),
+      createSeries(2, () => [
+        scatterShapes(26, [0, 0, 315], () => drawLeafStrip(160, 14, ['#a3479f', '#bd6fb8'])),
+        scatterShapes(34, [0, 0, 315], () => drawLeafStrip(140, 8, ['#ff9433', '#ffa94d'])),
+        scatterShapes(44, [0, 0, 305], () => drawLeafStrip(180, 18, ['#fffcec', '#eaf3bc', '#c8e38c'])),
       ]),
-    ),
-    scatterPepper(80, [0, 0, 320]),
-    scatterHerbs(36, [0, 0, 300]),
-    positionShape(0, -30, drawCilantroCluster(), 0, 1.5),
-  ]);
+      scatterPepper(70, [0, 0, 320]),
+      positionShape(0, -30, drawCilantroSprig(), 20, 1.4),
+    ],
+    CELADON_COLOR,
+  );
 
 const drawMacaroni = () =>
   drawSolid(
@@ -91,50 +91,55 @@ const drawMacaroni = () =>
 export const drawMacAndCheese = () =>
   drawBowl(RIM_COLORS.teal, [
     drawSauce(createBlob(392, 392, 0.02, 24), '#f7b428'),
-    scatterShapes(210, [0, 0, 355], drawMacaroni),
+    scatterShapes(150, [0, 0, 350], () => positionShape(0, 0, drawMacaroni(), 0, 1.25)),
     scatterFlakes(240, [0, -20, 220], ['#b9681c', '#d68c30', '#e9ac4c'], 5),
     scatterHerbs(40, [0, -20, 250]),
   ]);
+
+const drawPotatoSwirl = (radius: number) =>
+  drawSolid(
+    createBlob(radius, radius, 0.04, 34),
+    { color: '#fff0bf', shadeColor: '#e0b660', bevel: 20, elevation: 6, texture: [52, 0.3, 22] },
+    arrangeInRing(7, radius - 48, () => [
+      strokeBlurredPath('M-90 34 Q0 -34 100 -6', '#d9ac52', 13, 0.6),
+      strokeBlurredPath('M-90 20 Q0 -48 100 -20', '#fffdf0', 13, 0.9),
+    ]),
+  );
 
 export const drawMashedPotatoes = () =>
   drawBowl(
     RIM_COLORS.navy,
     [
-      drawSolid(createBlob(365, 365, 0.05, 22), { color: '#fbe9b4', bevel: 30, texture: [60, 0.3, 12] }),
-      [
-        [10, 255],
-        [7, 165],
-      ].map(([count, radius]) =>
-        arrangeInRing(count!, radius!, () =>
-          drawSolid('M-140 40 C-110 -100 90 -110 150 30 C80 0 -20 90 -140 40Z', {
-            color: '#fff2c8',
-            shadeColor: '#e8c677',
-            bevel: 17,
-            elevation: 0,
-            texture: [40, 0.2, 10],
-          }),
-        ),
+      [365, 290, 215].map((radius, index) =>
+        positionShape(0, index * -14, drawPotatoSwirl(radius), index * 25),
       ),
-      drawSolid(
-        'M-170 -30 C-190 -190 120 -220 170 -70 C190 0 200 50 270 110 C320 170 240 230 190 170 C150 120 110 130 90 190 C70 280 -20 260 -20 190 C-30 120 -160 130 -170 -30Z',
-        { color: '#b06c2c', bevel: 14, elevation: 3, gloss: 0.8, texture: [90, 0.2] },
+      positionShape(
+        0,
+        -30,
+        drawSolid(createLobedCircle(158, 0.06), {
+          color: '#c07a30',
+          bevel: 12,
+          elevation: 0,
+          gloss: 0.7,
+          texture: [80, 0.15],
+        }),
       ),
-      positionShape(-5, -45, drawButterPat(), 18, 1.2),
-      scatterShapes(44, [0, -10, 290], () => drawShred(18, 8, ['#3f9433', '#5aa93c'])),
-      scatterPepper(70, [0, 0, 300]),
+      positionShape(-5, -40, drawButterPat(), 18, 1.2),
+      scatterHerbs(46, [0, -20, 270]),
+      scatterPepper(60, [0, 0, 290]),
     ],
-    '#b7cfe6',
+    LIGHT_BLUE_COLOR,
   );
 
 export const drawBeans = () =>
   drawBowl(RIM_COLORS.mustard, [
     drawSauce(createBlob(396, 396, 0.015, 24), '#96481f'),
     scatterShapes(165, [0, 0, 360], () =>
-      positionShape(0, 0, drawBean(['#b8643a', '#c67a4c', '#a3502c']), 0, 1.6),
+      positionShape(0, 0, drawBean(['#c46c3c', '#d68c56', '#ad5028']), 0, 1.6),
     ),
-    scatterGratedCheese(110, [0, -40, 140]),
-    scatterPicoDeGallo(20, [0, -40, 95]),
+    scatterShreddedCheese(70, [0, -40, 135]),
+    scatterPicoDeGallo(20, [0, -40, 75]),
     arrangeInRow(3, [130, -190, 0, 1.5], [215, -80, 60], () => drawChiliSlice()),
-    positionShape(-80, -120, drawCilantroCluster(), 0, 1.5),
+    positionShape(-80, -120, drawCilantroSprig(), 0, 1.5),
     positionShape(-260, -110, drawCitrusWedge(LIME), 110, 1.1),
   ]);

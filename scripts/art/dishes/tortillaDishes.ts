@@ -1,38 +1,32 @@
 import {
   drawChiliSlice,
   drawCilantroLeaf,
+  drawCilantroSprig,
   drawCitrusWedge,
-  drawDollop,
-  drawDrizzle,
-  drawSauce,
-  LEMON,
   LIME,
   scatterHerbs,
   scatterShreddedCheese,
 } from '../ingredients/garnishes';
-import { drawBeefStrip, drawChickenSlice, drawSteakSlice, scatterGroundBeef } from '../ingredients/proteins';
+import {
+  drawGrillMarks,
+  drawSlicedFillet,
+  drawSteakSlice,
+  GRILLED_CHICKEN,
+  scatterGroundBeef,
+} from '../ingredients/proteins';
 import {
   drawBellPepperStrip,
-  drawLettuceLeaf,
   drawRedOnionSlice,
-  drawTomatoSlice,
+  scatterShreddedLettuce,
 } from '../ingredients/saladVegetables';
 import { drawFillingEdge } from '../ingredients/sandwichLayers';
-import { createWedge, drawRice, FLATBREAD, scatterCharSpots } from '../ingredients/starches';
-import { drawBowl, drawDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
-import {
-  drawBean,
-  drawCornKernel,
-  drawCube,
-  drawCucumberSlice,
-  drawGuacamole,
-  drawShred,
-  scatterPicoDeGallo,
-} from '../ingredients/vegetables';
+import { drawDollop, drawDrizzle, drawSauce } from '../ingredients/sauces';
+import { createWedge, FLATBREAD, scatterCharSpots } from '../ingredients/starches';
+import { CELADON_COLOR, drawBowl, drawDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { drawCube, drawGuacamole, scatterPicoDeGallo } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   arrangeInRow,
-  clipShape,
   convertPolarToPoint,
   createBlob,
   createBox,
@@ -41,25 +35,10 @@ import {
   drawSolid,
   fillPath,
   positionShape,
-  scaleShape,
   scatterShapes,
-  strokeBlurredPath,
-  strokePath,
   type Area,
-  type Material,
   type Shape,
 } from '../primitives';
-
-const FOIL: Material = {
-  color: '#d5dade',
-  shadeColor: '#77828d',
-  bevel: 22,
-  texture: [44, 0.6, 8],
-  gloss: 0.9,
-};
-
-const scatterShreddedLettuce = (count: number, area: Area) =>
-  scatterShapes(count, area, () => drawShred(70, 15, ['#8cc84b', '#b7de78', '#68b03a']));
 
 function drawTaco(): Shape {
   const drawShell = (path: string, color: string) =>
@@ -91,7 +70,7 @@ export const drawTacos = (): Shape => [
     [
       [-20, -215, -6, 1],
       [-165, 25, -24, 0.98],
-      [150, 105, 14, 1.02],
+      [130, 100, 12, 1.02],
     ],
     drawTaco,
   ),
@@ -102,48 +81,7 @@ export const drawTacos = (): Shape => [
     ],
     () => drawCitrusWedge(LIME),
   ),
-  scatterShapes(4, [40, 325, 70, 25], drawCilantroLeaf),
-];
-
-const drawBurritoHalf = (): Shape => [
-  drawSolid(
-    'M-150 -130 L150 -130 L146 200 C140 300 -140 300 -146 200Z',
-    { ...FLATBREAD, bevel: 28, elevation: 14 },
-    [
-      scatterCharSpots(16, [0, 70, 130, 130], 10),
-      strokeBlurredPath('M-150 -20 Q-20 60 150 90', '#b9803a', 7, 0.7),
-    ],
-  ),
-  drawSolid(
-    'M-156 110 L-90 150 L-40 132 L30 164 L90 130 L156 120 L152 210 C146 312 -146 312 -152 210Z',
-    FOIL,
-  ),
-  positionShape(0, -130, [
-    drawSolid(createEllipse(156, 136), { ...FLATBREAD, color: '#fcecc4', bevel: 6, elevation: 4 }),
-    clipShape(createEllipse(138, 118), [
-      drawRice([0, 0, 145, 125]),
-      positionShape(78, 52, drawGuacamole(56)),
-      scatterShapes(13, [-72, 48, 48], () => drawBean(['#3a242b', '#4a2c31'])),
-      scatterGroundBeef(26, [-5, -35, 90, 42]),
-      scatterPicoDeGallo(9, [85, -48, 40]),
-      scatterShapes(8, [0, 70, 26, 36], drawCornKernel),
-      scatterShreddedCheese(10, [-75, -70, 40, 24]),
-      strokeBlurredPath(createEllipse(141, 121), '#6b3a12', 14, 0.6),
-    ]),
-  ]),
-];
-
-export const drawBurrito = (): Shape => [
-  drawPlate(RIM_COLORS.terracotta, '#f0a868'),
-  arrangeAtPoses(
-    [
-      [-140, -25, -14, 1.04],
-      [150, 5, 16, 1.04],
-    ],
-    drawBurritoHalf,
-  ),
-  positionShape(-20, 325, drawCitrusWedge(LIME), 5),
-  scatterShapes(3, [20, -335, 50, 20], drawCilantroLeaf),
+  positionShape(50, 315, drawCilantroSprig(), 80, 1.2),
 ];
 
 const drawQuesadillaWedge = (): Shape => [
@@ -171,19 +109,15 @@ const drawQuesadillaWedge = (): Shape => [
 ];
 
 export const drawQuesadilla = (): Shape => [
-  drawPlate(RIM_COLORS.navy),
-  arrangeAtPoses(
-    [
-      [-50, 40, -82],
-      [50, 40, 82],
-      [0, -35, 0],
-    ],
-    drawQuesadillaWedge,
+  drawPlate(RIM_COLORS.teal, CELADON_COLOR),
+  arrangeInRow(4, [55, 100, 50, 1.04], [-55, 80, -52], (index) =>
+    positionShape(0, index % 3 ? -100 : 10, drawQuesadillaWedge()),
   ),
-  drawDipCup(0, 265, 112, '#d5361c', scatterPicoDeGallo(14, [0, 0, 55])),
-  positionShape(-180, 280, drawGuacamole(68)),
-  positionShape(180, 280, drawDollop(66)),
-  scatterShapes(6, [0, -90, 290, 160], drawCilantroLeaf),
+  drawDipCup(5, 265, 122, '#d5361c', scatterPicoDeGallo(16, [0, 0, 60])),
+  positionShape(-200, 215, drawGuacamole(88)),
+  positionShape(205, 235, drawDollop(78)),
+  positionShape(20, 75, drawCilantroSprig(), 10, 1.2),
+  scatterHerbs(26, [0, -130, 280, 130]),
 ];
 
 const drawEnchilada = (): Shape => [
@@ -222,68 +156,27 @@ export const drawEnchiladas = (): Shape => [
 
 export const drawFajitas = () =>
   drawBowl(
-    RIM_COLORS.charcoal,
+    RIM_COLORS.terracotta,
     [
-      scatterShapes(60, [0, 0, 320], () => drawBellPepperStrip(['#f0cf92', '#dda85c', '#e5341f', '#48a032'])),
-      scatterShapes(52, [0, 0, 315], drawBellPepperStrip),
-      arrangeInRow(5, [-15, -185, 28], [-240, -60, -8], drawSteakSlice),
-      arrangeInRow(4, [255, -20, 40, 0.95], [75, -90, 22], () => drawChickenSlice()),
-      arrangeInRow(3, [-50, 120, 205], [30, 110, 150], () =>
-        drawSolid(createWedge(265, 78), FLATBREAD, scatterCharSpots(12, [0, -165, 100, 80], 10)),
+      drawSauce(createBlob(375, 375, 0.03, 18), '#8a4a1c'),
+      scatterShapes(130, [0, 0, 335], () =>
+        drawBellPepperStrip(['#f6dca4', '#e6b468', '#f0c880', '#e5341f', '#48a032']),
       ),
-      positionShape(-40, 70, drawCitrusWedge(LIME), -15),
-      scatterHerbs(46, [0, -90, 300, 190]),
+      scatterShapes(44, [0, 0, 315], () => positionShape(0, 0, drawBellPepperStrip(), 0, 1.2)),
+      arrangeInRow(5, [-25, -175, 28, 1.1], [-255, -65, -4], drawSteakSlice),
+      positionShape(
+        180,
+        -75,
+        drawSlicedFillet(5, 175, 115, GRILLED_CHICKEN, () =>
+          positionShape(0, 0, drawGrillMarks(4, 54, 12), 90),
+        ),
+        52,
+      ),
+      arrangeInRow(3, [-50, 140, 205], [30, 135, 150], () =>
+        drawSolid(createWedge(250, 78), FLATBREAD, scatterCharSpots(10, [0, -160, 100, 75], 10)),
+      ),
+      positionShape(-30, 60, drawCitrusWedge(LIME), -15),
+      scatterHerbs(36, [0, -90, 300, 190]),
     ],
-    '#35312f',
+    '#45403d',
   );
-
-function drawGyro(): Shape {
-  const drawFlap = (side: number) =>
-    scaleShape(
-      side,
-      1,
-      drawSolid(
-        'M-178 -150 C-90 -130 60 -20 104 110 L30 310 L-30 310Z',
-        { ...FLATBREAD, bevel: 16 },
-        scatterCharSpots(13, [-40, 30, 90, 150], 11),
-      ),
-    );
-  return [
-    drawSolid('M-178 -150 C-200 -370 200 -370 178 -150 L30 300 L-30 300Z', {
-      ...FLATBREAD,
-      bevel: 14,
-      elevation: 14,
-    }),
-    arrangeInRow(4, [-85, -185, -125, 0.85], [85, -185, -55], () => drawLettuceLeaf()),
-    arrangeAtPoses(
-      [
-        [-95, -165, 0],
-        [98, -165, 0],
-        [10, -232, 0],
-      ],
-      () => drawTomatoSlice(48),
-    ),
-    scatterShapes(13, [0, -110, 70, 95], () => positionShape(0, 0, drawBeefStrip('#b3682f'), 90), 35),
-    scatterShapes(3, [0, -170, 100, 50], () => drawRedOnionSlice(36)),
-    positionShape(0, -105, [drawDollop(46), scatterHerbs(14, [0, 0, 50])]),
-    [1, -1].map(drawFlap),
-    drawSolid(
-      'M-128 60 L122 110 L42 330 Q0 345 -42 330Z',
-      { color: '#ffffff', bevel: 12, texture: [70, 0.15] },
-      arrangeInRow(6, [0, 108, 11], [0, 320, 11], () => strokePath('M-140 0 L140 0', '#3f78b8', 14)),
-    ),
-  ];
-}
-
-export const drawWrap = (): Shape => [
-  drawPlate(RIM_COLORS.navy, '#8fb4d6'),
-  arrangeAtPoses(
-    [
-      [-135, -15, -15],
-      [135, 10, 17],
-    ],
-    drawGyro,
-  ),
-  positionShape(-255, 190, drawCitrusWedge(LEMON), 60),
-  arrangeInRow(2, [285, 150, 0], [240, 230, 0], drawCucumberSlice),
-];

@@ -21,7 +21,15 @@ export const BREADING: Material = {
   mottle: ['#cf7c20', 30, 0.5],
 };
 
-export const BATTER: Material = { ...BREADING, bevel: 20, texture: [27, 0.85, 16], gloss: 0.2 };
+export const BATTER: Material = {
+  ...BREADING,
+  color: '#eda63e',
+  shadeColor: '#96440c',
+  mottle: ['#c26a18', 34, 0.55],
+  bevel: 20,
+  texture: [23, 0.9, 17],
+  gloss: 0.2,
+};
 
 export const drawFry = (length = 220, width = 34) =>
   drawSolid(

@@ -1,13 +1,12 @@
 import {
   applyMaterial,
+  arrangeAtPoses,
   arrangeInRing,
   convertPolarToPoint,
   createArc,
   createBlob,
   createEllipse,
   createSeries,
-  createWave,
-  darkenColor,
   drawSolid,
   drawStrand,
   fillPath,
@@ -62,17 +61,18 @@ export const drawBasilLeaf = (color = '#3d9433') =>
   ]);
 
 export function drawCilantroLeaf(): Shape {
-  const color = sampleItem(HERB_COLORS);
-  const lobe = 'M0 0 L-14 -16 Q-20 -28 -10 -26 Q-12 -38 -4 -33 Q0 -44 4 -33 Q12 -38 10 -26 Q20 -28 14 -16Z';
-  const lobes = [-68, 68, 0].map((rotation) =>
+  const color = sampleItem(['#3f9433', '#4fa538', '#5fb23f']);
+  const lobe = 'M0 2 L-10 -16 C-24 -24 -16 -36 -7 -30 C-10 -46 10 -46 7 -30 C16 -36 24 -24 10 -16Z';
+  const lobes = [-72, 72, 0].map((rotation) =>
     positionShape(
       0,
       0,
       [fillPath(lobe, color), strokePath('M0 0 L0 -27', lightenColor(color), 1.6)],
-      rotation,
+      rotation + sampleOffset(8),
+      rotation ? 0.86 : 1,
     ),
   );
-  return applyMaterial([strokePath('M0 0 Q2 14 8 24', '#7dba4e', 4), lobes], createEllipse(42), {
+  return applyMaterial([strokePath('M0 0 Q2 12 6 18', '#7dba4e', 3.5), lobes], createEllipse(44), {
     color,
     bevel: 2.5,
   });
@@ -109,35 +109,21 @@ export const scatterPeanuts = (count: number, area: Area) =>
     drawSolid(createBlob(13, 9, 0.3, 6), { color: sampleItem(['#e3b06a', '#f2d096']), bevel: 3 }),
   );
 
-export const drawSauce = (path: string, color: string) =>
-  drawSolid(path, { color, bevel: 7, elevation: 2.5, gloss: 0.6, texture: [46, 0.35] });
-
-/** Draws a spoonful of a thick sauce, such as sour cream. */
-export const drawDollop = (radius: number, color = '#fffdf6'): Shape =>
-  [1, 0.68, 0.34].map((scale) =>
-    positionShape(
-      sampleOffset(5),
-      (scale - 1) * 10,
-      drawSolid(createBlob(radius * scale, radius * scale * 0.92, 0.12), {
-        color,
-        shadeColor: darkenColor(color, 0.6),
-        bevel: radius / 6,
-        elevation: scale === 1 ? 5 : 0,
-        gloss: 0.4,
-      }),
-    ),
-  );
-
 export const scatterShreddedCheese = (count: number, area: Area) =>
   scatterShapes(count, area, () => drawShred(52, 9, ['#ffb92e', '#ffcf4d', '#fff0bd']));
 
 export const scatterGratedCheese = (count: number, area: Area) =>
   scatterFlakes(count, area, ['#fff8dc', '#fbecb9', '#fffdf2'], 6);
 
-export const drawDrizzle = (width: number, amplitude: number, color = '#fffaec') =>
-  drawStrand(createWave(width, amplitude, Math.round(width / 42) + 2), color, 12);
-
 export const drawBasilCluster = () =>
   arrangeInRing(3, 44, () => positionShape(0, 0, drawBasilLeaf(), sampleOffset(20) - 90));
 
-export const drawCilantroCluster = () => arrangeInRing(3, 22, drawCilantroLeaf);
+export const drawCilantroSprig = () =>
+  arrangeAtPoses(
+    [
+      [0, 42, -52, 0.85],
+      [0, 42, 48, 0.8],
+      [0, 42, -4, 1.1],
+    ],
+    () => [drawStrand('M0 4 Q-4 -20 0 -48', '#86c450', 4.5), positionShape(0, -48, drawCilantroLeaf(), 14)],
+  );

@@ -3,7 +3,7 @@ import {
   createArc,
   createBlob,
   createBox,
-  createEllipse,
+  createPolygon,
   createSeries,
   createWave,
   darkenColor,
@@ -11,13 +11,15 @@ import {
   fillBlurredPath,
   positionShape,
   sampleItem,
+  sampleOffset,
   scatterShapes,
   strokeBlurredPath,
   strokePath,
   type Area,
+  type Material,
+  type Point,
   type Shape,
 } from '../primitives';
-import { scatterPepper } from './garnishes';
 
 export const drawGrillMarks = (count: number, spacing: number, width: number, color = '#4a1f0a'): Shape =>
   createSeries(count, (index) => {
@@ -25,7 +27,7 @@ export const drawGrillMarks = (count: number, spacing: number, width: number, co
     return strokeBlurredPath(`M${x - reach * 0.4} ${reach} L${x + reach * 0.4} ${-reach}`, color, width, 0.8);
   });
 
-export const drawGrilledChunk = (color = '#dc9a4e') =>
+export const drawGrilledChunk = (color = '#e8a654') =>
   drawSolid(
     createBox(88, 70, 26, 9),
     { color, bevel: 11, gloss: 0.4, texture: [26, 0.4, 6], mottle: [darkenColor(color), 30, 0.4] },
@@ -33,12 +35,12 @@ export const drawGrilledChunk = (color = '#dc9a4e') =>
   );
 
 export const drawGlazedChunk = () =>
-  drawSolid(createBlob(58, 48, 0.2, 10), {
+  drawSolid(createBlob(60, 48, 0.28, 9), {
     color: sampleItem(['#e8801e', '#df6f17', '#ee8f26']),
-    shadeColor: '#9c3008',
+    shadeColor: '#8f2806',
     bevel: 17,
     gloss: 0.9,
-    texture: [30, 0.5, 10],
+    texture: [28, 0.6, 13],
   });
 
 export const drawShrimpTail = (): Shape =>
@@ -59,23 +61,15 @@ export const drawShrimp = (): Shape => [
   positionShape(26, 46, drawShrimpTail(), -22, 0.75),
   drawSolid(
     'M40 -52 C0 -84 -70 -58 -68 0 C-66 52 -10 72 32 56 L28 34 C0 40 -24 26 -22 0 C-20 -22 6 -24 30 -14 C52 -12 58 -38 40 -52Z',
-    { color: '#ffd2b0', shadeColor: '#ea6a38', bevel: 8, gloss: 0.7 },
+    { color: '#ffdcb8', shadeColor: '#d8481a', bevel: 8, elevation: 8, gloss: 0.7 },
     [
-      strokeBlurredPath(createArc(64, 60, 310), '#f4662e', 26),
+      strokeBlurredPath(createArc(64, 60, 310), '#f4561a', 32),
       createSeries(7, (index) =>
         positionShape(0, 0, strokePath('M20 0 Q44 10 74 0', '#e8562a', 5, 0.7), 78 + index * 34),
       ),
     ],
   ),
 ];
-
-export const drawScrambledEgg = () =>
-  drawSolid(createBlob(28, 20, 0.35), {
-    color: '#ffd84f',
-    bevel: 6,
-    texture: [20, 0.3, 6],
-    mottle: ['#fff3bd', 22, 0.45],
-  });
 
 export const drawSalmonCube = () =>
   drawSolid(
@@ -115,58 +109,46 @@ export const drawSteakSlice = () =>
     ],
   );
 
-export const drawChickenSlice = (crustColor = '#cf7d2c') =>
-  drawSolid(
-    createBox(74, 220, 38, 7),
-    { color: '#f9e6c4', bevel: 7, elevation: 8, gloss: 0.65, texture: [28, 0.3, 5] },
-    positionShape(
-      14,
-      0,
-      drawSolid(
-        createBox(66, 240, 20),
-        { color: crustColor, bevel: 6, elevation: 0, mottle: [darkenColor(crustColor), 30, 0.5] },
-        positionShape(0, 0, drawGrillMarks(4, 50, 11), 90),
-      ),
-    ),
-  );
+export const GRILLED_CHICKEN: Material = {
+  color: '#e6a24c',
+  shadeColor: '#9c4c14',
+  bevel: 9,
+  gloss: 0.4,
+  texture: [30, 0.3, 3],
+  mottle: ['#a85418', 30, 0.45],
+};
 
-const drawYolk = (radius: number) =>
-  drawSolid(
-    createEllipse(radius),
-    { color: '#ffb41c', shadeColor: '#ee7d0a', bevel: radius / 3.5, elevation: 3 },
-    strokeBlurredPath(createArc(radius * 0.6, 200, 255), '#ffffff', radius / 7, 0.85),
-  );
-
-export function drawFriedEgg(): Shape {
-  const outline = createBlob(145, 135, 0.12, 13);
-  return [
-    applyMaterial(strokePath(outline, '#e2a445', 14), outline, {
-      color: '#e2a445',
-      bevel: 3,
-      elevation: 6,
-      texture: [14, 0.5, 9],
-    }),
-    drawSolid(outline, {
-      color: '#fffdf7',
-      shadeColor: '#efd7a4',
-      bevel: 10,
-      elevation: 0,
-      texture: [64, 0.16],
-    }),
-    positionShape(6, -6, drawYolk(60)),
-    scatterPepper(22, [0, 0, 105]),
-  ];
+/** Draws a tapered fillet cut crosswise, with the white meat showing beside each slice. */
+export function drawSlicedFillet(
+  sliceCount: number,
+  radius: number,
+  radiusY: number,
+  crust: Material,
+  drawDetails: () => Shape = () => '',
+): Shape {
+  const sliceWidth = (radius * 2) / sliceCount;
+  return createSeries(sliceCount, (index) => {
+    const centerX = radius - (index + 0.5) * sliceWidth;
+    const lowerEdge = createSeries(5, (_, fraction): Point => {
+      const x = (fraction - 0.5) * (sliceWidth - 14);
+      return [x, radiusY * Math.sqrt(1 - ((centerX + x) / radius) ** 4) * (0.92 - (0.16 * centerX) / radius)];
+    });
+    const outline = createPolygon([...lowerEdge, ...lowerEdge.map(([x, y]): Point => [x, -y]).reverse()], 12);
+    return positionShape(
+      centerX,
+      sampleOffset(12),
+      [
+        positionShape(
+          13,
+          3,
+          drawSolid(outline, { color: '#fbe8c8', bevel: 4, elevation: 9, texture: [14, 0.2, 3] }),
+        ),
+        drawSolid(outline, { ...crust, bevel: 9, elevation: 0 }, drawDetails()),
+      ],
+      sampleOffset(2) + (5 * centerX) / radius,
+    );
+  });
 }
-
-export const drawBoiledEggHalf = (): Shape => [
-  drawSolid('M0 -88 C50 -88 70 -16 68 18 C64 100 -64 100 -68 18 C-70 -16 -50 -88 0 -88Z', {
-    color: '#fffaf0',
-    shadeColor: '#dcb67c',
-    bevel: 6,
-    elevation: 8,
-  }),
-  positionShape(0, 12, drawYolk(42)),
-];
 
 export function drawBaconStrip(): Shape {
   const path = createWave(360, 17, 8);

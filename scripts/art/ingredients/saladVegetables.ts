@@ -5,6 +5,7 @@ import {
   createBlob,
   createBox,
   createEllipse,
+  darkenColor,
   drawSolid,
   drawStrand,
   fillBlurredPath,
@@ -12,8 +13,11 @@ import {
   lightenColor,
   positionShape,
   sampleItem,
+  sampleOffset,
+  scatterShapes,
   strokeBlurredPath,
   strokePath,
+  type Area,
   type Shape,
 } from '../primitives';
 
@@ -118,3 +122,18 @@ export const drawCornCob = (): Shape => [
     ),
   ),
 ];
+
+/** Draws a tapered strip of a leaf, such as shredded cabbage. */
+export function drawLeafStrip(length: number, width: number, colors: string[]): Shape {
+  const [end, bend] = [length / 2, sampleOffset(length / 2.5)];
+  const path = `M${-end} 0 Q0 ${bend - width} ${end} 0 L${end} 5 Q0 ${bend + width} ${-end} 7Z`;
+  const color = sampleItem(colors);
+  return [
+    strokePath(path, darkenColor(color, 2), 9, 0.1),
+    strokePath(path, darkenColor(color, 0.7), 3),
+    fillPath(path, color),
+  ];
+}
+
+export const scatterShreddedLettuce = (count: number, area: Area) =>
+  scatterShapes(count, area, () => drawLeafStrip(92, 20, ['#8cc84b', '#bfe384', '#6db83a']));

@@ -59,7 +59,12 @@ export const drawLettuceLayer = (): Shape =>
     }),
   );
 
-export const drawSliceLayer = (count: number, color: string, thickness: number): Shape => {
+export const drawSliceLayer = (
+  count: number,
+  color: string,
+  thickness: number,
+  topColor = lightenColor(color, 1.2),
+): Shape => {
   const radius = (STACK_RADIUS / count) * 1.1;
   return arrangeInRow(count, [radius - STACK_RADIUS, 22, 8], [STACK_RADIUS - radius, 22, -8], (index) =>
     positionShape(
@@ -68,7 +73,7 @@ export const drawSliceLayer = (count: number, color: string, thickness: number):
       drawSolid(
         createDisc(radius, thickness, 0, 36),
         { color, bevel: 7, gloss: 0.6 },
-        fillPath(createEllipse(radius * 0.95, 34), lightenColor(color, 1.2)),
+        fillPath(createEllipse(radius * 0.95, 34), topColor),
       ),
     ),
   );

@@ -41,12 +41,17 @@ export function drawRice(area: Area, colors: readonly [string, ...string[]] = WH
   return drawMound(Math.round((radius * radiusY) / 62), area, colors[0], () => drawRiceGrain(colors));
 }
 
-export function drawNoodles(area: Area, colors: readonly [string, ...string[]], width: number): Shape {
+export function drawNoodles(
+  area: Area,
+  colors: readonly [string, ...string[]],
+  width: number,
+  drawPath = drawStrand,
+): Shape {
   const [x, y, radius, radiusY = radius] = area;
-  const noodleCount = Math.round((radius * radiusY) / width / 34);
+  const noodleCount = Math.round((radius * radiusY) / width / 24);
   // Each noodle is an arc whose points are clamped to the area, so that no loose end leaves the plate.
-  const drawNoodle = (_: number, fraction: number) => {
-    const [centerX, centerY] = convertPolarToPoint(Math.sqrt(1.05 - fraction) * 0.72, sampleRange(0, 360));
+  const drawNoodle = (noodleIndex: number, fraction: number) => {
+    const [centerX, centerY] = convertPolarToPoint(Math.sqrt(1.05 - fraction) * 0.76, noodleIndex * 137.5);
     const [arcRadius, startAngle] = [sampleRange(55, 150) / Math.max(radius, 260), sampleRange(0, 360)];
     const points = createSeries(7, (index): Point => {
       const [offsetX, offsetY] = convertPolarToPoint(
@@ -56,11 +61,11 @@ export function drawNoodles(area: Area, colors: readonly [string, ...string[]], 
       const divisor = Math.max(1, Math.hypot(centerX + offsetX, centerY + offsetY) ** 0.75);
       return [((centerX + offsetX) / divisor) * radius, ((centerY + offsetY) / divisor) * radiusY];
     });
-    return drawStrand(createSpline(points), sampleItem(colors), width);
+    return drawPath(createSpline(points), sampleItem(colors), width);
   };
   return positionShape(x, y, [
-    positionShape(6, 12, fillBlurredPath(createEllipse(radius, radiusY), '#3a1a05', 14, 0.35)),
-    fillPath(createEllipse(radius * 0.94, radiusY * 0.94), darkenColor(colors[0], 1.2)),
+    positionShape(6, 12, fillBlurredPath(createEllipse(radius, radiusY), '#7a4410', 14, 0.35)),
+    fillPath(createEllipse(radius * 0.98, radiusY * 0.98), darkenColor(colors[0], 0.9)),
     createSeries(noodleCount, drawNoodle),
   ]);
 }

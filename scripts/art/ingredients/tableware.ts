@@ -8,6 +8,7 @@ import {
   drawSolid,
   fillBlurredPath,
   fillPath,
+  lightenColor,
   positionShape,
   strokeBlurredPath,
   strokePath,
@@ -19,8 +20,9 @@ import { scatterChiliFlakes, scatterFlakes } from './garnishes';
 /** 92% of the 1000-unit canvas, which leaves 40 units for the shadow. */
 const PLATE_RADIUS = 460;
 const PORCELAIN_COLOR = '#fbf8f1';
-export const SLATE_COLOR = '#454c52';
+export const SLATE_COLOR = '#525c66';
 export const CELADON_COLOR = '#a9d2cf';
+export const LIGHT_BLUE_COLOR = '#8fb4d6';
 
 export const RIM_COLORS = {
   teal: '#2f7479',
@@ -30,7 +32,7 @@ export const RIM_COLORS = {
   red: '#a3342a',
   sage: '#6f9e78',
   mustard: '#dfa42f',
-  charcoal: '#4a4644',
+  charcoal: '#625d5a',
 };
 
 const drawRim = (rimColor: string): Shape => [
@@ -45,7 +47,7 @@ export const drawPlate = (rimColor: string, surfaceColor = PORCELAIN_COLOR): Sha
   fillPath(createEllipse(440), surfaceColor),
   strokeBlurredPath(createEllipse(392), darkenColor(surfaceColor), 30, 0.25),
   strokeBlurredPath(createArc(384, 160, 310), darkenColor(surfaceColor), 30, 0.3),
-  strokeBlurredPath(createArc(396, 10, 100), '#ffffff', 12, 0.55),
+  strokeBlurredPath(createArc(396, 10, 100), lightenColor(surfaceColor), 14, 0.5),
   strokePath(createEllipse(428), rimColor, 2.5, 0.5),
 ];
 

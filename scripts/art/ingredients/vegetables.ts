@@ -16,7 +16,7 @@ import {
   type Area,
   type Shape,
 } from '../primitives';
-import { scatterHerbs } from './garnishes';
+import { scatterFlakes, scatterHerbs } from './garnishes';
 
 export const drawCube = (size: number, colors: string[]) =>
   drawSolid(createBox(size, size * 0.9, size / 4, size / 9), {
@@ -84,12 +84,20 @@ export const scatterPicoDeGallo = (count: number, area: Area): Shape => [
 ];
 
 export const drawGuacamole = (radius: number): Shape => [
-  drawSolid(createBlob(radius, radius, 0.06, 18), {
+  drawSolid(createBlob(radius, radius, 9 / radius, 18), {
     color: '#a3c447',
-    bevel: radius / 6,
-    texture: [44, 0.6, 14],
+    bevel: radius / 7,
+    texture: [40, 0.6, 18],
     mottle: ['#cfdf72', 36, 0.45],
-    gloss: 0.25,
+    gloss: 0.2,
   }),
-  scatterHerbs(Math.round(radius / 7), [0, 0, radius * 0.75]),
+  scatterShapes(Math.round(radius / 9), [0, 0, radius * 0.78], () =>
+    drawCube(18 + radius / 11, ['#cbde70', '#8fb93c', '#b9d35c']),
+  ),
+  scatterFlakes(Math.round(radius / 6), [0, 0, radius * 0.72], ['#2f7d2c', '#3f9433', '#e23a26'], 7),
+];
+
+export const drawBeanSprout = (): Shape => [
+  drawShred(100, 11, ['#fffbea']),
+  positionShape(50, 0, drawShred(12, 15, ['#efdc62'])),
 ];

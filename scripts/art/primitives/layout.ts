@@ -5,7 +5,7 @@ import { sampleOffset, sampleRange } from './random';
 import { fillPath, positionShape, type Shape } from './svg';
 
 export type Area = readonly [x: number, y: number, radius: number, radiusY?: number];
-export type Pose = readonly [x: number, y: number, rotation: number, scale?: number];
+type Pose = readonly [x: number, y: number, rotation: number, scale?: number];
 
 const GOLDEN_ANGLE = 137.508;
 

@@ -39,10 +39,10 @@ function createTexture(
 ): Shape {
   return [
     createNoise(wavelength, 2, 'relief'),
-    // resvg multiplies by `scale` twice.
     displacement
-      ? `<feDisplacementMap in="surface" in2="relief" scale="${Math.sqrt(displacement * 2)}"
-          xChannelSelector="A" yChannelSelector="A" result="surface"/>`
+      ? `<feColorMatrix values="1 0 0 0 0 0 1 0 0 0 0 0 0 0 0 0 0 0 0 1"/>
+          <feDisplacementMap in="surface" scale="${displacement * 1.25}"
+          xChannelSelector="R" yChannelSelector="G" result="surface"/>`
       : '',
     `<feDiffuseLighting in="relief" surfaceScale="${wavelength / 4}" result="illumination">${LIGHT}</feDiffuseLighting>`,
     createTint(darkenColor(color, 1.2), 'red', -3 * strength, 3 * strength * FLAT_ILLUMINATION),
@@ -55,9 +55,12 @@ function createBevel({ bevel, color, shadeColor = darkenColor(color) }: Material
   return [
     `<feGaussianBlur in="surface" stdDeviation="${bevel * 0.7}" result="height"/>`,
     `<feOffset dx="${bevel * 0.7}" dy="${bevel}"/>`,
-    createTint(lightenColor(color), 'alpha', -0.55, 0.55),
+    createTint(lightenColor(color), 'alpha', -0.8, 0.8),
     `<feOffset in="height" dx="${-bevel * 0.3}" dy="${-bevel * 0.5}"/>`,
     createTint(shadeColor, 'alpha', -1.2, 1.2),
+    // A thin dark contour separates overlapping shapes of one color.
+    `<feGaussianBlur in="surface" stdDeviation="${Math.min(3.2, 1 + bevel * 0.14)}"/>`,
+    createTint(shadeColor, 'alpha', -1.5, 1.5),
   ];
 }
 
@@ -66,8 +69,8 @@ function createGloss({ bevel, texture }: Material, gloss: number): Shape {
   return [
     `<feComposite in="height" in2="${texture ? 'relief' : 'height'}" operator="arithmetic"
       k2="${1 - reliefWeight}" k3="${reliefWeight}"/>
-    <feSpecularLighting surfaceScale="${(bevel * 3) / (1 - reliefWeight)}" specularExponent="45">${LIGHT}</feSpecularLighting>
-    <feGaussianBlur stdDeviation="${Math.max(1.7, bevel / 10)}"/>`,
+    <feSpecularLighting surfaceScale="${(bevel * 3) / (1 - reliefWeight)}" specularExponent="${Math.min(45, bevel * 3 + (texture ? 20 : 4))}">${LIGHT}</feSpecularLighting>
+    <feGaussianBlur stdDeviation="${Math.max(texture ? 1.5 : 1, bevel / 10)}"/>`,
     createTint('#fffaf0', 'alpha', gloss * 1.7, -gloss * 0.3),
   ];
 }
@@ -75,7 +78,7 @@ function createGloss({ bevel, texture }: Material, gloss: number): Shape {
 // feDropShadow is avoided because resvg gamma-encodes its color twice, which makes the shadow gray.
 const createShadow = (elevation: number) =>
   `<feGaussianBlur stdDeviation="${elevation * 0.8}"/><feOffset dx="${elevation * 0.4}" dy="${elevation * 0.8}"/>
-    <feColorMatrix values="0 0 0 0 0.27 0 0 0 0 0.1 0 0 0 0 0 0 0 0 0.52 0"/><feComposite in="surface"/>`;
+    <feColorMatrix values="0 0 0 0 0.27 0 0 0 0 0.1 0 0 0 0 0 0 0 0 0.58 0"/><feComposite in="surface"/>`;
 
 /** Lights `shape` as one body. `boundingPath` must enclose it. */
 export function applyMaterial(shape: Shape, boundingPath: string, material: Material): string {
@@ -102,4 +105,12 @@ export const drawStrand = (path: string, color: string, width: number): Shape =>
   strokePath(path, darkenColor(color, 0.7), width),
   strokePath(path, color, width * 0.74),
   positionShape(-width * 0.08, -width * 0.12, strokePath(path, lightenColor(color, 1.4), width * 0.22, 0.7)),
+];
+
+/** Draws a flat strand, such as a rice noodle. */
+export const drawRibbon = (path: string, color: string, width: number): Shape => [
+  strokePath(path, darkenColor(color, 2.4), width + 11, 0.17),
+  strokePath(path, darkenColor(color, 0.8), width),
+  positionShape(-1, -1.5, strokePath(path, lightenColor(color), width - 4)),
+  strokePath(path, color, width - 6),
 ];

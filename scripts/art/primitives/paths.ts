@@ -1,4 +1,4 @@
-import { sampleOffset } from './random';
+import { sampleOffset, sampleRange } from './random';
 
 export type Point = readonly [x: number, y: number];
 
@@ -77,3 +77,18 @@ export const createSpiral = (radius: number, turnCount: number) =>
   createSpline(
     createSeries(48, (_, fraction) => convertPolarToPoint(radius * fraction, fraction * turnCount * 360)),
   );
+
+/** Creates a circle with a few broad lobes of different sizes, whose depth is the fraction `variance`. */
+export function createLobedCircle(radius: number, variance: number): string {
+  const harmonics = [3, 4, 5, 7].map((frequency) => ({ frequency, phase: sampleRange(0, 360) }));
+  return createPolygon(
+    createSeries(60, (index) => {
+      const offset = harmonics.reduce(
+        (sum, { frequency, phase }) =>
+          sum + convertPolarToPoint(variance / 3, index * 6 * frequency + phase)[0],
+        0,
+      );
+      return convertPolarToPoint(radius * (1 + offset), index * 6);
+    }),
+  );
+}

@@ -2,7 +2,7 @@
 export type Shape = string | Shape[];
 
 let definitionCount = 0;
-export const createDefinitionId = () => `definition${definitionCount++}`;
+const createDefinitionId = () => `definition${definitionCount++}`;
 
 export const serializeShape = (shape: Shape): string =>
   typeof shape === 'string' ? shape : shape.map(serializeShape).join('');
