@@ -29,7 +29,7 @@ synonyms:
   kid: for kids
   junior: jr
   piece: pc
-  # "Fried Chicken with Rice" is not Chicken Fried Rice. The key is implied for each dish that lists rice.
+  # Side dishes. "siderice" is implied for each dish that lists rice.
   siderice: with rice, w rice, and rice, over rice, on rice, with steamed rice, with white rice, over steamed rice, over white rice, with jasmine rice
   sidefriedrice: with fried rice, w fried rice, and fried rice, over fried rice
   # Proteins and vegetables
@@ -102,6 +102,10 @@ synonyms:
 excludedNames: >-
   chicken salad, tuna salad, egg salad, chicken fried chicken, chicken fried steak, chili chicken, steak
   fries, chicken fries, pizza burger, taco pizza, burrito salad, rice noodles, cheese curry, vegetable chips
+
+# A query that has "with", "and", "on" or "over" between these words names two foods and never matches.
+compounds: >-
+  fried rice, dirty rice, egg roll, sweet potato, potato salad, taco salad, noodle soup, tortilla soup
 
 # Real words that are never corrected as typos, in addition to every word of the catalog and the ingredient table.
 protectedWords: >-

@@ -4,7 +4,7 @@ import type { CatalogDish, CatalogVariant } from '../catalog/dishFiles';
 import { listNameEntries, type NameEntry } from './nameEntries';
 import { rankClosestVariants } from './rankClosestVariants';
 import { createSpellingCorrector } from './spellingCorrector';
-import { convertToTokens, isMeaningfulToken, splitWords, VOCABULARY } from './vocabulary';
+import { convertToTokens, isMeaningfulToken, splitWords, tokenizeDishName, VOCABULARY } from './vocabulary';
 
 export interface DishMatcher {
   /** Returns the variant that accounts for every meaningful word of `dishName`, or undefined. */
@@ -21,6 +21,17 @@ const NON_LATIN_TEXT_PATTERN = /(?:(?!\p{Script=Latin})\p{L}\p{M}*)+/gu;
 
 const splitQueryWords = (dishName: string) =>
   splitWords(cleanDishName(dishName.normalize('NFKC').replace(NON_LATIN_TEXT_PATTERN, ' ')));
+
+/** True for "Fried Chicken with Special Rice", whose "fried" and "rice" describe different foods. */
+function splitsCompound(words: readonly string[]): boolean {
+  const clauses = words.join(' ').split(/ (?:with|w|and|n|on|over) /);
+  if (clauses.length === 1) return false;
+  const clauseTokens = clauses.map(tokenizeDishName);
+  return VOCABULARY.compounds.some((compound) => {
+    const containsCompound = (tokens: string[]) => compound.every((token) => tokens.includes(token));
+    return containsCompound(clauseTokens.flat()) && !clauseTokens.some(containsCompound);
+  });
+}
 
 const countMeaningfulTokens = (entry: NameEntry) => entry.tokens.filter(isMeaningfulToken).length;
 
@@ -41,7 +52,7 @@ export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
   function findByWords(words: readonly string[]): CatalogVariant | undefined {
     const tokens = convertToTokens(words);
     const meaningfulTokens = tokens.filter(isMeaningfulToken);
-    if (VOCABULARY.excludedNames.has(meaningfulTokens.join(' '))) return undefined;
+    if (VOCABULARY.excludedNames.has(meaningfulTokens.join(' ')) || splitsCompound(words)) return undefined;
     const isImplied = (token: string, { impliedPhrases }: NameEntry) =>
       impliedPhrases.some((phrase) => phrase.includes(token) && tokens.includes(phrase.at(-1) ?? ''));
     const matchesQuery = (entry: NameEntry) =>

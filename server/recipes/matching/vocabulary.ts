@@ -22,6 +22,7 @@ const vocabularySchema = z.strictObject({
   connectors: phraseSetSchema,
   neutralWords: phraseSetSchema,
   excludedNames: phraseSetSchema,
+  compounds: phraseListSchema.transform((phrases) => phrases.map((phrase) => phrase.split(' '))),
   protectedWords: phraseSetSchema,
   synonyms: z
     .record(phraseSchema, phraseListSchema)
