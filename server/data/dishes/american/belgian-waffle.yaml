@@ -34,7 +34,7 @@ scratch:
         Heat a Belgian waffle iron, and set the oven to 200°F. In a large bowl, whisk {1 cup flour}, {1/4 cup cornstarch}, {1 tsp baking-powder}, {1/4 tsp baking-soda} and {1/4 tsp salt}.
     - minutes: 5
       text: >-
-        Separate {2 egg}, putting the white in a clean, dry bowl. Whisk the yolk with {1 cup buttermilk}, {4 tbsp butter|melted butter} and {1 tsp vanilla-extract}. Stir this into the flour just until moistened.
+        Separate {2 egg}, putting all the white in a clean, dry bowl and all the yolk in another. Whisk the yolk with {1 cup buttermilk}, {4 tbsp butter|melted butter} and {1 tsp vanilla-extract}. Stir this into the flour just until moistened.
     - minutes: 5
       text: >-
         With a clean whisk or mixer, beat the egg white until foamy. Add {2 tbsp sugar} and beat 2–3 minutes, until it holds glossy peaks. Fold it gently into the batter.

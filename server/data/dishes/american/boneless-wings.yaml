@@ -59,7 +59,7 @@ scratch:
     - section: Marinate the chicken
       minutes: 25
       text: >-
-        Cut {1 lb chicken-breast} into 1½-inch chunks. Stir them with {1/2 cup buttermilk} and {1/2 tsp salt} and refrigerate 20 minutes.
+        Cut {1 lb chicken-breast} into 1½-inch chunks. Stir them with {1/2 cup buttermilk} and {1/2 tsp salt} and refrigerate 20 minutes. Wash the board, knife and your hands.
     - section: Make the sauce and ranch dip
       minutes: 6
       text: <makeSauce>

@@ -54,7 +54,7 @@ easy:
         Split {2 english-muffin} and toast in a toaster for 2–3 minutes, until golden. <easyMeat>
     - minutes: 5
       text: >-
-        Melt {2 tsp butter} in a nonstick skillet over medium heat. Crack in {2 egg}, up to 4 at a time. Break each yolk and sprinkle with {1/8 tsp salt}. Cook 2 minutes, until nearly set. Flip, top with {2 slice american-cheese} and cover for 1 minute, until the egg is firm.
+        Melt {2 tsp butter} in a nonstick skillet over medium heat. Crack in {2 egg}, in batches if needed. Break each yolk and sprinkle with {1/8 tsp salt}. Cook 2 minutes, until nearly set. Flip, top with {2 slice american-cheese} and cover for 1 minute, until the egg is firm.
     - minutes: 2
       text: >-
         Spread {4 tsp chipotle-mayo} over the toasted sides. Fill each muffin with an egg. <addMeat>

@@ -24,7 +24,7 @@ variants:
       easyProtein: >-
         Heat {1 tsp olive-oil} in a skillet over medium-high heat. Sear {8 oz grilled-chicken-strips} for 3–4 minutes, until hot and browned at the edges. Let it cool a little on a plate.
       cookProtein: >-
-        Slice {12 oz chicken-breast} horizontally into cutlets ½ inch thick and rub with {2 tsp olive-oil}, {1/2 tsp salt} and {1/4 tsp garlic-powder}. Cook in the skillet over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes, then slice.
+        Slice {12 oz chicken-breast} horizontally into cutlets ½ inch thick and rub with {2 tsp olive-oil}, {1/2 tsp salt} and {1/4 tsp garlic-powder}. Wash the board, knife and your hands. Cook the chicken in the skillet over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes, then slice.
   shrimp:
     title: Shrimp Caesar Salad
     impliedWords: [grilled]

@@ -17,6 +17,8 @@ variants:
       salad: Chop {6 oz romaine-lettuce}, dry it well and toss it with the dressing and the toasted crumbs.
   buffalo:
     title: Buffalo Chicken Wrap
+    # A keyword would also select this variant for Buffalo Chicken Caesar Wrap.
+    keywords: []
     impliedWords: [spicy, ranch]
     fragments:
       easyGlaze: Take the pan off the heat and stir in {1/4 cup buffalo-sauce}.
@@ -48,7 +50,7 @@ scratch:
     - section: Cook the chicken
       minutes: 4
       text: >-
-        Slice {10 oz chicken-breast} horizontally into cutlets ½ inch thick. Rub with {2 tsp olive-oil}, {1/2 tsp garlic-powder}, {1/4 tsp salt} and {1/4 tsp black-pepper}.
+        Slice {10 oz chicken-breast} horizontally into cutlets ½ inch thick. Rub with {2 tsp olive-oil}, {1/2 tsp garlic-powder}, {1/4 tsp salt} and {1/4 tsp black-pepper}. Wash the board, knife and your hands.
     - minutes: 15
       text: >-
         Heat a large skillet over medium-high heat. Cook the chicken, in batches if needed, for 3–4 minutes per side, until well browned and 165°F inside. Rest it 5 minutes on a board, then cut it into strips.

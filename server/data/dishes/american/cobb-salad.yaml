@@ -31,7 +31,7 @@ scratch:
         Meanwhile, lay {4 slice bacon} in a cold skillet. Cook over medium heat for 8–10 minutes, turning, until crisp. Drain on paper towels and pour off all but a film of fat.
     - minutes: 16
       text: >-
-        Slice {10 oz chicken-breast} horizontally into cutlets ½ inch thick and sprinkle with {1/4 tsp salt} and {1/4 tsp black-pepper}. Cook in the bacon fat over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes.
+        Slice {10 oz chicken-breast} horizontally into cutlets ½ inch thick and sprinkle with {1/4 tsp salt} and {1/4 tsp black-pepper}. Wash the board, knife and your hands. Cook the chicken in the bacon fat over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes.
     - section: Make the vinaigrette
       minutes: 4
       text: >-

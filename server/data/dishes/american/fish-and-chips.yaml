@@ -19,8 +19,8 @@ easy:
         Sprinkle the fries with {1/4 tsp salt}. Serve with the fish, {1/4 cup tartar-sauce} and {1/2 lemon}, cut into wedges.
 
 scratch:
-  totalMinutes: 70
-  activeMinutes: 55
+  totalMinutes: 78
+  activeMinutes: 65
   steps:
     - section: Soak the potatoes
       minutes: 22
@@ -33,7 +33,7 @@ scratch:
     - section: Start the chips
       minutes: 22
       text: >-
-        Pour oil 2 inches deep into a Dutch oven, filling it no more than halfway (the list counts only the {1/2 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 325°F on a thermometer. Fry the potatoes in batches for 6 minutes, until tender but still pale. Drain on paper towels. Set the oven to 200°F.
+        Pour oil 2 inches deep into a Dutch oven, filling it no more than halfway (the list counts only the {1/2 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 325°F on a thermometer. Fry the potatoes in batches for 6 minutes, until tender but still pale. Drain on paper towels. Turn off the burner while you prepare the fish, and set the oven to 200°F.
     - section: Batter and fry the fish
       minutes: 4
       text: >-
@@ -41,9 +41,9 @@ scratch:
     - minutes: 3
       text: >-
         Whisk {3/4 cup flour}, {1/4 cup cornstarch}, {1 tsp baking-powder} and {1/2 tsp salt}. Stir in {3/4 cup beer|cold lager beer} just until mixed. The batter should coat a finger and drip slowly; thin it with a splash more if needed.
-    - minutes: 14
+    - minutes: 18
       text: >-
-        Bring the oil to 365°F. Dip the fish in the batter and lower it in slowly with tongs, 2 pieces at a time. Fry 5–6 minutes, turning once, until deep golden and 145°F inside. Keep it in the oven on a rack set over a pan.
+        Reheat the oil over medium-high heat to 365°F. Dip the fish in the batter and lower it in slowly with tongs, 2 pieces at a time. Fry 5–6 minutes, turning once, until deep golden and 145°F inside. Keep it in the oven on a rack set over a pan.
     - section: Finish the chips
       minutes: 7
       text: >-

@@ -32,7 +32,7 @@ scratch:
         Cut {10 oz cod} into one piece per sandwich, a little wider than a bun and no more than ¾ inch thick. Pat very dry and sprinkle with {1/2 tsp old-bay} and {1/4 tsp salt}.
     - minutes: 7
       text: >-
-        Put {1/4 cup flour} on a plate, beat {1 egg} in a shallow bowl and put {3/4 cup panko} on another plate. Coat the fish in flour, then egg, then panko, pressing the crumbs on.
+        Put {1/4 cup flour} on a plate, beat {1 egg} in a shallow bowl and put {3/4 cup panko} on another plate. Coat the fish in flour, then egg, then panko, pressing the crumbs on. Wash the board, knife and your hands.
     - section: Fry and build
       minutes: 3
       text: >-

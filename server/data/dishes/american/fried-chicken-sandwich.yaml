@@ -56,7 +56,7 @@ scratch:
         Cut {10 oz chicken-breast} into one wide cutlet per sandwich, slicing thick breasts horizontally. Cover with plastic wrap and pound with a heavy pan to an even ½ inch.
     - minutes: 32
       text: >-
-        Mix {3/4 cup buttermilk}, {2 tbsp ~of brine from the pickle jar} and {1/2 tsp salt} in a bowl. <brineHeat> Add the chicken and refrigerate 30 minutes, or up to 4 hours.
+        Mix {3/4 cup buttermilk}, {2 tbsp ~of brine from the pickle jar} and {1/2 tsp salt} in a bowl. <brineHeat> Add the chicken and refrigerate 30 minutes, or up to 4 hours. Wash the board, knife and your hands.
     - section: Make the spread and toast the buns
       minutes: 3
       text: <makeSauce> Keep this spread cold.

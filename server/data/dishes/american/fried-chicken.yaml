@@ -33,7 +33,7 @@ easy:
         Put {1 1/2 cup chicken-fry-mix} and <easySpice> in a large bag. Dip each piece of chicken in the egg, then shake it in the bag until thickly coated.
     - minutes: 27
       text: >-
-        Coat a rimmed, foil-lined sheet pan with {1/4 cup vegetable-oil}. Turn the chicken in the oil to moisten all of the coating and leave it skin side down, 1 inch apart. Bake at 425°F for 25 minutes, until the underside is deep golden.
+        Coat a rimmed, foil-lined sheet pan with {1/4 cup vegetable-oil}. Turn the chicken in the oil to moisten all of the coating and leave it skin side down, 1 inch apart, using more pans if needed. Bake at 425°F for 25 minutes, until the underside is deep golden.
     - minutes: 25
       text: >-
         Turn the pieces with a thin spatula so that the crust stays on. Bake at 425°F for 15–20 minutes more, until crisp and 175°F beside the bone. Rest on a rack for 5 minutes.

@@ -73,11 +73,11 @@ scratch:
       only: [grilled-chicken]
       minutes: 16
       text: >-
-        Slice {12 oz chicken-breast} horizontally into cutlets ½ inch thick. Rub with {2 tsp olive-oil}, {1/2 tsp smoked-paprika}, {1/4 tsp garlic-powder} and {1/2 tsp salt}. Cook in the skillet over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes, then slice.
+        Slice {12 oz chicken-breast} horizontally into cutlets ½ inch thick. Rub with {2 tsp olive-oil}, {1/2 tsp smoked-paprika}, {1/4 tsp garlic-powder} and {1/2 tsp salt}. Wash the board, knife and your hands. Cook the chicken in the skillet over medium-high heat, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest 5 minutes, then slice.
     - only: [crispy-chicken]
       minutes: 8
       text: >-
-        Sprinkle {10 oz chicken-tenderloins} with {1/2 tsp salt}. Whisk {1/3 cup buttermilk}, {3 tbsp flour} and {1/2 tsp paprika} into a batter. Dip the chicken in it, then press it into {1 cup panko}.
+        Sprinkle {10 oz chicken-tenderloins} with {1/2 tsp salt}. Whisk {1/3 cup buttermilk}, {3 tbsp flour} and {1/2 tsp paprika} into a batter. Dip the chicken in it, then press it into {1 cup panko}. Wash your hands.
     - only: [crispy-chicken]
       minutes: 15
       text: >-

@@ -10,7 +10,7 @@ easy:
   steps:
     - minutes: 11
       text: >-
-        Turn {2 chicken-cutlet} in {1/4 cup lemon-herb-marinade} and leave for 10 minutes.
+        Turn {2 chicken-cutlet} in {1/4 cup lemon-herb-marinade} and leave for 10 minutes. Wash your hands.
     - minutes: 5
       text: >-
         Meanwhile, slice {1/2 tomato}, and wash and dry {2 leaf leaf-lettuce|lettuce}. Toast {2 brioche-bun} cut side down in a dry grill pan or skillet over medium heat for 1–2 minutes, until golden. Set aside.
@@ -31,7 +31,7 @@ scratch:
         Cut {12 oz chicken-breast} into one wide cutlet per sandwich, slicing thick breasts horizontally. Cover with plastic wrap and pound to an even ½ inch, so that the thin end stays juicy.
     - minutes: 33
       text: >-
-        Grate {2 clove garlic} into a bowl. Add the juice of {1/2 lemon}, {1 tbsp olive-oil}, {1 tsp brown-sugar}, {1/2 tsp smoked-paprika}, {1/4 tsp dried-thyme}, {1/2 tsp salt} and {1/4 tsp black-pepper}. Coat the chicken and refrigerate 30 minutes, or up to 2 hours.
+        Grate {2 clove garlic} into a bowl. Add the juice of {1/2 lemon}, {1 tbsp olive-oil}, {1 tsp brown-sugar}, {1/2 tsp smoked-paprika}, {1/4 tsp dried-thyme}, {1/2 tsp salt} and {1/4 tsp black-pepper}. Coat the chicken and refrigerate 30 minutes, or up to 2 hours. Wash the board, knife and your hands.
     - section: Make the honey mustard and toppings
       minutes: 5
       text: >-

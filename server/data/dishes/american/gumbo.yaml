@@ -35,7 +35,7 @@ scratch:
     - section: Make the roux
       minutes: 25
       text: >-
-        Stir {1/2 cup vegetable-oil} and {2/3 cup flour} together in the pot. Cook over medium heat for 20–25 minutes, stirring constantly with a long spoon, until it is the color of milk chocolate. It is hot enough to burn skin, so stir gently; if black specks appear, start again.
+        Stir {1/2 cup vegetable-oil} and {2/3 cup flour} together in the pot. Cook over medium heat for 20–25 minutes, stirring constantly with a long spoon, until it is the color of milk chocolate; a small batch gets there in half the time. It is hot enough to burn skin, so stir gently; if black specks appear, start again.
     - minutes: 7
       text: >-
         Standing back from the steam, add the onion, bell pepper and celery. Cook over medium heat for 5 minutes, until soft. Stir in the garlic, {2 tsp paprika}, {1 tsp dried-thyme}, {1/2 tsp black-pepper} and {1/4 tsp cayenne}.
@@ -45,7 +45,7 @@ scratch:
         Stir in {5 cup chicken-broth} a ladle at a time. Add the sausage, {1 lb chicken-thighs}, {6 oz okra}, sliced, {2 bay-leaf} and {1/2 tsp salt}. Bring to a boil, then simmer, partly covered, over low heat for 50 minutes, stirring now and then, until the chicken is past 165°F and falls apart. Add water if it gets thicker than a soup.
     - minutes: 25
       text: >-
-        Meanwhile, rinse {1 cup white-rice} and bring it to a boil with {1 1/2 cup water} and {1/4 tsp salt}. Cover and cook over low heat for 15 minutes, until the water is absorbed. Rest it 5 minutes off the heat.
+        Meanwhile, rinse {1 cup white-rice} and bring it to a boil with {1 1/2 cup water} and {1/4 tsp salt}. Cover and cook over low heat for 15 minutes, until the water is absorbed. Check a small batch early, and add a splash of water if it is dry before it is tender. Rest it 5 minutes off the heat.
     - minutes: 6
       text: >-
         Skim the oil from the gumbo and discard the bay. Shred the chicken in the pot and taste for salt. Serve over the rice with {2 scallion}, sliced.

@@ -38,7 +38,7 @@ scratch:
     - section: Make the black bean patties
       minutes: 20
       text: >-
-        Heat the oven to 350°F. Rinse and drain {15 oz black-beans}, pat them dry and spread them on a sheet pan. Bake 12–15 minutes, until the skins split. Dry beans make a firm burger.
+        Heat the oven to 350°F. Rinse and drain {15 oz black-beans}, pat them dry and spread them on a sheet pan. Bake 12–15 minutes, until the skins split. Drying them keeps the burger firm.
     - minutes: 10
       text: >-
         Meanwhile, finely chop {1/4 onion}, {3 oz cremini-mushrooms} and {2 clove garlic}. Cook them in {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat for 5–6 minutes, until browned and dry. Scrape into a bowl and wipe out the skillet.

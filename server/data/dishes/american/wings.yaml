@@ -7,6 +7,7 @@ servings: 2
 fragments:
   sauceSection: Make the wing sauce
   coating: sauce
+  rewarm: Rewarm the sauce if it has set.
 
 variants:
   buffalo:
@@ -51,6 +52,7 @@ variants:
     fragments:
       sauceSection: Mix the seasoning
       coating: seasoning
+      rewarm: ''
       easySauce: >-
         Mix {1/2 tsp garlic-powder}, {1/2 tsp paprika} and {1/4 tsp black-pepper} in a large bowl.
       makeSauce: >-
@@ -78,7 +80,7 @@ scratch:
     - section: Season the wings
       minutes: 35
       text: >-
-        Pat {1 3/4 lb chicken-wings} very dry. If they are whole, cut them at the joints and discard the tips. Toss with {2 tbsp cornstarch}, {3/4 tsp salt} and {1/4 tsp black-pepper}. Refrigerate uncovered on a plate for 30 minutes to dry the skin.
+        Pat {1 3/4 lb chicken-wings} very dry. If they are whole, cut them at the joints and discard the tips. Toss with {2 tbsp cornstarch}, {3/4 tsp salt} and {1/4 tsp black-pepper}. Refrigerate uncovered on a plate for 30 minutes to dry the skin. Wash the board, knife and your hands.
     - section: Make the ranch dip
       minutes: 6
       text: >-
@@ -95,4 +97,4 @@ scratch:
         Lower in the wings with tongs, about 8 at a time. Fry at 350–375°F for 10–12 minutes, turning once, until deep golden, crisp and at least 165°F beside the bone. Keep them in the oven on a rack set over a pan, and let the oil reheat between batches.
     - minutes: 2
       text: >-
-        Toss the hot wings in a large bowl with the <coating>. Serve at once with the celery and the dip.
+        <rewarm> Toss the hot wings in a large bowl with the <coating>. Serve at once with the celery and the dip.

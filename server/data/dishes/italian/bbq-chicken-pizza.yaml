@@ -13,8 +13,8 @@ easy:
         slice {1/2 red-onion}.
     - minutes: 3
       text: >-
-        Put {14 oz pizza-crust} on a sheet pan and spread it with {1/3 cup bbq-sauce}. Cover with
-        {8 oz mozzarella}, the chicken and the onion.
+        Put {14 oz pizza-crust} on a sheet pan, cutting a crust down or using more pans as needed. Spread with
+        {1/3 cup bbq-sauce}. Cover with {8 oz mozzarella}, the chicken and the onion.
     - minutes: 12
       text: >-
         Bake at 450°F for 10–12 minutes, until the cheese bubbles and the edge is crisp. Scatter on
@@ -28,8 +28,8 @@ scratch:
       minutes: 12
       text: >-
         In a large bowl, stir {2 1/4 cup bread-flour}, {2 tsp instant-yeast} and {1 tsp salt} with
-        {3/4 cup warm water}, {1 tbsp olive-oil} and {2 tsp honey}. Knead on the counter for 7–8 minutes,
-        folding and pushing, until smooth and springy.
+        {3/4 cup warm water}, {1 tbsp olive-oil} and {2 tsp honey}, adding a spoonful more water if dry flour
+        is left. Knead on the counter for 7–8 minutes, folding and pushing, until smooth and springy.
     - minutes: 75
       text: >-
         Cover it in the bowl and let it rise in a warm place for 60–75 minutes, until doubled. After 45

@@ -11,8 +11,9 @@ easy:
       text: Heat the oven to 450°F. Shred {8 oz rotisserie-chicken} and toss it with {1/4 cup buffalo-sauce}.
     - minutes: 3
       text: >-
-        Put {14 oz pizza-crust} on a sheet pan and spread it with {1/4 cup ranch-dressing}. Cover with
-        {7 oz mozzarella}, the chicken and {1 1/2 oz blue-cheese}, crumbled.
+        Put {14 oz pizza-crust} on a sheet pan, cutting a crust down or using more pans as needed. Spread with
+        {1/4 cup ranch-dressing}. Cover with {7 oz mozzarella}, the chicken and {1 1/2 oz blue-cheese},
+        crumbled.
     - minutes: 12
       text: Bake at 450°F for 10–12 minutes, until the cheese bubbles and the edge is crisp.
     - minutes: 2
@@ -55,5 +56,5 @@ scratch:
         the chicken and {1 1/2 oz blue-cheese}, crumbled.
     - minutes: 16
       text: >-
-        Bake at 475°F for 12–15 minutes, until the cheese bubbles and the underside is deep golden. Drizzle
-        with the remaining sauce, scatter on {2 scallion}, thinly sliced, and cut.
+        Bake at 475°F for 12–15 minutes, until the cheese bubbles and the underside is deep golden. Rewarm the
+        remaining sauce if it has set and drizzle it on top. Scatter on {2 scallion}, thinly sliced, and cut.

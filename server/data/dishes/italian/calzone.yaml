@@ -47,8 +47,9 @@ easy:
       text: Meanwhile, mix {1/2 cup ricotta}, {4 oz mozzarella}, {1/2 tsp italian-seasoning} and <easyExtra>.
     - minutes: 7
       text: >-
-        On a counter dusted with {1 tbsp flour}, roll each ball into a 9-inch round. Mound the filling on one
-        half, leaving a 1-inch border. Fold over, then roll and pinch the edge shut.
+        On a counter dusted with {1 tbsp flour}, roll each ball into a 9-inch round. Mound an equal share of
+        the filling on one half of each round, leaving a 1-inch border. Fold over, then roll and pinch the
+        edge shut.
     - minutes: 18
       text: >-
         Brush all over with {1 tbsp olive-oil}, set on a sheet pan and cut 3 slits in each top. Bake at 450°F
@@ -87,10 +88,11 @@ scratch:
     - section: Fill and bake
       minutes: 9
       text: >-
-        On a counter dusted with {1 tbsp bread-flour}, roll each ball into a 9-inch round. Mound the filling
-        on one half, leaving a 1-inch border. Fold over, press out the air, then roll and pinch the edge shut.
+        On a counter dusted with {1 tbsp bread-flour}, roll each ball into a 9-inch round. Mound an equal
+        share of the filling on one half of each round, leaving a 1-inch border. Fold over, press out the air,
+        then roll and pinch the edge shut.
     - minutes: 24
       text: >-
-        Set on a sheet pan greased with {1 tsp olive-oil}. Brush with {1 egg}, beaten, and cut 3 slits in each
-        top. Bake at 450°F for 15–18 minutes, until deep golden. Cool 5 minutes and serve with the warm sauce
-        for dipping.
+        Set on a sheet pan greased with {1 tsp olive-oil}. Brush with {2 tsp olive-oil} and cut 3 slits in
+        each top. Bake at 450°F for 15–18 minutes, until deep golden. Cool 5 minutes and serve with the warm
+        sauce for dipping.

@@ -10,8 +10,9 @@ easy:
     - minutes: 10
       text: >-
         Put a large pot of water on to boil with {2 tsp salt}. Coat {12 oz chicken-cutlet|chicken cutlets} in
-        {2 tbsp flour} and {1/4 tsp black-pepper}. Cook in {1 1/2 tbsp olive-oil} in a large skillet over
-        medium-high heat for 3 minutes per side, in batches if needed, until golden. Move to a plate.
+        {2 tbsp flour} mixed with {1/4 tsp salt} and {1/4 tsp black-pepper}. Cook in {1 1/2 tbsp olive-oil} in
+        a large skillet over medium-high heat for 3 minutes per side, in batches if needed, until golden. Move
+        to a plate.
     - minutes: 6
       text: >-
         Add {1 tbsp butter} and {6 oz mushrooms|sliced white mushrooms} to the skillet. Cook over medium-high

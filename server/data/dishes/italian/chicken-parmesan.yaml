@@ -23,7 +23,8 @@ variants:
   eggplant:
     title: Eggplant Parmesan
     aliases: [Melanzane alla Parmigiana]
-    impliedWords: [vegetarian]
+    # A keyword would also select this variant for Chicken and Eggplant Parmesan.
+    keywords: []
     scratch: { totalMinutes: 75, activeMinutes: 50 }
     fragments:
       cutlets: eggplant
@@ -79,9 +80,10 @@ scratch:
     - section: Fry, melt and serve
       minutes: <fryMinutes>
       text: >-
-        Put a large pot of water on to boil with {2 tsp salt}. Heat {3/4 cup vegetable-oil}, or enough to be ¼
-        inch deep, to 350°F in a large skillet over medium-high heat. Fry the <cutlets>, in batches if needed,
-        for 3–4 minutes per side, until <doneness>. Drain on a rack set in a sheet pan.
+        Put a large pot of water on to boil with {2 tsp salt}. Pour oil ¼ inch deep into a large, deep skillet
+        (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high
+        heat to 350°F, when a crumb sizzles at once. Fry the <cutlets>, in batches if needed, for 3–4 minutes
+        per side, until <doneness>. Drain on a rack set in a sheet pan.
     - minutes: 11
       text: >-
         Boil {6 oz spaghetti} for 9–10 minutes, until tender with a slight bite. Drain it and toss it in the

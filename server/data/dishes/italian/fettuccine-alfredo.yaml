@@ -23,8 +23,8 @@ variants:
       cookProtein: >-
         Slice {10 oz chicken-breast} horizontally into ½-inch cutlets and sprinkle with
         {1/2 tsp italian-seasoning} and {1/4 tsp salt}. Cook in {1 tbsp olive-oil} in a large skillet over
-        medium-high heat for 4 minutes per side, until golden and 165°F inside. Rest on a board, then slice.
-        Wipe out the skillet for the sauce.
+        medium-high heat for 4 minutes per side, until golden and 165°F inside. Rest on a clean board, then
+        slice. Wipe out the skillet for the sauce.
       proteinMinutes: '13'
       addProtein: Lay the chicken on top.
   shrimp:
@@ -32,8 +32,9 @@ variants:
     impliedWords: [grilled, sauteed]
     fragments:
       easyProtein: >-
-        Meanwhile, pull any tails off {8 oz cooked-shrimp} and pat them dry. Cook in {2 tsp olive-oil} in a
-        large skillet over medium heat for 1–2 minutes, until just hot. Move to a plate.
+        Meanwhile, thaw {8 oz cooked-shrimp} under cold water if frozen, pull off any tails and pat dry. Cook
+        in {2 tsp olive-oil} in a large skillet over medium heat for 1–2 minutes, until just hot. Move to a
+        plate.
       cookProtein: >-
         Peel and devein {10 oz shrimp}, pat them dry and sprinkle with {1/4 tsp salt}. Cook in
         {1 tbsp olive-oil} in a large skillet over medium-high heat for 1–2 minutes per side, until pink and
@@ -59,7 +60,8 @@ easy:
     - minutes: 3
       text: >-
         Toss in the fettuccine, {1/4 cup parmesan|grated Parmesan} and {1/4 tsp black-pepper}, adding pasta
-        water by the spoonful until the sauce is silky. <addProtein> Serve at once.
+        water by the spoonful until the sauce is silky. Use the pasta pot if the skillet is too small.
+        <addProtein> Serve at once.
 
 scratch:
   totalMinutes: 35
@@ -84,6 +86,6 @@ scratch:
         minutes, until it coats a spoon.
     - minutes: 3
       text: >-
-        Take the skillet off the heat and add the fettuccine. Toss in the Parmesan a handful at a time, adding
-        pasta water until the sauce is silky and a little loose; it thickens on the plate. <addProtein> Serve
-        at once.
+        Take the skillet off the heat and add the fettuccine. Use the pasta pot if the skillet is too small.
+        Toss in the Parmesan a handful at a time, adding pasta water until the sauce is silky and a little
+        loose; it thickens on the plate. <addProtein> Serve at once.

@@ -27,8 +27,8 @@ scratch:
       minutes: 11
       text: >-
         In a large bowl, stir {2 cup bread-flour}, {1 1/2 tsp instant-yeast}, {2 tsp sugar} and {3/4 tsp salt}
-        with {3/4 cup warm water} and {1 tbsp olive-oil}. Knead on the counter for 7–8 minutes, folding and
-        pushing, until smooth and springy.
+        with {2/3 cup warm water} and {1 tbsp olive-oil}, adding a spoonful more water if dry flour is left.
+        Knead on the counter for 7–8 minutes, folding and pushing, until smooth and springy.
     - minutes: 60
       text: Cover the dough in the bowl and let it rise in a warm place for 1 hour, until doubled.
     - section: Shape and bake

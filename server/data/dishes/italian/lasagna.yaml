@@ -17,9 +17,9 @@ easy:
     - minutes: 8
       text: >-
         Choose a deep baking dish that holds {12 no-boil-lasagna-noodles} in 4 layers, breaking them to fit: a
-        9-by-13-inch dish takes 3 to a layer and a loaf pan takes 1. Coat the bottom with sauce. Set aside a
-        third of {12 oz mozzarella}. Layer noodles, ricotta, sauce and mozzarella 3 times. Finish with
-        noodles, the last of the sauce and the reserved mozzarella.
+        9-by-13-inch dish serves six, a loaf pan two and a mini loaf pan one, so a crowd needs a second dish.
+        Coat the bottom with sauce. Set aside a third of {12 oz mozzarella}. Layer noodles, ricotta, sauce and
+        mozzarella 3 times. Finish with noodles, the last of the sauce and the reserved mozzarella.
     - minutes: 50
       text: >-
         Cover with foil, tented above the cheese, and bake at 375°F for 35 minutes. Uncover and bake 10–15
@@ -49,15 +49,17 @@ scratch:
         minutes, until bendable but still firm. Drain, rinse in cold water and lay them flat on a towel.
     - minutes: 4
       text: >-
-        Heat the oven to 375°F. Mix {15 oz ricotta}, {1 egg}, {1/2 cup parmesan|grated Parmesan},
-        {1/4 cup parsley|chopped parsley}, {1/4 tsp salt} and {1/4 tsp black-pepper}.
+        Heat the oven to 375°F. Mix {15 oz ricotta}, {1/2 cup parmesan|grated Parmesan},
+        {1/4 cup parsley|chopped parsley}, {1/4 tsp salt} and {1/4 tsp black-pepper}. Beat {1 egg} and stir in
+        only as much as leaves the mixture thick enough to mound on a spoon.
     - section: Layer and bake
       minutes: 12
       text: >-
         Choose a deep baking dish that holds the noodles in 4 layers, cutting them to fit: a 9-by-13-inch dish
-        takes 3 to a layer and a loaf pan takes 1. Coat the bottom with sauce. Set aside a third of
-        {12 oz mozzarella}. Layer noodles, ricotta, sauce and mozzarella 3 times. Finish with noodles, the
-        last of the sauce, the reserved mozzarella and {1/4 cup parmesan|grated Parmesan}.
+        serves six, a loaf pan two and a mini loaf pan one, so a crowd needs a second dish. Coat the bottom
+        with sauce. Set aside a third of {12 oz mozzarella}. Layer noodles, ricotta, sauce and mozzarella 3
+        times. Finish with noodles, the last of the sauce, the reserved mozzarella and
+        {1/4 cup parmesan|grated Parmesan}.
     - minutes: 55
       text: >-
         Cover with foil, tented above the cheese, and bake at 375°F for 30 minutes. Uncover and bake 20–25

@@ -32,8 +32,8 @@ scratch:
       minutes: 10
       text: >-
         In a large bowl, stir {2 cup bread-flour}, {1 tsp instant-yeast} and {3/4 tsp salt} with
-        {3/4 cup warm water}. Knead on the counter for 7–8 minutes, folding and pushing, until smooth and only
-        slightly tacky.
+        {2/3 cup warm water}, adding a spoonful more if dry flour is left. Knead on the counter for 7–8
+        minutes, folding and pushing, until smooth and only slightly tacky.
     - minutes: 75
       text: Cover the dough in the bowl and let it rise in a warm place for 75 minutes, until doubled.
     - minutes: 45

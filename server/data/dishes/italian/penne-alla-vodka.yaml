@@ -40,7 +40,7 @@ easy:
     - minutes: 3
       text: >-
         Toss in the penne and {1/3 cup parmesan|grated Parmesan}, adding pasta water by the spoonful until the
-        sauce is glossy and clings.
+        sauce is glossy and clings. Use the pasta pot if the skillet is too small.
 
 scratch:
   totalMinutes: 35
@@ -71,6 +71,6 @@ scratch:
         drain.
     - minutes: 3
       text: >-
-        <addChicken> Add the penne, {1 tbsp butter} and half the pasta water to the sauce. Toss over
-        medium-low heat for 1–2 minutes, adding the Parmesan and more of the water, until glossy. Tear
-        {2 tbsp basil|basil leaves} on top.
+        <addChicken> Add the penne, {1 tbsp butter} and half the pasta water to the sauce. Use the pasta pot
+        if the skillet is too small. Toss over medium-low heat for 1–2 minutes, adding the Parmesan and more
+        of the water, until glossy. Tear {2 tbsp basil|basil leaves} on top.

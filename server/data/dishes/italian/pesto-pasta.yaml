@@ -22,8 +22,8 @@ variants:
         for 3–4 minutes, until hot and browned at the edges.
       cookChicken: >-
         Meanwhile, cut {10 oz chicken-breast} into bite-size strips and sprinkle with {1/4 tsp salt} and
-        {1/4 tsp black-pepper}. Cook in {1 tbsp olive-oil} in the skillet over medium-high heat for 6–7
-        minutes, until golden and 165°F inside.
+        {1/4 tsp black-pepper}. Wash the board, knife and your hands. Cook the chicken in {1 tbsp olive-oil}
+        in the skillet over medium-high heat for 6–7 minutes, until golden and 165°F inside.
       addChicken: Add the chicken.
 
 easy:

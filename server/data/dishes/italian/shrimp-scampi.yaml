@@ -13,14 +13,14 @@ easy:
         tender with a firm center. Scoop out {1/2 cup pasta water} and drain.
     - minutes: 5
       text: >-
-        When the pasta is nearly done, pat {12 oz shrimp|peeled large shrimp} dry. Melt {2 tbsp garlic-butter}
-        with {1/4 tsp red-pepper-flakes} in a large skillet over medium heat. Cook the shrimp in one layer for
-        2 minutes per side, until pink and opaque.
+        When the pasta is nearly done, pat {12 oz shrimp|peeled large shrimp} dry and sprinkle with
+        {1/4 tsp salt}. Melt {2 tbsp garlic-butter} with {1/4 tsp red-pepper-flakes} in a large skillet over
+        medium heat. Cook the shrimp in one layer for 2 minutes per side, until pink and opaque.
     - minutes: 3
       text: >-
-        Add the linguine, {2 tbsp garlic-butter}, the juice of {1/2 lemon} and half the pasta water. Toss over
-        low heat for 1 minute, until glossy, adding more of the water if it looks dry. Serve with {1/2 lemon}
-        in wedges.
+        Add the linguine, {2 tbsp garlic-butter}, the juice of {1/2 lemon} and half the pasta water. Use the
+        pasta pot if the skillet is too small. Toss over low heat for 1 minute, until glossy, adding more of
+        the water if it looks dry. Serve with {1/2 lemon} in wedges.
 
 scratch:
   totalMinutes: 35
@@ -51,4 +51,4 @@ scratch:
       text: >-
         Over low heat, swirl in {3 tbsp butter|cold butter} and the grated zest and juice of {1/2 lemon}. Toss
         in the linguine, the shrimp and {3 tbsp parsley|chopped parsley} for 1 minute, adding pasta water
-        until the sauce is glossy and clings.
+        until the sauce is glossy and clings. Use the pasta pot if the skillet is too small.

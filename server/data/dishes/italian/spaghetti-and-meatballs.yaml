@@ -35,7 +35,8 @@ scratch:
     - minutes: 8
       text: >-
         Add {12 oz ground-beef} and {8 oz ground-pork} and mix with your fingers just until even; more mixing
-        makes them tough. With wet hands, roll into {16 ~meatball}.
+        makes them tough. If it is too wet to hold a shape, add a spoonful more breadcrumbs. With wet hands,
+        roll into {16 ~meatball}.
     - minutes: 10
       text: >-
         Heat {2 tbsp olive-oil} in a wide, heavy pot over medium-high heat. Brown the meatballs, in batches if

@@ -30,8 +30,8 @@ easy:
         {1/2 cup pasta water} and drain.
     - minutes: 3
       text: >-
-        Toss the spaghetti in the sauce for 1 minute, loosening it with the pasta water until every strand is
-        coated. Serve with {1/2 cup parmesan|grated Parmesan}.
+        Toss the spaghetti and the sauce in the empty pasta pot for 1 minute, loosening it with the pasta
+        water until every strand is coated. Serve with {1/2 cup parmesan|grated Parmesan}.
 
 scratch:
   totalMinutes: 130

@@ -18,8 +18,9 @@ easy:
         medium-low heat for 4 minutes, until hot.
     - minutes: 3
       text: >-
-        Add the spaghetti, the pasta water and {1 tbsp butter}. Toss over medium heat for 1 minute, until the
-        sauce clings. Serve with {1/4 cup parmesan|grated Parmesan}.
+        Add the spaghetti, the pasta water and {1 tbsp butter}. Use the pasta pot if the skillet is too small.
+        Toss over medium heat for 1 minute, until the sauce clings. Serve with
+        {1/4 cup parmesan|grated Parmesan}.
 
 scratch:
   totalMinutes: 38
@@ -43,7 +44,7 @@ scratch:
     - minutes: 3
       text: >-
         Toss the spaghetti in the sauce over medium heat for 1–2 minutes, adding pasta water by the spoonful,
-        until every strand is coated.
+        until every strand is coated. Use the pasta pot if the skillet is too small.
     - minutes: 2
       text: >-
         Off the heat, tear in {1/4 cup basil|basil leaves} and toss with {1 tbsp butter}. Serve with

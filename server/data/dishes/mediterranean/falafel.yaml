@@ -15,8 +15,8 @@ variants:
     dishCategory: wrap
     fragments:
       serve: >-
-        Open each at one edge and fill the pocket with the falafel, lightly crushed, the salad and
-        {1/4 cup dill-pickles}, then
+        Open each at one edge and fill the pocket with the falafel, lightly crushed, {1/4 cup dill-pickles},
+        divided evenly, and as much salad as fits. Serve the rest alongside, and
 
 easy:
   totalMinutes: 28
@@ -64,10 +64,11 @@ scratch:
         Dice {2 roma-tomato} and {2 persian-cucumber}. Toss with the juice of {1/2 lemon}, {2 tsp olive-oil}
         and {1/8 tsp salt}.
     - section: Fry and serve
-      minutes: 12
+      minutes: 15
       text: >-
-        Pour {3 cup vegetable-oil}, or enough to be 1½ inches deep, into a heavy pot, filling it no more than
-        halfway. Heat it to 350°F over medium heat. Gently press the mixture into {12 ~ball}.
+        Gently press the mixture into {12 ~ball}. Pour oil 1½ inches deep into a heavy pot, filling it no more
+        than halfway (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over
+        medium-high heat to 350°F on a thermometer.
     - minutes: 12
       text: >-
         Fry a few at a time at 350°F for 4–5 minutes, turning once, until deep brown. Drain on paper towels.

@@ -55,7 +55,8 @@ scratch:
       minutes: 18
       text: >-
         Slice {10 oz chicken-breast} horizontally into ½-inch cutlets. Rub with {1 tbsp olive-oil}, the juice
-        of {1/2 lemon}, {1 tsp dried-oregano} and {1/4 tsp salt}, and leave 15 minutes.
+        of {1/2 lemon}, {1 tsp dried-oregano} and {1/4 tsp salt}, and leave 15 minutes. Wash the board, knife
+        and your hands.
     - only: [chicken]
       minutes: 12
       text: >-

@@ -28,7 +28,7 @@ variants:
     title: Chicken Gyro
     aliases: [Chicken Souvlaki Pita, Chicken Souvlaki Wrap, Chicken Souvlaki Sandwich]
     impliedWords: [grilled]
-    scratch: { totalMinutes: 60 }
+    scratch: { totalMinutes: 65 }
     fragments: &chicken
       meat: chicken
       easyMeat: >-
@@ -103,9 +103,9 @@ scratch:
     - section: Make the tzatziki
       minutes: 8
       text: >-
-        Meanwhile, grate {1 persian-cucumber} and squeeze it dry in a towel. Stir it into
-        {1/2 cup greek-yogurt} with {1 clove garlic}, grated, {1 tbsp dill|chopped dill}, the juice of
-        {1/4 lemon} and {1/4 tsp salt}. Refrigerate.
+        Meanwhile, with clean hands and a clean grater, grate {1 persian-cucumber} and squeeze it dry in a
+        towel. Stir it into {1/2 cup greek-yogurt} with {1 clove garlic}, grated, {1 tbsp dill|chopped dill},
+        the juice of {1/4 lemon} and {1/4 tsp salt}. Refrigerate.
     - section: Make the rice
       only: [lamb-and-beef-plate, chicken-plate]
       minutes: 22

@@ -78,7 +78,7 @@ easy:
         Heat the broiler with a rack 4 inches below it. Toss the vegetables with {1 tbsp olive-oil} and
         {1/4 tsp salt} on a foil-lined sheet pan. <thread> Lay the skewers among the vegetables.
     - minutes: 13
-      text: Broil the <meat> for <doneness>.
+      text: Broil the <meat>, one uncrowded pan at a time, for <doneness>.
     - minutes: 3
       text: >-
         Microwave {2 cup microwave-basmati-rice|ready-cooked basmati rice} for 90 seconds, until steaming, and
@@ -92,7 +92,7 @@ scratch:
       minutes: 6
       text: <season>
     - minutes: 64
-      text: <prepare>
+      text: <prepare> Wash the board, knife and your hands.
     - section: Make the pilaf and sauce
       minutes: 5
       text: >-
@@ -113,7 +113,7 @@ scratch:
         1-inch pieces and toss them with {1 tbsp olive-oil} and {1/8 tsp salt} on a foil-lined sheet pan.
         <thread> Lay the skewers among the vegetables.
     - minutes: 13
-      text: Broil the <meat> for <doneness>.
+      text: Broil the <meat>, one uncrowded pan at a time, for <doneness>.
     - minutes: 2
       text: >-
         Fluff the pilaf and top it with the skewers and vegetables. Sprinkle with {1/2 tsp sumac} and serve

@@ -92,7 +92,9 @@ scratch:
         {1 tsp ground-coriander}, {1 tsp paprika}, {1/2 tsp turmeric}, {1/4 tsp allspice},
         {1/4 tsp ground-cinnamon} and {1/2 tsp salt} in a bowl.
     - minutes: 45
-      text: <prepare> Coat the <meat> in the marinade and refrigerate 40 minutes, or up to 8 hours.
+      text: >-
+        <prepare> Coat the <meat> in the marinade and refrigerate 40 minutes, or up to 8 hours. Wash the
+        board, knife and your hands.
     - section: Make the sauce and sides
       minutes: 5
       text: <sauce>

@@ -18,17 +18,17 @@ easy:
       text: Lift the beef into a bowl and shred it with two forks. Keep the broth warm over low heat.
     - minutes: 15
       text: >-
-        Heat {2 tbsp vegetable-oil} on a griddle or in a large nonstick skillet over medium heat. Working in
-        batches, dip {12 corn-tortilla} quickly in the broth and lay them in the pan. Top with
-        {8 oz mozzarella} and the beef, divided evenly, and fold. Cook 2 minutes per side, until crisp and
-        melted.
+        Set a griddle or large nonstick skillet over medium heat and brush it with oil before each batch,
+        using {2 tbsp vegetable-oil} in all. Dip {12 corn-tortilla} quickly in the broth, a few at a time, let
+        them drip and lay them in the pan; they will spatter. Top with {8 oz mozzarella} and the beef, divided
+        evenly, and fold. Cook 2 minutes per side, until crisp and melted.
     - minutes: 2
       text: >-
         Ladle the broth into cups for dipping. Scatter the onion and cilantro over the broth and the tacos,
         and serve with the lime wedges.
 
 scratch:
-  totalMinutes: 220
+  totalMinutes: 225
   activeMinutes: 60
   steps:
     - section: Make the chile sauce
@@ -44,18 +44,19 @@ scratch:
       text: >-
         Cool 5 minutes, then tip everything into a blender with {2 tbsp apple-cider-vinegar},
         {1 tsp ground-cumin}, {1 tsp dried-oregano}, {1/4 tsp ground-cinnamon} and {1/8 tsp ground-cloves}.
-        Blend until very smooth, with the lid vented and covered by a towel.
+        Blend until very smooth, in batches if the jar is over half full, with the lid vented and covered by a
+        towel.
     - section: Braise the beef
       minutes: 12
       text: >-
         Cut {2 lb chuck-roast} into 2-inch chunks and sprinkle with {1 1/2 tsp salt}. Heat
-        {2 tbsp vegetable-oil} in a heavy pot over medium-high heat. Sear the beef in batches for 3 minutes
-        per side, until deeply browned.
+        {2 tbsp vegetable-oil} over medium-high heat in a heavy pot that will hold the beef snugly. Sear the
+        beef in batches for 3 minutes per side, until deeply browned.
     - minutes: 155
       text: >-
         Return all the beef to the pot and pour in the sauce through a sieve. Add {3 cup beef-broth} and
         {2 bay-leaf}. Bring to a boil, cover and simmer over low heat for 2½ hours, until the beef shreds
-        easily (about 200°F).
+        easily (about 200°F). Check now and then, and add water to keep the beef barely covered.
     - minutes: 6
       text: >-
         Lift out the beef and shred it. Discard the bay leaves. Skim the red fat from the broth into a shallow

@@ -65,13 +65,13 @@ easy:
         scramble the eggs for 2–3 minutes, until set but still moist.
     - minutes: 4
       text: >-
-        Microwave {2 large-flour-tortilla} under a damp paper towel for 20 seconds, until soft. Layer
-        {2 oz mexican-cheese-blend}, the eggs, hash browns and <filling>, and {1/4 cup salsa} just below the
-        center of each. Fold in the sides and roll up tightly.
+        Microwave {2 large-flour-tortilla} under a damp paper towel for 20 seconds, until soft. Pile the eggs,
+        hash browns and <filling> just below the center of each tortilla. Top with {2 oz mexican-cheese-blend}
+        and {1/4 cup salsa}, divided evenly. Fold in the sides and roll up tightly.
 
 scratch:
-  totalMinutes: 45
-  activeMinutes: 40
+  totalMinutes: 50
+  activeMinutes: 45
   steps:
     - section: Make the pico de gallo
       minutes: 7

@@ -41,7 +41,6 @@ variants:
   potato:
     title: Potato and Egg Breakfast Tacos
     aliases: [Potato and Egg Tacos, Tacos de Papa con Huevo]
-    impliedWords: [vegetarian]
     fragments:
       filling: potatoes
       easyMinutes: '8'

@@ -25,12 +25,13 @@ variants:
         and cook the chicken 3–4 minutes, until hot and browned at the edges. <seasonFilling>
       prepareFilling: <marinade> Coat {12 oz chicken-thighs} in it and refrigerate while you start the rice.
       cookFilling: >-
-        Heat {1 tsp vegetable-oil} in the same skillet over medium-high heat. Cook the chicken 5–6 minutes per
-        side, until charred in spots and 165°F inside. Rest it 3 minutes, then chop it.
+        Heat {1 tsp vegetable-oil} in the same skillet over medium-high heat. Cook the chicken, in batches if
+        needed, for 5–6 minutes per side, until charred in spots and 165°F inside. Rest it 3 minutes, then
+        chop it.
   steak:
     title: Steak Burrito Bowl
     keywords: [steak, carne asada, asada, beef]
-    aliases: [Steak Bowl, Carne Asada Bowl]
+    aliases: [Carne Asada Bowl, Chipotle Steak Bowl]
     impliedWords: [grilled, chipotle, adobo]
     fragments:
       filling: steak
@@ -40,8 +41,9 @@ variants:
         and 145°F inside. <seasonFilling>
       prepareFilling: <marinade> Coat {10 oz sirloin-steak} in it and refrigerate while you start the rice.
       cookFilling: >-
-        Heat {1 tsp vegetable-oil} in the same skillet over medium-high heat. Sear the steak 4–5 minutes per
-        side, until it has a dark crust and is 145°F inside. Rest it 5 minutes, then cut it into ½-inch cubes.
+        Heat {1 tsp vegetable-oil} in the same skillet over medium-high heat. Sear the steak, in batches if
+        needed, for 4–5 minutes per side, until it has a dark crust and is 145°F inside. Rest it 5 minutes,
+        then cut it into ½-inch cubes.
   carnitas:
     title: Carnitas Burrito Bowl
     keywords: [carnitas, pork]
@@ -78,8 +80,8 @@ easy:
   steps:
     - minutes: 7
       text: >-
-        Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat. Add <peppers> and cook 5–6
-        minutes, until the pan is dry and the edges brown. Move them to a plate.
+        Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat. Add <peppers> and {1/8 tsp salt}
+        and cook 5–6 minutes, until the pan is dry and the edges brown. Move them to a plate.
     - minutes: 8
       text: <easyFilling>
     - minutes: 5
@@ -133,8 +135,8 @@ scratch:
       minutes: 7
       text: >-
         Slice {1 green-bell-pepper} and {1/2 red-onion}. Heat {2 tsp vegetable-oil} in a large skillet over
-        medium-high heat and cook them 4–5 minutes, until browned but still a little crisp. Move them to a
-        plate.
+        medium-high heat and cook them with {1/8 tsp salt} for 4–5 minutes, until browned but still a little
+        crisp. Move them to a plate.
     - minutes: 15
       text: <cookFilling>
     - minutes: 4

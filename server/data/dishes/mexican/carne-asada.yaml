@@ -50,7 +50,8 @@ scratch:
     - minutes: 22
       text: >-
         Stir in {1 tbsp tomato-paste}, {1 cup chicken-broth} and {1/8 tsp salt}. Bring to a boil, cover and
-        cook over low heat for 17 minutes, until dry. Leave it covered off the heat.
+        cook over low heat for 17 minutes, until dry. Check a small batch early, and add a splash of water if
+        it is dry before it is tender. Leave it covered off the heat.
     - minutes: 12
       text: >-
         Meanwhile, cook the remaining onion in {1 tbsp vegetable-oil} in another saucepan over medium heat for

@@ -21,15 +21,15 @@ easy:
         minutes, crushing a few beans against the pan, until the broth is slightly thick but still soupy.
 
 scratch:
-  totalMinutes: 150
-  activeMinutes: 25
+  totalMinutes: 160
+  activeMinutes: 30
   steps:
     - section: Cook the beans
       minutes: 18
       text: >-
         Rinse {8 oz dried-pinto-beans} and pick out any stones. Put them in a pot with {7 cup water},
         {1 bay-leaf} and {3/4 tsp salt}. Boil over high heat for 10 minutes, skimming when foam gathers.
-    - minutes: 110
+    - minutes: 120
       text: >-
         Partly cover and simmer over low heat for 1½–2 hours, until creamy all the way through. Add hot water
         as needed to keep the beans covered by 1 inch.

@@ -42,7 +42,7 @@ easy:
         {1/4 red-onion}, thinly sliced.
 
 scratch:
-  totalMinutes: 45
+  totalMinutes: 50
   activeMinutes: 40
   steps:
     - section: Make the salsa
@@ -51,13 +51,15 @@ scratch:
         <vegetables>, {1/4 white-onion}, {2 clove garlic} and water to cover. Simmer over medium heat for 8–10
         minutes, until soft. Drain and cool a few minutes.
     - minutes: 3
-      text: Blend them with {3/4 cup vegetable-broth}, <herb> and {1/2 tsp salt} until very smooth.
+      text: >-
+        Blend them with {3/4 cup vegetable-broth}, <herb> and {1/2 tsp salt} until very smooth, with the lid
+        vented and covered by a towel.
     - section: Fry the chips
       minutes: 8
       text: >-
-        Pour {2 cup vegetable-oil}, or enough to be 1 inch deep, into a heavy pot, filling it no more than
-        halfway. Heat it over medium heat for 7–8 minutes, until it reaches 350°F. Cut {10 corn-tortilla} into
-        sixths.
+        Cut {10 corn-tortilla} into sixths. Pour oil 1 inch deep into a heavy pot with tall sides (the list
+        counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to
+        350°F on a thermometer.
     - minutes: 10
       text: >-
         Fry a handful at a time at 350°F for 2–3 minutes, turning, until golden and the bubbling has almost

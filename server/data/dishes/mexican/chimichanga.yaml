@@ -32,8 +32,8 @@ easy:
     - minutes: 5
       text: >-
         Microwave {2 large-flour-tortilla} for 20 seconds, until soft. Layer {1/2 cup refried-beans}, the
-        <meat> and {2 oz mexican-cheese-blend} just below the center of each. Fold in the sides and roll up
-        tightly.
+        <meat> and {2 oz mexican-cheese-blend}, divided evenly, just below the center of each tortilla. Fold
+        in the sides and roll up tightly.
     - minutes: 20
       text: >-
         Brush all over with {1 tbsp vegetable-oil} and set seam side down on a sheet pan. Bake at 425°F for
@@ -68,8 +68,9 @@ scratch:
         toothpicks.
     - minutes: 12
       text: >-
-        Heat {2 cup vegetable-oil}, or enough to be ¾ inch deep, to 350°F in a deep, heavy pot over medium
-        heat. Lower in one chimichanga at a time, seam side down, and fry 1–2 minutes per side, until deep
-        golden. Drain on paper towels.
+        Pour oil ¾ inch deep into a wide, heavy pot with tall sides (the list counts only the
+        {2 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. With tongs, lower in one chimichanga at a time, seam side down, and fry 1–2 minutes per
+        side, until deep golden. Drain on paper towels.
     - minutes: 2
       text: Pull out the toothpicks. Spoon on the warm cheese sauce and serve with {2 tbsp sour-cream}.

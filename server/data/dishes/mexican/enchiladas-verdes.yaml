@@ -26,15 +26,15 @@ easy:
         thinly sliced, and {1/4 cup cilantro|chopped cilantro}.
 
 scratch:
-  totalMinutes: 75
+  totalMinutes: 80
   activeMinutes: 45
   steps:
     - section: Poach the chicken
       minutes: 28
       text: >-
-        Put {1 1/4 lb chicken-breast} in a saucepan with {1/4 white-onion}, {1 bay-leaf}, {1 tsp salt} and
-        {4 cup water}. Bring to a boil, cover and simmer over low heat for 15–18 minutes, until 165°F inside.
-        Lift out the chicken to cool and keep the broth.
+        Put {1 1/4 lb chicken-breast} in a snug saucepan with {1/4 white-onion}, {1 bay-leaf}, {1 tsp salt}
+        and water to cover. Bring to a boil, cover and simmer over low heat for 15–18 minutes, until 165°F
+        inside. Lift out the chicken to cool and keep the broth.
     - section: Make the green sauce
       minutes: 16
       text: >-
@@ -54,8 +54,9 @@ scratch:
       text: Heat the oven to 400°F. Shred the chicken and toss it with {3/4 cup ~of the sauce}.
     - minutes: 7
       text: >-
-        Heat {1/4 cup vegetable-oil} in a small skillet over medium heat. Fry {12 corn-tortilla}, one at a
-        time, for 10 seconds per side, until limp but not crisp. Stack them on paper towels.
+        Pour oil ¼ inch deep into a small skillet (the list counts only the {3 tbsp vegetable-oil} that frying
+        absorbs). Heat the oil over medium heat until it shimmers. Fry {12 corn-tortilla}, one at a time, for
+        10 seconds per side, until limp but not crisp. Stack them on paper towels.
     - minutes: 8
       text: >-
         Roll the chicken in the tortillas and pack them seam side down in a baking dish, in one layer. Pour on

@@ -80,7 +80,8 @@ scratch:
     - minutes: 3
       text: >-
         Blend them until very smooth with {2 cup vegetable-broth}, {1 tsp ground-cumin},
-        {1 tsp dried-oregano}, {1 tsp sugar} and {1/2 tsp salt}.
+        {1 tsp dried-oregano}, {1 tsp sugar} and {1/2 tsp salt}. Keep the lid vented and covered by a towel,
+        and the jar no more than half full.
     - minutes: 12
       text: >-
         Heat {2 tbsp vegetable-oil} in the dry saucepan over medium heat and stir in {1 tbsp flour} for 1
@@ -92,12 +93,14 @@ scratch:
       text: >-
         Toast {1 cup white-rice} in {1 tbsp vegetable-oil} in a saucepan over medium heat for 3 minutes, until
         pale gold. Add {1/2 cup tomato-sauce}, {1 1/2 cup vegetable-broth} and {1/4 tsp salt}. Bring to a
-        boil, cover and cook over low heat for 18 minutes, until dry. Leave it covered off the heat.
+        boil, cover and cook over low heat for 18 minutes, until dry. Check a small batch early, and add a
+        splash of water if it is dry before it is tender. Leave it covered off the heat.
     - section: Roll and bake
       minutes: 7
       text: >-
-        While the rice cooks, heat the oven to 400°F. Heat {1/4 cup vegetable-oil} in a small skillet over
-        medium heat. Fry {12 corn-tortilla}, one at a time, for 10 seconds per side, until limp but not crisp.
+        While the rice cooks, heat the oven to 400°F. Pour oil ¼ inch deep into a small skillet (the list
+        counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium heat until it
+        shimmers. Fry {12 corn-tortilla}, one at a time, for 10 seconds per side, until limp but not crisp.
         Stack them on paper towels.
     - minutes: 10
       text: >-
@@ -108,6 +111,6 @@ scratch:
       text: Bake at 400°F for 12–15 minutes, until the sauce bubbles and the centers are hot.
     - minutes: 10
       text: >-
-        Meanwhile, tip {15 oz pinto-beans} and their liquid into the skillet that fried the tortillas, once it
-        has cooled. Simmer over medium heat for 7–8 minutes, mashing, until thick. Serve the enchiladas with
-        the rice and beans.
+        Meanwhile, tip {15 oz pinto-beans} and their liquid into a saucepan with {1 tbsp vegetable-oil} and
+        {1/4 tsp ground-cumin}. Simmer over medium heat for 7–8 minutes, mashing, until thick. Serve the
+        enchiladas with the rice and beans.

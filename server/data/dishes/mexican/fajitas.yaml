@@ -38,7 +38,7 @@ variants:
       finish: Slice the steak thinly across the grain and lay it on the peppers.
   shrimp:
     title: Shrimp Fajitas
-    scratch: { totalMinutes: 45 }
+    scratch: { totalMinutes: 50 }
     fragments:
       filling: shrimp
       marinateMinutes: '22'
@@ -74,7 +74,7 @@ variants:
     title: Veggie Fajitas
     keywords: [vegetable, vegetariano, vegetarianas, portobello]
     impliedWords: [mushroom]
-    scratch: { totalMinutes: 45 }
+    scratch: { totalMinutes: 50 }
     fragments:
       filling: mushrooms and zucchini
       marinateMinutes: '20'
@@ -110,7 +110,7 @@ easy:
         the table, with {1/2 cup guacamole}, {1/2 cup pico-de-gallo} and {1/4 cup sour-cream}.
 
 scratch:
-  totalMinutes: 60
+  totalMinutes: 65
   activeMinutes: 40
   makes: [pico de gallo, guacamole]
   steps:
@@ -118,14 +118,16 @@ scratch:
       minutes: 5
       text: >-
         Mince {3 clove garlic}. Whisk it with the juice of {1 lime}, {2 tbsp vegetable-oil},
-        {1 1/2 tbsp soy-sauce}, {1 tsp brown-sugar}, {2 tsp chili-powder} and {1 tsp ground-cumin}.
+        {1 1/2 tbsp soy-sauce}, {1 tsp brown-sugar}, {2 tsp chili-powder}, {1 tsp ground-cumin} and
+        {1/4 tsp salt}.
     - minutes: <marinateMinutes>
       text: <marinate>
     - section: Make the toppings
       minutes: 7
       text: >-
-        Meanwhile, for the pico de gallo, finely dice {2 roma-tomato}, {1/4 white-onion} and {1/2 jalapeno}.
-        Toss with {2 tbsp cilantro|chopped cilantro}, the juice of {1/2 lime} and {1/8 tsp salt}.
+        Meanwhile, with clean hands and a clean board and knife, make the pico de gallo. Finely dice
+        {2 roma-tomato}, {1/4 white-onion} and {1/2 jalapeno}. Toss with {2 tbsp cilantro|chopped cilantro},
+        the juice of {1/2 lime} and {1/8 tsp salt}.
     - minutes: 7
       text: >-
         For the guacamole, mash the flesh of {1 avocado} with {2 tbsp ~of the pico de gallo} and
@@ -137,7 +139,9 @@ scratch:
         Warm {6 small-flour-tortilla} in a large, dry cast-iron skillet over medium-high heat for 15 seconds
         per side, until soft and spotted. Wrap them in a towel.
     - minutes: <cookMinutes>
-      text: Heat {1 tbsp vegetable-oil} in the skillet over medium-high heat. <cook>
+      text: >-
+        Heat {1 tbsp vegetable-oil} in the skillet over medium-high heat, and work in batches if the pan would
+        be crowded. <cook>
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil}, the peppers, the onion and {1/4 tsp salt}. Cook over high heat for 5–6

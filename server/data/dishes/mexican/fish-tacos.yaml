@@ -61,17 +61,18 @@ scratch:
         Mince {1 tbsp chipotle-in-adobo} and stir it into {3 tbsp mayonnaise} and {3 tbsp sour-cream} with the
         juice of {1/2 lime}.
     - section: Batter and fry
-      minutes: 10
-      text: >-
-        Pour {3 cup vegetable-oil}, or enough to be 1½ inches deep, into a heavy pot, filling it no more than
-        halfway. Heat it over medium heat for 8–10 minutes, until it reaches 365°F.
-    - minutes: 5
+      minutes: 5
       text: <prepare> Pat dry, sprinkle with {1/4 tsp salt} and toss with {2 tbsp flour}.
     - minutes: 3
       text: >-
         Whisk {1/2 cup flour}, {1/4 cup cornstarch}, {1/2 tsp baking-powder}, {1/2 tsp dried-oregano} and
         {1/4 tsp salt}. Stir in {2/3 cup beer|cold lager beer} and {1 tsp yellow-mustard}; a few lumps are
         fine.
+    - minutes: 9
+      text: >-
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 365°F on a
+        thermometer.
     - minutes: 12
       text: >-
         Dip the <seafood> in the batter, let the excess drip off and lower into the oil, a few pieces at a

@@ -10,17 +10,17 @@ variants:
     fragments:
       meat: chicken
       easyMeat: '{8 oz rotisserie-chicken}'
-      simmerMinutes: '25'
+      simmerMinutes: '30'
       rawMeat: Put {12 oz chicken-thighs}
       simmerTime: 18–20 minutes, until tender and at least 165°F inside
   beef:
     title: Beef Flautas
     keywords: [beef, res]
-    scratch: { totalMinutes: 150 }
+    scratch: { totalMinutes: 165 }
     fragments:
       meat: beef
       easyMeat: '{8 oz precooked-pot-roast}, drained,'
-      simmerMinutes: '120'
+      simmerMinutes: '130'
       rawMeat: Cut {12 oz chuck-roast} into 1-inch chunks and put them
       simmerTime: 1½–2 hours, until the beef shreds easily (about 200°F)
 
@@ -43,7 +43,7 @@ easy:
       text: Serve on {1 cup bagged-shredded-lettuce} with {1/2 cup guacamole} and {1/4 cup sour-cream}.
 
 scratch:
-  totalMinutes: 60
+  totalMinutes: 68
   activeMinutes: 40
   steps:
     - section: Make the filling
@@ -68,9 +68,10 @@ scratch:
         Lay a line of filling across each, roll it tightly and pin the seam with a toothpick.
     - minutes: 14
       text: >-
-        Heat {2 cup vegetable-oil}, or enough to be ¾ inch deep, to 350°F in a deep, heavy skillet over medium
-        heat. Fry the flautas, a few at a time, for 2 minutes per side, until golden and crisp. Tip the oil
-        out of each as you lift it, and drain on paper towels.
+        Pour oil ¾ inch deep into a wide, heavy pot with tall sides (the list counts only the
+        {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Fry the flautas, a few at a time, for 2 minutes per side, until golden and crisp. Tip the
+        oil out of each as you lift it, and drain on paper towels.
     - minutes: 3
       text: >-
         Pull out the toothpicks. Top the flautas with {3 oz iceberg-lettuce}, shredded, the avocado sauce,

@@ -82,8 +82,8 @@ scratch:
       only: [crispy]
       minutes: 5
       text: >-
-        Pour {1 cup vegetable-oil}, or enough to be ½ inch deep, into a small, deep skillet. Heat it over
-        medium heat for 4–5 minutes, until it reaches 350°F.
+        Pour oil ½ inch deep into a small, deep skillet (the list counts only the {2 tbsp vegetable-oil} that
+        frying absorbs). Heat the oil over medium heat to 350°F on a thermometer.
     - only: [crispy]
       minutes: 10
       text: >-

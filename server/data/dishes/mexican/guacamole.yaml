@@ -24,9 +24,9 @@ scratch:
     - section: Fry the chips
       minutes: 8
       text: >-
-        Pour {2 cup vegetable-oil}, or enough to be 1 inch deep, into a heavy pot, filling it no more than
-        halfway. Heat it over medium heat for 7–8 minutes, until it reaches 350°F. Cut {8 corn-tortilla} into
-        sixths.
+        Cut {8 corn-tortilla} into sixths. Pour oil 1 inch deep into a heavy pot with tall sides (the list
+        counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to
+        350°F on a thermometer.
     - minutes: 10
       text: >-
         Fry a handful at a time at 350°F for 2–3 minutes, turning, until golden and the bubbling has almost

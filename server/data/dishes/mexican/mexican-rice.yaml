@@ -38,5 +38,6 @@ scratch:
       text: >-
         Pour in the tomato base, which will spatter, and add {1/2 cup frozen-peas-and-carrots}. Bring to a
         boil, cover and cook over low heat for 18 minutes, without stirring, until the liquid is absorbed.
+        Check a small batch early, and add a splash of water if it is dry before it is tender.
     - minutes: 10
       text: Leave it covered off the heat for 10 minutes, then fluff with a fork.

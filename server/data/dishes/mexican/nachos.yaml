@@ -32,7 +32,7 @@ variants:
         minute.
       cookMeat: >-
         Cook {8 oz ground-beef} in a skillet over medium-high heat for 5–6 minutes, breaking it up, until
-        browned and 160°F. Spoon off the fat. Add {1/4 cup water}, <spices> and simmer 2 minutes, until nearly
+        browned and 160°F. Spoon off the fat. Add {1/4 cup water}, <spices>. Simmer 2 minutes, until nearly
         dry.
   chicken:
     title: Chicken Nachos
@@ -70,8 +70,9 @@ easy:
       text: <easyMeat>
     - minutes: 9
       text: >-
-        Spread {6 oz tortilla-chips} on the pan. Scatter on the <toppings>, then {4 oz mexican-cheese-blend}.
-        Bake at 400°F for 5–7 minutes, until the cheese has melted.
+        Spread {6 oz tortilla-chips} on the pan no more than two chips deep, using more pans if needed.
+        Scatter on the <toppings>, then {4 oz mexican-cheese-blend}. Bake at 400°F for 5–7 minutes, until the
+        cheese has melted.
     - minutes: 3
       text: >-
         Microwave {1/2 cup queso-dip} for 45 seconds, until pourable, and drizzle it over the nachos. Top with
@@ -85,9 +86,9 @@ scratch:
     - section: Fry the chips
       minutes: 9
       text: >-
-        Pour {2 cup vegetable-oil}, or enough to be 1 inch deep, into a heavy pot, filling it no more than
-        halfway. Heat it over medium heat for 7–8 minutes, until it reaches 350°F. Cut {10 corn-tortilla} into
-        quarters.
+        Cut {10 corn-tortilla} into quarters. Pour oil 1 inch deep into a heavy pot with tall sides (the list
+        counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to
+        350°F on a thermometer.
     - minutes: 12
       text: >-
         Fry a handful at a time at 350°F for 2–3 minutes, turning, until golden and the bubbling has almost
@@ -109,8 +110,9 @@ scratch:
     - section: Bake the nachos
       minutes: 9
       text: >-
-        Spread the chips on a sheet pan, scatter on the <toppings> and grate {3 oz monterey-jack} over them.
-        Bake at 400°F for 5–6 minutes, until the cheese has melted.
+        Spread the chips on a sheet pan no more than two deep, using more pans if needed. Scatter on the
+        <toppings> and grate {3 oz monterey-jack} over them. Bake at 400°F for 5–6 minutes, until the cheese
+        has melted.
     - minutes: 2
       text: >-
         Pour on the warm cheese sauce. Top with the drained pico de gallo, the jalapeño and

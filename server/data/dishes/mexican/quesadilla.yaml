@@ -50,8 +50,9 @@ variants:
     fragments:
       filling: shrimp
       easyFilling: >-
-        Pull any tails off {6 oz cooked-shrimp}, halve them and toss with {2 tsp fajita-seasoning}. Cook in
-        {2 tsp vegetable-oil} in a large skillet over medium-high heat for 1 minute, until just hot.
+        Thaw {6 oz cooked-shrimp} under cold water if frozen and pull off any tails. Pat the shrimp dry, halve
+        them and toss with {2 tsp fajita-seasoning}. Cook in {2 tsp vegetable-oil} in a large skillet over
+        medium-high heat for 1 minute, until just hot.
       cookFilling: >-
         Peel and devein {8 oz shrimp}, cut them in thirds and toss with <spices>. Cook in
         {2 tsp vegetable-oil} in a large skillet over medium-high heat for 2–3 minutes, until pink and opaque.
@@ -78,8 +79,8 @@ easy:
       text: Lay out {2 large-flour-tortilla} and scatter <easyCheese> evenly on top. <addFilling>
     - minutes: 7
       text: >-
-        Melt {1 tbsp butter} in a large skillet over medium heat. Cook the quesadillas, no more than two at a
-        time, for 2–3 minutes per side, pressing with a spatula, until golden and melted inside.
+        Cook in a large skillet over medium heat, in batches if needed and using {1 tbsp butter} in all, for
+        2–3 minutes per side, pressing with a spatula, until golden and melted inside.
     - minutes: 2
       text: Rest 1 minute, cut into wedges and serve with {1/2 cup pico-de-gallo} and {1/4 cup sour-cream}.
 
@@ -113,6 +114,6 @@ scratch:
       text: Grate <cheese> and scatter evenly over the tortillas. <addFilling>
     - minutes: 8
       text: >-
-        Melt {1 tbsp butter} in the skillet over medium heat. Cook the quesadillas, no more than two at a
-        time, for 2–3 minutes per side, until golden and melted inside. Cut into wedges and serve with the
-        pico de gallo and {1/4 cup sour-cream}.
+        Cook in the skillet over medium heat, in batches if needed and using {1 tbsp butter} in all, for 2–3
+        minutes per side, until golden and melted inside. Cut into wedges and serve with the pico de gallo and
+        {1/4 cup sour-cream}.

@@ -15,8 +15,9 @@ easy:
         pour off the fat.
     - minutes: 5
       text: >-
-        Spread {12 oz mexican-cheese-blend} in the hot skillet. Broil 6 inches from the heat for 3–4 minutes,
-        until melted through and bubbling.
+        Pile {12 oz mexican-cheese-blend} about 1 inch deep in the hot skillet, since a thin layer burns; use
+        a second pan if it would be deeper. Broil 6 inches from the heat for 3–4 minutes, until melted through
+        and bubbling.
     - minutes: 3
       text: >-
         Wrap {8 small-flour-tortilla} in a damp paper towel and microwave 40 seconds, until warm. Top the
@@ -48,8 +49,9 @@ scratch:
         the poblano, spoon everything onto a plate and pour off the fat.
     - minutes: 13
       text: >-
-        Shred {8 oz oaxaca-cheese} and {4 oz monterey-jack} into the skillet and spoon the chorizo mixture
-        down the middle. Bake at 425°F for 8–10 minutes, until melted through and bubbling at the edges.
+        Shred {8 oz oaxaca-cheese} and {4 oz monterey-jack} and pile them about 1 inch deep in the skillet,
+        using a second pan if needed. Spoon the chorizo mixture down the middle. Bake at 425°F for 8–10
+        minutes, until melted through and bubbling at the edges.
     - minutes: 5
       text: >-
         Meanwhile, warm {8 small-flour-tortilla} in another dry skillet over medium heat for 15 seconds per

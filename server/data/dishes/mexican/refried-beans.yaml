@@ -20,7 +20,7 @@ easy:
       text: Take off the heat, sprinkle with {2 oz mexican-cheese-blend} and cover for 1 minute to melt it.
 
 scratch:
-  totalMinutes: 150
+  totalMinutes: 155
   activeMinutes: 25
   steps:
     - section: Cook the beans
@@ -29,7 +29,7 @@ scratch:
         Rinse {8 oz dried-pinto-beans} and pick out any stones. Put them in a pot with {6 cup water},
         {1/2 white-onion}, in one piece, {2 clove garlic} and {3/4 tsp salt}. Boil over high heat for 10
         minutes, skimming when foam gathers.
-    - minutes: 115
+    - minutes: 120
       text: >-
         Partly cover and simmer over low heat for 1½–2 hours, adding hot water to keep the beans covered,
         until one crushes to a cream between your fingers. Drain, keeping the liquid, and discard the onion.

@@ -32,9 +32,9 @@ variants:
         Cut {12 oz skirt-steak} into lengths that fit your skillet, turn them in the marinade and refrigerate
         30 minutes.
       finish: >-
-        Pat the steak dry. Heat {1 tbsp vegetable-oil} in a large skillet over high heat and sear it 3–4
-        minutes per side, until charred at the edges and 145°F inside. Rest it 5 minutes, slice it across the
-        grain and chop it small.
+        Pat the steak dry. Heat {1 tbsp vegetable-oil} in a large skillet over high heat and sear the steak,
+        in batches if needed, for 3–4 minutes per side, until charred at the edges and 145°F inside. Rest it 5
+        minutes, slice it across the grain and chop it small.
   chicken:
     title: Chicken Tacos
     impliedWords: [grilled, asado, fajita, carbon]
@@ -51,8 +51,9 @@ variants:
         {2 tsp chili-powder}, {1/2 tsp dried-oregano} and {3/4 tsp salt}.
       start: Turn {12 oz chicken-thighs} in the marinade and refrigerate 30 minutes.
       finish: >-
-        Heat {1 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook the chicken 5–6 minutes per
-        side, until charred in spots and 165°F inside. Rest it 3 minutes and chop it small.
+        Heat {1 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook the chicken, in batches if
+        needed, for 5–6 minutes per side, until charred in spots and 165°F inside. Rest it 3 minutes and chop
+        it small.
   carnitas:
     title: Carnitas Tacos
     keywords: [carnitas, pork]
@@ -135,7 +136,9 @@ easy:
     - minutes: 4
       text: <easyStart>
     - minutes: 4
-      text: Finely chop {1/4 white-onion} and {1/4 cup cilantro} and mix them. Cut {1 lime} into wedges.
+      text: >-
+        With a clean board and knife, finely chop {1/4 white-onion} and {1/4 cup cilantro} and mix them. Cut
+        {1 lime} into wedges.
     - minutes: 8
       text: <easyCook>
     - minutes: 4
@@ -168,7 +171,9 @@ scratch:
         blender with the tomatillos, {2 tbsp cilantro} and {1/4 tsp salt} until almost smooth.
     - section: Finish the tacos
       minutes: 4
-      text: Finely chop {1/4 white-onion} and {1/4 cup cilantro} and mix them. Cut {1 lime} into wedges.
+      text: >-
+        With a clean board and knife, finely chop {1/4 white-onion} and {1/4 cup cilantro} and mix them. Cut
+        {1 lime} into wedges.
     - minutes: <finishMinutes>
       text: <finish>
     - minutes: 5

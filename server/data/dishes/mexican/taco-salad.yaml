@@ -25,8 +25,9 @@ variants:
         Chop {8 oz grilled-chicken-strips}. Cook them in {2 tsp vegetable-oil} in a skillet over medium-high
         heat for 3 minutes, until hot.
       cookMeat: >-
-        Cut {10 oz chicken-thighs} into ¾-inch pieces. Cook them in {2 tsp vegetable-oil} in a skillet over
-        medium-high heat for 7–8 minutes, until browned and 165°F inside.
+        Cut {10 oz chicken-thighs} into ¾-inch pieces. Wash the board, knife and your hands. Cook the chicken
+        in {2 tsp vegetable-oil} in a skillet over medium-high heat for 7–8 minutes, until browned and 165°F
+        inside.
   steak:
     title: Steak Taco Salad
     keywords: [steak, carne asada, beef fajita]
@@ -34,8 +35,9 @@ variants:
     fragments:
       meat: steak
       easyMeat: >-
-        Cut {8 oz sirloin-steak} into thin, bite-size strips. Sear them in {2 tsp vegetable-oil} in a skillet
-        over high heat for 2–3 minutes, until browned and 145°F inside.
+        Cut {8 oz sirloin-steak} into thin, bite-size strips. Wash the board, knife and your hands. Sear the
+        steak in {2 tsp vegetable-oil} in a skillet over high heat for 2–3 minutes, until browned and 145°F
+        inside.
       cookMeat: <easyMeat>
 
 easy:

@@ -20,9 +20,9 @@ variants:
         a plate and wipe out the skillet.
       prepare: Rub {10 oz skirt-steak} with <seasoning>. Refrigerate while you make the beans.
       cook: >-
-        Pat the steak dry. Heat {1 tbsp vegetable-oil} in the skillet over high heat and sear it 3–4 minutes
-        per side, until charred at the edges and 145°F inside. Rest it 5 minutes, slice it across the grain
-        and chop it.
+        Pat the steak dry. Heat {1 tbsp vegetable-oil} in the skillet over high heat and sear the steak, in
+        batches if needed, for 3–4 minutes per side, until charred at the edges and 145°F inside. Rest it 5
+        minutes, slice it across the grain and chop it.
   chicken:
     title: Chicken Torta
     impliedWords: [grilled, fajita, breast, pechuga]
@@ -36,10 +36,13 @@ variants:
       prepare: >-
         Rub {10 oz chicken-cutlet|chicken cutlets} with <seasoning>. Refrigerate while you make the beans.
       cook: >-
-        Pat the chicken dry. Heat {1 tbsp vegetable-oil} in the skillet over medium-high heat and cook it 3–4
-        minutes per side, until browned and 165°F inside. Rest it 3 minutes and slice it.
+        Pat the chicken dry. Heat {1 tbsp vegetable-oil} in the skillet over medium-high heat and cook the
+        chicken, in batches if needed, for 3–4 minutes per side, until browned and 165°F inside. Rest it 3
+        minutes and slice it.
   milanesa:
     title: Chicken Milanesa Torta
+    # Milanesa alone usually means beef.
+    keywords: [chicken milanesa]
     impliedWords: [breaded, crispy]
     easy: { totalMinutes: 40, activeMinutes: 12 }
     fragments:
@@ -51,10 +54,12 @@ variants:
       prepare: >-
         Pound {2 chicken-cutlet} to ¼ inch thick and sprinkle with {1/2 tsp salt} and {1/2 tsp garlic-powder}.
         Dip in {1 egg}, beaten, then press into {2/3 cup breadcrumbs}. Refrigerate while you make the beans.
+        Wash the board and your hands.
       cook: >-
-        Heat {1/2 cup vegetable-oil}, or enough to be ⅛ inch deep, in the skillet over medium-high heat until
-        a crumb sizzles. Fry the chicken 3 minutes per side, until deep golden and 165°F inside. Drain on
-        paper towels.
+        Pour oil ¼ inch deep into the skillet (the list counts only the {3 tbsp vegetable-oil} that frying
+        absorbs). Heat the oil over medium-high heat to 350°F, when a crumb sizzles at once. Fry the chicken,
+        in batches if needed, for 2–3 minutes per side, until deep golden and 165°F inside. Drain on paper
+        towels.
 
 easy:
   totalMinutes: 15
@@ -89,14 +94,14 @@ scratch:
     - minutes: 8
       text: >-
         Rinse and dry the saucepan. Cook {1 clove garlic}, minced, in {1 tbsp vegetable-oil} over medium heat
-        for 30 seconds. Add {3/4 cup pinto-beans} and {3 tbsp water} and simmer 5 minutes, mashing, until
-        spreadable.
+        for 30 seconds. Add {3/4 cup pinto-beans}, drained, and {3 tbsp water} and simmer 5 minutes, mashing,
+        until spreadable.
     - section: Cook and assemble
       minutes: 4
       text: >-
         Split {2 bolillo}, pull out a little of the soft center and spread the cut sides with
         {2 tbsp mayonnaise}. Toast cut side down in a large skillet over medium heat for 2 minutes, until
-        golden. Set aside.
+        golden. Set aside and wipe out the skillet.
     - minutes: 14
       text: <cook>
     - minutes: 6

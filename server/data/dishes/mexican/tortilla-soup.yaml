@@ -38,7 +38,8 @@ scratch:
     - minutes: 3
       text: >-
         Peel the garlic. Blend it with the tomatoes, onion and chiles, {1 cup chicken-broth},
-        {1 tsp ground-cumin} and {1 tsp dried-oregano} until smooth.
+        {1 tsp ground-cumin} and {1 tsp dried-oregano} until smooth, with the lid vented and covered by a
+        towel.
     - section: Simmer the soup
       minutes: 7
       text: >-
@@ -51,9 +52,9 @@ scratch:
     - section: Fry the strips and serve
       minutes: 12
       text: >-
-        Meanwhile, cut {6 corn-tortilla} into ¼-inch strips. Heat {1 cup vegetable-oil}, or enough to be ½
-        inch deep, to 350°F in a deep saucepan. Fry a handful at a time for 1–2 minutes, until golden. Drain
-        on paper towels.
+        Meanwhile, cut {6 corn-tortilla} into ¼-inch strips. Pour oil ½ inch deep into a deep saucepan (the
+        list counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium heat to
+        350°F on a thermometer. Fry a handful at a time for 1–2 minutes, until golden. Drain on paper towels.
     - minutes: 7
       text: >-
         Lift out the chicken, shred it and stir it back in with the juice of {1 lime}. Ladle into bowls and

@@ -64,7 +64,7 @@ easy:
         {1 avocado}, sliced, {3 tbsp crema} and {2 oz queso-fresco}, crumbled.
 
 scratch:
-  totalMinutes: 45
+  totalMinutes: 50
   activeMinutes: 40
   steps:
     - section: Cook the toppings
@@ -79,8 +79,8 @@ scratch:
     - section: Fry the tortillas
       minutes: 5
       text: >-
-        Pour {1 cup vegetable-oil}, or enough to be ½ inch deep, into a small, deep skillet. Heat it over
-        medium heat for 4–5 minutes, until it reaches 350°F.
+        Pour oil ½ inch deep into a small, deep skillet (the list counts only the {2 tbsp vegetable-oil} that
+        frying absorbs). Heat the oil over medium heat to 350°F on a thermometer.
     - minutes: 12
       text: >-
         Fry {6 corn-tortilla} at 350°F, one at a time, for 1 minute per side, holding it flat with tongs,

@@ -25,7 +25,7 @@ scratch:
     - section: Cook the rice
       minutes: 25
       text: >-
-        Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup chicken-broth}. Cover and cook over low heat for 15 minutes, until the broth is absorbed. Leave it covered, off the heat.
+        Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup chicken-broth}. Cover and cook over low heat for 15 minutes, until the broth is absorbed. Check a small batch early, and add a splash of water if it is dry before it is tender. Leave it covered, off the heat.
     - section: Brown the meat and vegetables
       minutes: 12
       text: >-

@@ -9,7 +9,7 @@ easy:
   steps:
     - minutes: 3
       text: >-
-        Heat {1/4 cup vegetable-oil} in a large nonstick skillet over medium-high heat until it shimmers. Shake any frost off {12 oz frozen-breaded-okra}, but do not thaw it.
+        Shake any frost off {12 oz frozen-breaded-okra}, but do not thaw it. Pour oil ⅛ inch deep into a large nonstick skillet (the list counts only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat until it shimmers.
     - minutes: 12
       text: >-
         Add the okra in one layer, in batches if needed. Fry over medium-high heat for 4 minutes without stirring, so that the coating sets. Turn gently and fry 5–7 minutes more, until golden all over.

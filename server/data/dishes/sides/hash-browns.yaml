@@ -13,7 +13,7 @@ easy:
         Break up any clumps in {12 oz frozen-hash-browns} and toss with {1/4 tsp salt}, {1/4 tsp onion-powder} and {1/8 tsp black-pepper}.
     - minutes: 9
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Press in the potatoes no more than ½ inch deep, in batches if needed. Cook 6–7 minutes without stirring, until deep golden underneath.
+        Coat a large nonstick skillet with oil before each batch, using {2 tbsp vegetable-oil} in all, and set it over medium-high heat. Press in the potatoes no more than ½ inch deep. Cook 6–7 minutes without stirring, until deep golden underneath.
     - minutes: 7
       text: >-
         Cut into quarters with a spatula and flip them. Slip {1 tbsp butter} into the gaps and cook over medium heat for 5–6 minutes, until crisp on the second side.
@@ -32,7 +32,7 @@ scratch:
     - section: Fry the hash browns
       minutes: 11
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium heat. Scatter in the potatoes no more than ½ inch deep, in batches if needed, and press lightly. Cook 8–10 minutes without stirring, until deep golden underneath.
+        Coat a large nonstick skillet with oil before each batch, using {2 tbsp vegetable-oil} in all, and set it over medium heat. Scatter in the potatoes no more than ½ inch deep and press lightly. Cook 8–10 minutes without stirring, until deep golden underneath.
     - minutes: 8
       text: >-
         Cut into quarters with a spatula and flip them. Slip {1 tbsp butter} into the gaps and cook over medium heat for 6–7 minutes, until crisp outside and tender inside.

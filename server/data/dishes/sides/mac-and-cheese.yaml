@@ -22,7 +22,7 @@ variants:
       easyFinish: Scrape it into a shallow metal pan or another broiler-safe dish.
   bacon:
     title: Bacon Mac and Cheese
-    scratch: { totalMinutes: 38, activeMinutes: 35 }
+    scratch: { totalMinutes: 42, activeMinutes: 38 }
     fragments:
       finish: Fold in half of the bacon and scatter the rest on top.
       easyFinish: Fold in {1/2 cup bacon-bits} and serve.
