@@ -143,6 +143,14 @@ export function detectLineFrames(image: GrayImage): TextFrame[] {
     // A square shape is more likely a logo than a word with both ascenders and descenders.
     const maxHeightRatio = taller.width < 1.4 * taller.height ? 1.5 : 2;
     if (taller.height > maxHeightRatio * textHeight && !isPunctuation) return false;
+    // Words on one baseline differ at the top and bottom by at most an ascender or a descender.
+    const isWord = shorter.height >= 0.85 * glyphHeight && !isPunctuation;
+    const overhang = Math.max(shorter.top - taller.top, getBottom(taller) - getBottom(shorter));
+    if (
+      isWord &&
+      (overhang > 0.62 * shorter.height || measureVerticalOverlap(line, word) < 0.65 * shorter.height)
+    )
+      return false;
     return measureHorizontalGap(line, word) <= MAX_WORD_GAP * Math.min(taller.height, 1.5 * textHeight);
   }
   return mergeIntoRuns(words, glyphHeight, continuesLine)

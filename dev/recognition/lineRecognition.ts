@@ -37,7 +37,7 @@ async function readImage(scheduler: Scheduler, image: GrayImage): Promise<Readin
     hasReliableWord &&
     (index === 0 || index === words.length - 1) &&
     /^\D{1,3}$/.test(text) &&
-    !/^(?:[xX]|\W+|[A-Z][aeiou][a-jl-z])$/.test(text) &&
+    !/^(?:[xX]|Mc|\W+|[A-Z][aeiou][a-jl-z])$/.test(text) &&
     confidence < MIN_EDGE_WORD_CONFIDENCE;
   const textWords = words.filter((word, index) => !isDebris(word, index));
   return {

@@ -39,6 +39,7 @@ function listRowsAbove(rows: readonly OrderRow[], priceIndex: number, minIndex: 
 /** Among the rows above a price, a name has more space above it than below it, and is no smaller than the rest. */
 function findNameIndex(rows: readonly OrderRow[], priceIndex: number, minIndex: number): number | undefined {
   const priceSize = rows[priceIndex]?.font.size ?? 1;
+  const priceLeft = rows[priceIndex]?.frame.left ?? 0;
   let best: { index: number; score: number } | undefined;
   let lowerRow: OrderRow | undefined;
   let maxInnerPitch = 1.4;
@@ -55,10 +56,11 @@ function findNameIndex(rows: readonly OrderRow[], priceIndex: number, minIndex: 
     const upperRow = [rows[index - 1], rows[index - 2]].find((other) => other?.label || other?.price);
     const sizeRatio = row.font.size / priceSize;
     const score =
-      2 * Math.min(0.6, upperRow ? measurePitch(upperRow, row) - maxInnerPitch : 0) -
+      2 * Math.min(0.8, upperRow ? measurePitch(upperRow, row) - maxInnerPitch : 0) -
       2 * Math.max(0, maxInnerPitch - 1.9) +
       (sizeRatio > 1.45 ? -2 : 6 * Math.min(0.05, sizeRatio - 1)) +
-      (row.hasLeadingQuantity ? 0.7 : 0) -
+      (row.hasLeadingQuantity && row.left < priceLeft - 0.5 * priceSize ? 0.7 : 0) -
+      (row.frame.left > priceLeft + 0.7 * priceSize ? 1 : 0) -
       (isModifierText(row) ? 1 : 0) -
       (row.price ? 2 : 0) -
       (VENUE_PATTERN.test(row.normalizedLabel) ? 1.5 : 0);

@@ -1,7 +1,7 @@
 import { sumCents } from '../../money';
 import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
 import { normalizeText } from '../../text';
-import { MENU_CATEGORY_PATTERN } from '../vocabulary/screen';
+import { MENU_CATEGORY_PATTERN, NOTE_PATTERN } from '../vocabulary/screen';
 import { MAX_ITEM_PITCH, type ItemBlock } from './itemBlocks';
 import { isModifierText, isWrappedLine } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
@@ -9,9 +9,6 @@ import { hasContactDetail, isPersonName } from './personalData';
 
 const MAX_NAME_LINE_COUNT = 6;
 const MAX_BARE_QUANTITY = 20;
-/** A customer's free text, which can hold anything and is never stored. */
-const NOTE_PATTERN =
-  /^"|^(?:(?:special|item|cooking|kitchen) )?(?:notes?|instructions?|requests?|comments?)\b/i;
 
 /** An item before the order's arithmetic has chosen among the readings of its price. */
 export interface ItemDraft {

@@ -43,9 +43,10 @@ function groupByPriceColumn(rows: readonly PricedRow[]): PricedRow[][] {
     if (column) column.push(row);
     else if (columns.length < MAX_COLUMN_COUNT) columns.push([row]);
   }
-  return columns.sort(
-    (first, second) => second.filter(hasQuantity).length - first.filter(hasQuantity).length,
-  );
+  // "2 × $7.49" under a name is a unit price, so its quantity does not count.
+  const countQuantities = (column: readonly PricedRow[]) =>
+    column.filter((row) => hasQuantity(row) && !/^\d+ ?[x×@] ?[$£€₹]/i.test(row.text)).length;
+  return columns.sort((first, second) => countQuantities(second) - countQuantities(first));
 }
 
 /** Merges an old price and the new price printed directly below it into one price. */

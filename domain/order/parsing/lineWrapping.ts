@@ -1,6 +1,7 @@
 import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
 import { INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
+import { NOTE_PATTERN } from '../vocabulary/screen';
 import { estimateTextWidth } from './fontMetrics';
 import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
 
@@ -19,14 +20,18 @@ export function isModifierText({ label, normalizedLabel, isBulleted }: OrderRow)
     isBulleted ||
     INSTRUCTION_PATTERN.test(normalizedLabel) ||
     OPTION_PATTERN.test(normalizedLabel) ||
-    /[,·•:] /.test(label)
+    NOTE_PATTERN.test(label) ||
+    /[,·•:|] /.test(label)
   );
 }
 
 function scoreWording(upper: OrderRow, lower: OrderRow): number {
   if (/(?:[&,+/-]|\b(?:with|and|of|in|on|or|the|de|con|al|w)|\([^)]*)$/i.test(upper.label)) return 3;
   if (/^(?:[&(]|(?:and|with|in|of|on|over|de|con) |w\/)/.test(lower.label)) return 0.7;
-  let score = 0;
+  let score = /\b(?:crispy|fried|grilled|spicy|roasted|baked|smoked|steamed|fresh)$/i.test(upper.label)
+    ? 1.5
+    : 0;
+  if (NOTE_PATTERN.test(lower.label)) score -= 1.5;
   if (INSTRUCTION_PATTERN.test(lower.normalizedLabel) && !/^with /.test(lower.normalizedLabel)) score -= 2;
   if (OPTION_PATTERN.test(normalizeText(lower.label.split(',')[0] ?? ''))) score -= 0.6;
   if (upper.label.endsWith(')')) score -= 1;
@@ -56,7 +61,7 @@ export function isWrappedLine(upper: OrderRow, lower: OrderRow, rightLimit: numb
     : upper.font.sizeFromWidth;
   const firstWordWidth = estimateTextWidth(` ${lower.label.split(' ')[0]}`) * upperSizeFromWidth;
   const unusedWidth = (rightLimit - getRight(upper.frame) - firstWordWidth) / fontSize;
-  const fitScore = clampValue(1.5 - 0.33 * unusedWidth, -4, 1);
+  const fitScore = clampValue(1.6 - 0.3 * unusedWidth, -4, 1);
   // A short word says less about its font, so its size counts for less.
   const isShort = lower.label.length < 8;
   const widthWeight = isShort ? 0.5 : 0.7;

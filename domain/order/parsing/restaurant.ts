@@ -1,109 +1,82 @@
 import { normalizeText } from '../../text';
 import { calculateMedian } from '../geometry';
-import { RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
+import { BRAND_WORD_PATTERN, RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
+import { PERSON_MENTION_PATTERN } from '../vocabulary/personal';
 import { ITEM_COUNT_PATTERN, MENU_PAGE_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
+import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
-import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
+import { measureLinePitch, type OrderRow } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
-import { isInterfaceText } from './rowRoles';
-import { removeTrailingDebris, repairGlyphs } from './textRepair';
+import { extractRestaurantName, readParagraph } from './restaurantName';
 
-const MAX_NAME_LENGTH = 80;
-const MIN_SCORE = 0;
 const MIN_CERTAIN_SCORE = 1.5;
 
 /** Phrases that introduce the restaurant. Group 1 is the name, or is empty when the name is on the next row. */
 const INTRODUCTION_PATTERNS = [
   /\b(?:order(?:ed|ing)?|cart|basket|bag|receipt|items?|delivery|delivered|pick(?:ed)? ?up|collect(?:ion)?|food|meal|confirmation)(?: #?\d\S*| for \S+(?: \S+)?)? from\b:? ?(.*)/i,
-  /\b(?:(?:^(?:your )?|for your )order (?:at|with)|(?:your |^)receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
-  /^(?:from|restaurant|store|merchant|vendor|sold by)(?: name)?(?:: ?(.*)|$)/i,
-  /^from (.+)/i,
+  /\b(?:(?:^(?:your )?|for your )order (?:at|with)|your receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
+  /^(?:restaurant|store|merchant|vendor|sold by)(?: name)?(?:: ?(.*)|$)/i,
   /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,
 ];
+/** Like the above, but these phrases also introduce people. */
+const AMBIGUOUS_INTRODUCTION_PATTERN = /^(?:from|receipt for)\b:? ?(.*)/i;
 
-export interface RestaurantMatch {
+interface RestaurantMatch {
   name: string;
   isUncertain: boolean;
 }
 
-/** Returns the name at the start of `text`, or null when it is interface text or personal data. */
-function cleanName(text: string): string | null {
-  const [firstPart = ''] = text.split(
-    / [·•|] | - (?=\d)|, (?=\d)|[!?](?: |$)|\. (?=Your|We|It)| (?:is|has|was|will|on(?= \w+,? \d)|at(?= \d)) /,
-  );
-  const name = repairGlyphs(removeTrailingDebris(firstPart)).replace(/[.,]$/, '');
-  // A branch in parentheses is a part of the printed name.
-  const brand = name.replace(/ \(.*\)$/, '');
-  const isName =
-    /\p{L}{2}/u.test(brand) && name.length <= MAX_NAME_LENGTH && !/[$£€₹] ?\d|^us$|\.com\b/.test(name);
-  return isName && !isInterfaceText(brand) && !hasContactDetail(brand) ? name : null;
-}
+const isNameLine = (row: OrderRow) =>
+  row.role === 'content' || /^(?:\d+|restaurant|[^(]*\))$/i.test(row.text);
 
-/** Returns the row's label together with its wrapped lines, which have the same font and alignment. */
-function readParagraph(rows: readonly OrderRow[], startIndex: number): string {
-  const [firstRow, ...followingRows] = rows.slice(startIndex, startIndex + 3);
-  if (!firstRow) return '';
-  let [text, upperRow] = [firstRow.label, firstRow];
-  for (const row of followingRows) {
-    const indent = measureIndent(upperRow, row);
-    const centerOffset = indent + (row.frame.width - upperRow.frame.width) / 2 / upperRow.font.size;
-    const isAligned =
-      Math.min(Math.abs(indent), Math.abs(centerOffset), Math.abs(row.left - upperRow.left) / row.font.size) <
-      0.5;
-    const hasSameFont =
-      Math.abs(Math.log(row.font.size / upperRow.font.size)) < (row.label.length < 6 ? 0.14 : 0.08);
-    const isText =
-      row.role === 'content' ||
-      (row.role === 'interface' && (firstRow.role === 'interface' || /^\d+$/.test(row.label)));
-    if (
-      !isAligned ||
-      !hasSameFont ||
-      !isText ||
-      row.price ||
-      measureLinePitch(upperRow, row) > 1.55 ||
-      /[a-z]{3}[.!]$/.test(text)
-    )
-      break;
-    text += ` ${row.text.startsWith('&') ? '& ' : ''}${row.label || row.text}`;
-    upperRow = row;
-  }
-  return text;
+/** Returns the value of a label such as "Your cart from": the rest of its row, or else the next row. */
+function readLabelValue(rows: readonly OrderRow[], index: number): string | null {
+  const [row, nextRow] = [rows[index], rows[index + 1]];
+  if (!row) return null;
+  const restOfRow = row.text.slice(row.text.indexOf(row.label) + row.label.length).replace(/^\W+/, '');
+  const isNextRowValue = nextRow && !nextRow.price && measureLinePitch(row, nextRow) < 3;
+  return (
+    (restOfRow.length > 3 ? extractRestaurantName(restOfRow) : null) ??
+    (isNextRowValue ? extractRestaurantName(readParagraph(rows, index + 1, isNameLine)) : null)
+  );
 }
 
 function findIntroducedName(rows: readonly OrderRow[]): string | null {
-  for (let index = 0; index < rows.length; index++) {
-    const [row, nextRow] = [rows[index], rows[index + 1]];
-    if (
-      !row ||
-      row.role === 'upsellHeading' ||
-      !/order|receipt|from|pick|thank|restaurant|store|merchant|vendor|sold|your/i.test(row.label)
-    )
-      continue;
-    for (const text of [readParagraph(rows, index), row.text]) {
-      const match = INTRODUCTION_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
+  for (const [index, row] of rows.entries()) {
+    if (row.role === 'upsellHeading' || row.price || BANNER_PATTERN.test(row.normalizedLabel)) continue;
+    for (const pattern of [...INTRODUCTION_PATTERNS, AMBIGUOUS_INTRODUCTION_PATTERN]) {
+      // A sentence can wrap before its phrase is complete. After the phrase, only the name continues.
+      const paragraph = readParagraph(rows, index, pattern.test(row.label) ? isNameLine : undefined);
+      const match = pattern.exec(paragraph);
       if (!match) continue;
-      const isNextRowName =
-        nextRow && !nextRow.price && measureLinePitch(row, nextRow) < 3 && row.text.length < text.length + 12;
-      const name = cleanName(match[1] || (isNextRowName ? readParagraph(rows, index + 1) : ''));
-      // "From" and "receipt for" also introduce people.
-      if (name && !(isPersonName(name) && !/\w from\b/i.test(text))) return name;
+      // A greeting can end with the customer's name.
+      const value = /^thank/i.test(paragraph)
+        ? match[1]?.replace(/, \p{L}+(?: \p{L}+)?[.!]?$/u, '')
+        : match[1];
+      const name = value ? extractRestaurantName(value) : readLabelValue(rows, index);
+      if (name && !(pattern === AMBIGUOUS_INTRODUCTION_PATTERN && isPersonName(name))) return name;
     }
   }
   return null;
 }
 
-/** Scores how much the row looks like a restaurant's name, by its font, wording and neighbors. */
+/** Scores how much the row looks like a restaurant's name, by its font, wording and neighbors. Negative rejects it. */
 function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, bodySize: number): number {
   const [previous, row, next] = [rows[index - 1], rows[index], rows[index + 1]];
   if (!row) return -Infinity;
-  const hasRestaurantWord = RESTAURANT_WORD_PATTERN.test(normalizeText(name)) || /'s\b/i.test(name);
+  const normalizedName = normalizeText(name);
+  const hasRestaurantWord = RESTAURANT_WORD_PATTERN.test(normalizedName) || /'s\b/i.test(name);
+  const hasBrandWord = hasRestaurantWord || BRAND_WORD_PATTERN.test(normalizedName);
   const sizeRatio = row.font.size / bodySize;
   const nextText = next && measureLinePitch(row, next) < 3 ? normalizeText(next.text) : '';
+  const isAboveAddress =
+    next?.role === 'personal' && hasContactDetail(next.text) && !/^(?:home|work)/.test(nextText);
   const features: readonly (readonly [boolean, number])[] = [
-    [hasRestaurantWord, 1.5],
+    [hasRestaurantWord, 1],
+    [hasBrandWord, 0.5],
     [
       ITEM_COUNT_PATTERN.test(`${normalizeText(row.text)} ${nextText}`) ||
-        /^items \d|^order details|^view (?:store|menu)/.test(nextText),
+        /^items \d|^order details|^view (?:store|menu)|\d mi\b/.test(nextText),
       1.5,
     ],
     [/add items|view (?:store|menu)/i.test(row.text), 1.5],
@@ -116,57 +89,56 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
     ],
     [previous?.role === 'payment' && next?.role === 'total', 3],
     // In an address block, the plain line above the street is the recipient.
+    [isAboveAddress && !hasBrandWord && sizeRatio < 1.1 && /^\p{L}+(?: [\p{L}'.-]+){1,2}$/u.test(name), -4],
     [
-      !hasRestaurantWord &&
-        sizeRatio < 1.1 &&
-        next?.role === 'personal' &&
-        hasContactDetail(next.text) &&
-        index > 0,
-      -0.8,
+      isModifierText({ ...row, label: name, normalizedLabel: normalizedName, isBulleted: false }) &&
+        sizeRatio < 1.1,
+      -2.5,
     ],
-    [isModifierText(row) && sizeRatio < 1.1, -2],
-    [/^\p{Ll}/u.test(name), -1.5],
+    [/^\p{Ll}/u.test(name), -0.8],
+    // Sentence case.
     [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name), -2.5],
     [/ \p{Ll}{4}/u.test(name), -1],
+    // Icon debris.
     [!/\p{L}{3}/u.test(name), -4],
     [name.length < 5, -1],
     [/[^\p{L}\p{N} '&().,!#+/®™-]/u.test(name), -1.5],
   ];
-  const sizeScore = 4 * Math.min(0.45, sizeRatio - 1);
-  return features.reduce(
-    (score, [isPresent, weight]) => score + (isPresent ? weight : 0),
-    0.7 + sizeScore - 0.02 * index,
-  );
+  const baseScore = 0.7 + 4 * Math.min(0.45, sizeRatio - 1) - 0.02 * index;
+  return features.reduce((score, [isPresent, weight]) => score + (isPresent ? weight : 0), baseScore);
+}
+
+function readCandidateName(rows: readonly OrderRow[], index: number, bodySize: number): string | null {
+  const row = rows[index];
+  if (!row || [MENU_PAGE_PATTERN, BANNER_PATTERN].some((pattern) => pattern.test(row.normalizedLabel)))
+    return null;
+  // A date or an address can follow a name on its row: "Golden Wok · Dec 3".
+  const mayStartWithName =
+    (row.role === 'interface' ||
+      (row.role === 'personal' && !PERSON_MENTION_PATTERN.test(row.normalizedLabel))) &&
+    / [^\p{L}\p{N}&] | \(/u.test(row.label);
+  if (row.role !== 'content' && !mayStartWithName) return null;
+  const mayWrap =
+    row.font.size > 1.08 * bodySize || row.label.length > 20 || /(?:[&-]|\([^)]*)$/.test(row.text);
+  const name = extractRestaurantName(mayWrap ? readParagraph(rows, index, isNameLine) : row.label);
+  return name && !isPersonName(name.replace(/ \(.*/, '')) ? name : null;
 }
 
 /** Returns the restaurant: the name after an introducing phrase, or else the likeliest heading above `itemsTop`. */
 export function findRestaurant(allRows: readonly OrderRow[], itemsTop: number): RestaurantMatch | null {
-  const rows = allRows.filter(
-    (row) => /[\p{L}\p{N}]{2}/u.test(row.text) && (row.label.length > 2 || /\d/.test(row.text)),
-  );
+  const rows = allRows.filter((row) => row.label.length > 2 || /\d\d|\p{Lu}\p{Ll}\b/u.test(row.text));
   const introducedName = findIntroducedName(rows);
   if (introducedName) return { name: introducedName, isUncertain: false };
 
-  const bodySize = calculateMedian(rows.map((row) => row.font.size));
+  const pricedRows = rows.filter((row) => row.price);
+  const bodySize = calculateMedian((pricedRows.length > 2 ? pricedRows : rows).map((row) => row.font.size));
   let best: { name: string; score: number } | undefined;
-  for (let index = 0; index < rows.length; index++) {
-    const row = rows[index];
-    if (
-      !row ||
-      row.frame.top >= itemsTop ||
-      (itemsTop === Infinity && (row.role === 'subtotal' || row.role === 'upsellHeading'))
-    )
-      break;
-    // Interface text and addresses can follow a name on its row: "Golden Wok · 3 items".
-    const hasNamePrefix =
-      (row.role === 'interface' || (row.role === 'personal' && !/:| to\b|^to\b/i.test(row.label))) &&
-      / [·•|(-] ?\w*\s?\d/.test(row.label);
-    if ((row.role !== 'content' && !hasNamePrefix) || MENU_PAGE_PATTERN.test(row.normalizedLabel)) continue;
-    const isHeading = row.font.size > 1.08 * bodySize || /(?:[&-]|\([^)]*)$/.test(row.text);
-    const name = cleanName(isHeading ? readParagraph(rows, index) : row.label);
-    if (!name || isPersonName(name.replace(/ \(.*/, ''))) continue;
-    const score = scoreCandidate(rows, index, name, bodySize);
-    if (score >= MIN_SCORE && (!best || score > best.score)) best = { name, score };
+  for (const [index, row] of rows.entries()) {
+    const isPastHeader = itemsTop === Infinity && (row.role === 'subtotal' || row.role === 'upsellHeading');
+    if (row.frame.top >= itemsTop || isPastHeader) break;
+    const name = row.price ? null : readCandidateName(rows, index, bodySize);
+    const score = name ? scoreCandidate(rows, index, name, bodySize) : -Infinity;
+    if (name && score > (best?.score ?? 0) && !best?.name.endsWith(name)) best = { name, score };
   }
   return best ? { name: best.name, isUncertain: best.score < MIN_CERTAIN_SCORE } : null;
 }

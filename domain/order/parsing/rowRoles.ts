@@ -46,13 +46,20 @@ function classifyRow(row: OrderRow): RowRole {
     return price?.sign === '-' ? 'charge' : 'payment';
   }
   if (hasContactDetail(row.hasLeadingQuantity && !price ? row.text : label)) return 'personal';
-  if (row.hasLeadingQuantity && price && /\p{L}{2}/u.test(label) && !/^items?\b|\bfee$/.test(normalizedLabel))
+  if (
+    row.quantity !== null &&
+    price &&
+    (row.hasLeadingQuantity || !summaryRole) &&
+    /\p{L}{2}/u.test(label) &&
+    !/^items?\b|\bfee$/.test(normalizedLabel)
+  )
     return 'content';
   if (price?.sign === '-' && !/\bsav(?:ed|ing)\b|^total sav/.test(normalizedLabel)) return 'charge';
   if (BANNER_PATTERN.test(normalizedLabel)) return 'interface';
   if (summaryRole) return summaryRole;
   if (!price && UPSELL_HEADING_PATTERN.test(normalizedLabel)) return 'upsellHeading';
   if (mentionsPerson(row)) return 'personal';
+  if (label.startsWith('"')) return 'content';
   return isInterfaceText(label) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
 }
 

@@ -40,6 +40,8 @@ const GLYPH_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/(\d ?)[I1|]b(s?)\b/g, '$1lb$2'],
   [/^([A-Z])O(\d)\b/, '$10$2'],
   [/^([A-Z])[lI](\d?\.) /, '$11$2 '],
+  [/\bMc (?=[A-Z])/g, 'Mc'],
+  [/ wi\//g, ' w/'],
   [/([a-z])0(?=[a-z])/g, '$1o'],
   [/([A-Za-z][a-z])[1|](?=[a-z])/g, '$1l'],
   [/([a-z]{2})\|/g, '$1l'],

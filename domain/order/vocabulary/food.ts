@@ -79,6 +79,14 @@ const VENUE =
 /** A word for a kind of venue, which a dish's name seldom has. */
 export const VENUE_PATTERN = createSearchPattern(VENUE);
 
+/** Words that are common in restaurant names and rare in people's. */
+export const BRAND_WORD_PATTERN =
+  createSearchPattern(`the, and, of, n, el, la, le, los, las, casa, chez, \\d+, golden, lucky, royal,
+  little, big, happy, new, old, blue, red, green, urban, fresh, spice, spicy, taste, bites?, eats, foods?, bowls?, table,
+  corner, street, town, city, village, spot, place, station, oven, dragon, panda, lotus, bamboo, orchid, saffron, basil,
+  china, chinese, india, indian, asia, asian, mexican, italian, greek, tokyo, bangkok, siam, saigon, seoul, bombay, delhi,
+  mama, papa, nonna, mr, uncle, halal, vegan, salads?, sandwich(?:es)?, burritos?, dumplings?, kebab, seafood, steak, juice`);
+
 export const RESTAURANT_WORD_PATTERN =
   createSearchPattern(`${VENUE}, bar, pizza, bbq, barbecue, sushi, ramen, noodles?, pho,
   thai, wok, burgers?, tacos?, wings?, curry, tandoor, poke, chicken, coffee, tea, bagels?, subs`);

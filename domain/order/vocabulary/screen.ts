@@ -67,8 +67,12 @@ export const DATE_PATTERN =
 /** Words of a message to the customer, which a name seldom has. */
 export const SENTENCE_PATTERN =
   createSearchPattern(`your(?! own| way), you(?! pick), youre, youve, youll, we, weve, thanks?,
-  please, ^this, (?:is|are|was|will be|has been) \\w+, ^e ?g, terms, policy, www, https?, ^tap, ^how (?:was|did), powered by,
+  please, ^this (?:is|order|email|receipt|item|store), (?:is|are|was|will be|has been) \\w+, ^e ?g, terms, policy, www, https?, ^tap, ^how (?:was|did), powered by,
   ^(?:order|check|ticket|invoice|receipt|confirmation|ref) (?:id|no|number|code|\\w*\\d\\w*)`);
+
+/** Applies to printed text: a customer's note, which can hold anything and is never stored. */
+export const NOTE_PATTERN =
+  /^"|^(?:(?:special|item|cooking|kitchen) )?(?:notes?|instructions?|requests?|comments?)\b/i;
 
 /** A menu section, which some receipts print in parentheses after each name. */
 export const MENU_CATEGORY_PATTERN =
