@@ -44,9 +44,9 @@ easy:
         firm. Drain it well.
     - minutes: 11
       text: >-
-        <prepareProtein> Toss with {2 tsp cornstarch}. Heat {1 1/2 tbsp vegetable-oil} in a large skillet over
-        medium-high heat and sear the <protein>, one layer at a time, for <doneness>. Above 4 servings, split
-        everything into batches from this step on.
+        <prepareProtein> Toss with {2 tsp cornstarch}. Above 4 servings, divide all the ingredients into
+        batches from here on. Heat {1 1/2 tbsp vegetable-oil} in a large skillet over medium-high heat and
+        sear the <protein>, one layer at a time, for <doneness>.
     - minutes: 3
       text: >-
         With all the <protein> in the pan, stir in {2 tsp ginger-garlic-paste}, then the broccoli,
@@ -67,7 +67,8 @@ scratch:
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Mix the brown sauce
       minutes: 8
       text: >-
@@ -81,9 +82,9 @@ scratch:
         minutes, until bright green and barely tender. Drain it and dry the pan.
     - minutes: 7
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in the pan over high heat until it shimmers. Sear the <protein>, one
-        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
-        this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in the pan over high heat until it shimmers. Sear the <protein>, one layer
+        at a time, for <doneness>. Move to a plate.
     - minutes: 3
       text: >-
         Lower the heat to medium. Cook the garlic and ginger in {1 tsp vegetable-oil} for 20 seconds. Stir the

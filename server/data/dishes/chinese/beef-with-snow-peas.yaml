@@ -36,9 +36,9 @@ easy:
   steps:
     - minutes: 4
       text: >-
-        Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat. Stir-fry {8 oz snow-peas} and
-        {1/2 cup matchstick-carrots} for 2 minutes, until vivid and still snappy. Tip them into a bowl and
-        turn off the heat. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a large skillet over medium-high heat. Stir-fry {8 oz snow-peas} and {1/2 cup matchstick-carrots} for
+        2 minutes, until vivid and still snappy. Tip them into a bowl and turn off the heat.
     - minutes: 10
       text: >-
         <prepareProtein> Toss with {1 tsp cornstarch}. Heat {1 tbsp vegetable-oil} in the skillet over
@@ -60,7 +60,8 @@ scratch:
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Prepare the sauce and snow peas
       minutes: 10
       text: >-
@@ -70,9 +71,9 @@ scratch:
     - section: Stir-fry
       minutes: 6
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one
-        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
-        this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one layer at
+        a time, for <doneness>. Move to a plate.
     - minutes: 3
       text: >-
         Add {2 tsp vegetable-oil} and the carrot and stir-fry over medium-high heat for 1 minute. Add the snow

@@ -36,9 +36,9 @@ easy:
       text: Cut {1/2 onion} and <vegetable> into bite-size pieces. <prepareProtein>
     - minutes: 7
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large skillet over medium-high heat. Sear the <protein>, one layer at
-        a time, for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches from this
-        step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a large skillet over medium-high heat. Sear the <protein>, one layer at a time, for <doneness>. Lift
+        onto a plate.
     - minutes: 4
       text: >-
         Stir-fry the vegetables over medium-high heat for 3 minutes, until browned at the edges. Return the
@@ -57,7 +57,8 @@ scratch:
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Prepare the pepper sauce
       minutes: 9
       text: >-
@@ -68,9 +69,9 @@ scratch:
     - section: Stir-fry
       minutes: 7
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one
-        layer at a time, for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one layer at
+        a time, for <doneness>. Lift onto a plate.
     - minutes: 3
       text: >-
         Add {2 tsp vegetable-oil} and stir-fry the vegetables over high heat for 2–3 minutes, until charred in

@@ -29,13 +29,12 @@ easy:
   steps:
     - minutes: 8
       text: >-
-        Dice {2 stalk celery} and {1 red-bell-pepper}. <prepareProtein> Toss the <protein> with
-        {2 tsp cornstarch}.
+        Dice {2 stalk celery} and {1 red-bell-pepper}. <prepareProtein> Toss the <protein> with {2 tsp cornstarch}.
     - minutes: 7
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Stir-fry the <protein>, one layer at a time, for
+        <doneness>. Move to a plate.
     - minutes: 5
       text: >-
         Stir-fry the celery, bell pepper and {1/2 cup cashews} over medium-high heat for 2–3 minutes, until
@@ -56,7 +55,8 @@ scratch:
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Prepare the sauce and cashews
       minutes: 10
       text: >-
@@ -70,9 +70,9 @@ scratch:
     - section: Stir-fry
       minutes: 7
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in the pan over medium-high heat. Stir-fry the <protein>, one layer at
-        a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from this
-        step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in the pan over medium-high heat. Stir-fry the <protein>, one layer at a
+        time, for <doneness>. Move to a plate.
     - minutes: 3
       text: >-
         Add {1 tsp vegetable-oil}, the celery, bell pepper and water chestnuts and stir-fry over medium-high

@@ -10,13 +10,12 @@ easy:
   steps:
     - minutes: 6
       text: >-
-        Separate, rinse and dry the leaves of {1 head butter-lettuce}. Chop {1/2 cup water-chestnuts} and
-        slice {2 scallion}.
+        Separate, rinse and dry the leaves of {1 head butter-lettuce}. Chop {1/2 cup water-chestnuts} and slice {2 scallion}.
     - minutes: 7
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook {12 oz ground-chicken} for
-        6 minutes, breaking it up finely, until browned and 165°F. Above 4 servings, split everything into
-        batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large skillet over medium-high heat. Cook {12 oz ground-chicken} for 6 minutes, breaking it up
+        finely, until browned and 165°F.
     - minutes: 4
       text: >-
         Add the water chestnuts, scallions, {3 tbsp garlic-stir-fry-sauce} and {1 tbsp hoisin-sauce}. Simmer 2
@@ -43,9 +42,9 @@ scratch:
         {2 clove garlic} and {2 tsp ginger}, and slice {2 scallion}.
     - minutes: 7
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Press in {12 oz ground-chicken},
-        one layer at a time, and sear 2 minutes. Break it up finely and cook 3–4 minutes more, until browned
-        and 165°F. Move to a bowl. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large skillet over high heat. Press in {12 oz ground-chicken}, one layer at a time, and sear
+        2 minutes. Break it up finely and cook 3–4 minutes more, until browned and 165°F. Move to a bowl.
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil}, the onion and the mushrooms and stir-fry over medium-high heat for 3

@@ -4,6 +4,7 @@ dishCategory: stir-fry
 servings: 2
 
 fragments:
+  cookMinutes: 8
   searingOil: '{1 1/2 tbsp vegetable-oil}'
   coat: Toss the <main> with {1/8 tsp salt} and {2 tsp cornstarch}.
 
@@ -42,15 +43,16 @@ variants:
   eggplant:
     title: Eggplant with Garlic Sauce
     aliases: [Yu Xiang Eggplant, Yu Hsiang Eggplant, Szechuan Eggplant]
-    impliedWords: [vegetarian]
+    easy: { totalMinutes: 30, activeMinutes: 30 }
+    scratch: { totalMinutes: 52, activeMinutes: 42 }
     fragments:
       main: eggplant
+      cookMinutes: 16
       searingOil: '{3 tbsp vegetable-oil}'
       prepareMain: Cut {1 lb chinese-eggplant} into finger-size wedges. <coat>
       cookMain: fry 7–8 minutes, turning often, until browned and soft right through
   broccoli:
     title: Broccoli with Garlic Sauce
-    impliedWords: [vegetarian]
     fragments:
       main: broccoli
       prepareMain: Cut {1 lb broccoli} into bite-size florets, and peel and slice the stems.
@@ -62,11 +64,11 @@ easy:
   steps:
     - minutes: 7
       text: Cut {1 red-bell-pepper} into strips. <prepareMain>
-    - minutes: 8
+    - minutes: <cookMinutes>
       text: >-
-        Heat <searingOil> in a large nonstick skillet over medium-high heat. Add the <main>, one layer at a
-        time, and <cookMain>. Move to a plate. Above 4 servings, split everything into batches from this step
-        on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat <searingOil> in a large
+        nonstick skillet over medium-high heat. Add the <main>, one layer at a time, and <cookMain>. Move to a
+        plate.
     - minutes: 5
       text: >-
         Add {1 tsp vegetable-oil}, the bell pepper and {1/2 cup water-chestnuts|sliced water chestnuts}.
@@ -88,7 +90,8 @@ scratch:
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Mix the sauce and slice
       minutes: 3
       text: >-
@@ -100,11 +103,11 @@ scratch:
         {1/2 cup water-chestnuts} into strips. Rinse the mushrooms, trim any hard spots and shred them.
         <prepareMain>
     - section: Stir-fry
-      minutes: 8
+      minutes: <cookMinutes>
       text: >-
-        Heat <searingOil> in a wok or large nonstick skillet over medium-high heat. Add the <main>, one layer
-        at a time, and <cookMain>. Move to a plate. Above 4 servings, split everything into batches from this
-        step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat <searingOil> in a wok or
+        large nonstick skillet over medium-high heat. Add the <main>, one layer at a time, and <cookMain>.
+        Move to a plate.
     - minutes: 4
       text: >-
         Fry {1 tbsp doubanjiang}, the garlic and the ginger in {1 tbsp vegetable-oil} over medium heat for 1

@@ -65,14 +65,13 @@ easy:
       text: Thinly slice {2 stalk celery} on the diagonal, and {1/2 onion}. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Tease apart
-        {14 oz precooked-noodles} and spread them no more than 1 inch deep, in batches if needed. Fry 2–3
-        minutes per side without stirring, until browned in patches. Slide onto a platter. Above 4 servings,
-        split everything into batches from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Tease apart
+        {14 oz precooked-noodles} and spread them no more than 1 inch deep. Fry 2–3 minutes per side without
+        stirring, until browned in patches. Slide onto a platter.
     - minutes: 4
       text: >-
-        Add {1 tbsp vegetable-oil} and stir-fry the <protein> over medium-high heat for <doneness>. Tip onto
-        the noodles.
+        Add {1 tbsp vegetable-oil} and stir-fry the <protein> over medium-high heat for <doneness>. Tip onto the noodles.
     - minutes: 4
       text: >-
         Stir-fry the celery, onion and {5 oz coleslaw-mix} over medium-high heat for 2 minutes, until barely
@@ -99,10 +98,10 @@ scratch:
         minutes, until they loosen and are still chewy. Rinse under cold water and spread on a towel to dry.
     - minutes: 8
       text: >-
-        Heat {2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Spread the
-        noodles in a layer no more than 1 inch deep, in batches if needed, and fry 3 minutes without stirring,
-        until golden underneath. Flip, crisp the other side for 2–3 minutes and slide onto a platter. Above 4
-        servings, split everything into batches from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a wok or large nonstick skillet over medium-high heat. Spread the noodles in a layer no more than 1
+        inch deep and fry 3 minutes without stirring, until golden underneath. Flip, crisp the other side for
+        2–3 minutes and slide onto a platter.
     - section: Stir-fry
       minutes: 5
       text: >-

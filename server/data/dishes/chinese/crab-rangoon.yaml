@@ -11,7 +11,7 @@ variants:
     impliedWords: [meat]
     fragments:
       easyFilling: >-
-        Finely chop {3 oz imitation-crab} and mash it with {4 oz cream-cheese}, softened,
+        Finely chop {3 oz imitation-crab}. Beat {4 oz cream-cheese} with a fork until soft, then mix in the crab,
       filling: >-
         Finely chop {3 oz imitation-crab} and {1 scallion}. Beat {4 oz cream-cheese} with a fork until soft,
         then mix in the crab, scallion, {1/2 tsp worcestershire-sauce},
@@ -19,7 +19,7 @@ variants:
     title: Cream Cheese Wontons
     aliases: [Cheese Wontons, Cheese Rangoon, Cream Cheese Puffs]
     fragments:
-      easyFilling: Mash {5 oz cream-cheese}, softened, with
+      easyFilling: Beat {5 oz cream-cheese} with a fork until soft, then mix in
       filling: >-
         Finely chop {2 scallion}. Beat {5 oz cream-cheese} with a fork until soft, then mix in the scallions,
 
@@ -29,12 +29,11 @@ easy:
   steps:
     - minutes: 5
       text: >-
-        Heat the oven to 400°F. <easyFilling> {1/4 tsp garlic-powder}, {1/4 tsp onion-powder} and
-        {1 tsp sugar}.
+        Heat the oven to 400°F. <easyFilling> {1/4 tsp garlic-powder}, {1/4 tsp onion-powder} and {1 tsp sugar}.
     - minutes: 9
       text: >-
-        Lay {16 wonton-wrapper} on a parchment-lined sheet pan and put 2 scant teaspoons of filling on each.
-        Wet the edges, fold into triangles and press firmly shut. Brush both sides with
+        Lay {16 wonton-wrapper} on as many parchment-lined sheet pans as they need and put 2 scant teaspoons
+        of filling on each. Wet the edges, fold into triangles and press firmly shut. Brush both sides with
         {1 1/2 tbsp vegetable-oil}.
     - minutes: 14
       text: >-
@@ -62,7 +61,7 @@ scratch:
     - section: Fry
       minutes: 16
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry in small batches
-        for 2–3 minutes, turning, until golden and blistered. Drain on a rack for 3 minutes, as the filling is
-        very hot, and serve with the sauce.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Fry in small batches for 2–3 minutes, turning, until golden and blistered. Drain on a
+        rack for 3 minutes, as the filling is very hot, and serve with the sauce.

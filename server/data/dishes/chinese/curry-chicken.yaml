@@ -34,9 +34,9 @@ easy:
   steps:
     - minutes: 10
       text: >-
-        <prepareProtein> Rub with {1 tsp curry-powder}. Heat {1 1/2 tbsp vegetable-oil} in a deep skillet over
-        medium-high heat and stir-fry one layer at a time for <doneness>. Move to a plate. Above 4 servings,
-        split everything into batches from this step on.
+        <prepareProtein> Rub with {1 tsp curry-powder}. Above 4 servings, divide all the ingredients into
+        batches from here on. Heat {1 1/2 tbsp vegetable-oil} in a deep skillet over medium-high heat and
+        stir-fry one layer at a time for <doneness>. Move to a plate.
     - minutes: 5
       text: >-
         Add {8 oz frozen-peppers-and-onions} and {1/2 cup frozen-peas-and-carrots}. Cook over medium-high heat
@@ -55,12 +55,12 @@ scratch:
     - section: Marinate and start the rice
       minutes: 6
       text: >-
-        <prepareProtein> Mix with {2 tsp soy-sauce}, {2 tsp cornstarch} and {1 tsp vegetable-oil}, and
-        refrigerate.
+        <prepareProtein> Mix with {2 tsp soy-sauce}, {2 tsp cornstarch} and {1 tsp vegetable-oil}, and refrigerate.
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Stir-fry
       minutes: 7
       text: >-
@@ -68,9 +68,9 @@ scratch:
         Mince {2 clove garlic} and {2 tsp ginger}.
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or deep skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or deep skillet over medium-high heat. Stir-fry the <protein>, one layer at a time, for
+        <doneness>. Move to a plate.
     - section: Make the curry sauce
       minutes: 4
       text: >-

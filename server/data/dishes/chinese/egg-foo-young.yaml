@@ -7,8 +7,7 @@ servings: 2
 fragments:
   sauceBase: '{1 cup chicken-broth}, {1 tbsp oyster-sauce}, {2 tsp soy-sauce}'
   easyGravy: >-
-    Whisk {3 tbsp brown-gravy-mix} into {1 cup cold water} in a saucepan with {1 tsp soy-sauce} and
-    {1/2 tsp sesame-oil}.
+    Whisk {3 tbsp brown-gravy-mix} into {1 cup cold water} in a saucepan with {1 tsp soy-sauce} and {1/2 tsp sesame-oil}.
 
 variants:
   chicken:
@@ -47,8 +46,7 @@ variants:
       filling: mushrooms and carrot
       sauceBase: '{1 cup vegetable-broth}, {1 1/2 tbsp soy-sauce}'
       easyGravy: >-
-        Whisk {1 tbsp cornstarch} into {3/4 cup cold water} in a saucepan with
-        {1/4 cup garlic-stir-fry-sauce}.
+        Whisk {1 tbsp cornstarch} into {3/4 cup cold water} in a saucepan with {1/4 cup garlic-stir-fry-sauce}.
       easyFilling: '{3 oz mushrooms}'
       prepareFilling: Chop {6 oz mushrooms} and grate {1 carrot}.
       doneness: 5 minutes, until the pan is dry
@@ -91,7 +89,8 @@ scratch:
       minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - minutes: 12
       text: >-
         Dice {1/2 onion} and slice {2 scallion}. <prepareFilling> Heat {2 tsp vegetable-oil} in a wok or deep
@@ -100,8 +99,7 @@ scratch:
     - section: Make the gravy
       minutes: 3
       text: >-
-        Cook {1 tbsp flour} in {1 tbsp vegetable-oil} in a saucepan over medium heat for 2 minutes, stirring,
-        until tan.
+        Cook {1 tbsp flour} in {1 tbsp vegetable-oil} in a saucepan over medium heat for 2 minutes, stirring, until tan.
     - minutes: 5
       text: >-
         Mix <sauceBase>, {2 tsp cornstarch}, {1/2 tsp sugar} and {1/4 tsp garlic-powder}, and whisk it into
@@ -114,8 +112,9 @@ scratch:
         {1/8 tsp white-pepper}. Fold in the filling, without its liquid, and half the scallions.
     - minutes: 14
       text: >-
-        Heat {1/3 cup vegetable-oil} in the wok or skillet over medium-high heat until a drop of egg puffs at
-        once. Gently ladle in ½ cup for each patty and push the edges inward. Fry in batches for 2 minutes per
-        side, until puffed, brown and set in the center (160°F). Drain on paper towels.
+        Pour oil ¼ inch deep into the wok or skillet (the list counts only the {1/4 cup vegetable-oil} that
+        frying absorbs). Heat the oil over medium-high heat until a drop of egg puffs at once. Gently ladle in
+        ½ cup for each patty and push the edges inward. Fry in batches for 2 minutes per side, until puffed,
+        brown and set in the center (160°F). Drain on paper towels.
     - minutes: 2
       text: Set the patties on the rice, ladle the warm gravy over them and top with the remaining scallions.

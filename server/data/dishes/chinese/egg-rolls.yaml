@@ -35,8 +35,7 @@ easy:
   steps:
     - minutes: 7
       text: >-
-        Heat the oven to 425°F. Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat.
-        <cookBase>
+        Heat the oven to 425°F. Heat {2 tsp vegetable-oil} in a large skillet over medium-high heat. <cookBase>
     - minutes: 9
       text: >-
         Add {12 oz coleslaw-mix} and <easySauce>. Stir-fry over medium-high heat for 3–4 minutes, until wilted
@@ -70,8 +69,7 @@ scratch:
     - section: Mix the dipping sauce
       minutes: 3
       text: >-
-        While it cools, stir together {1/3 cup apricot-jam}, {1 tbsp rice-vinegar}, {1 tsp soy-sauce} and
-        {1 tbsp water}.
+        While it cools, stir together {1/3 cup apricot-jam}, {1 tbsp rice-vinegar}, {1 tsp soy-sauce} and {1 tbsp water}.
     - section: Roll and fry
       minutes: 12
       text: >-
@@ -80,7 +78,7 @@ scratch:
         far corner with the egg.
     - minutes: 20
       text: >-
-        Pour about {4 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry up to 4 rolls at a
-        time for 4–5 minutes, turning often, until blistered and deep gold. Drain on a rack for a few minutes
-        and serve with the sauce.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/3 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Fry up to 4 rolls at a time for 4–5 minutes, turning often, until blistered and deep
+        gold. Drain on a rack for a few minutes and serve with the sauce.

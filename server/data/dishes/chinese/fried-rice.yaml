@@ -61,8 +61,9 @@ variants:
     fragments:
       protein: shrimp
       easyProtein: >-
-        Pat {8 oz cooked-shrimp} dry and pull off any tails. Heat {2 tsp vegetable-oil} in the skillet over
-        medium-high heat and toss the shrimp for 1 minute, just until hot.
+        Thaw {8 oz cooked-shrimp} under cold running water, pat them dry and pull off any tails. Heat
+        {2 tsp vegetable-oil} in the skillet over medium-high heat and toss the shrimp for 1 minute, just
+        until hot.
       prepareProtein: Peel and devein {8 oz shrimp}, pat them dry and toss with {1/8 tsp salt}.
       doneness: 2–3 minutes, until pink and opaque
   vegetable:
@@ -95,10 +96,10 @@ variants:
       protein: chicken, shrimp, ham
       easyProtein: >-
         Dice {3 oz rotisserie-chicken} and {3 oz ham}. Heat {2 tsp vegetable-oil} in the skillet over
-        medium-high heat and stir-fry them with {4 oz cooked-shrimp} for 2 minutes, until hot.
+        medium-high heat and stir-fry them with {4 oz cooked-shrimp}, thawed and with tails removed, for 2
+        minutes, until hot.
       prepareProtein: >-
-        Cut {3 oz ham} and then {4 oz chicken-thighs} into ½-inch dice, keeping them apart. Peel and devein
-        {4 oz shrimp}.
+        Cut {3 oz ham} and then {4 oz chicken-thighs} into ½-inch dice, keeping them apart. Peel and devein {4 oz shrimp}.
 
 easy:
   totalMinutes: 20
@@ -106,9 +107,9 @@ easy:
   steps:
     - minutes: 5
       text: >-
-        Slice {3 scallion} and beat <eggs>. Heat {2 tsp vegetable-oil} in a large nonstick skillet over
-        medium-high heat and scramble the eggs for 1 minute, until just set. Slide them into a bowl. Above 4
-        servings, split everything into batches from this step on.
+        Slice {3 scallion} and beat <eggs>. Above 2 servings, divide all the ingredients into batches from
+        here on. Heat {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat and scramble the
+        eggs for 1 minute, until just set. Slide them into a bowl.
     - except: [egg]
       minutes: 6
       text: <easyProtein> Add to the eggs and wipe out the skillet.
@@ -148,9 +149,9 @@ scratch:
     - section: Fry the rice
       minutes: 2
       text: >-
-        Heat {2 tsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Scramble the eggs
-        for 1 minute, until barely set, and move them to a bowl. Above 4 servings, split everything into
-        batches from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a wok or large nonstick skillet over medium-high heat. Scramble the eggs for 1 minute, until barely
+        set, and move them to a bowl.
     - except: [egg, combination]
       minutes: 5
       text: >-

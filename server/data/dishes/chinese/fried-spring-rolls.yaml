@@ -42,9 +42,10 @@ easy:
         sides, finish rolling and seal the tip with the paste.
     - minutes: 9
       text: >-
-        Heat {1/3 cup vegetable-oil} in the skillet over medium heat until it shimmers. Fry the rolls in one
-        layer, seam side down first, for 6–7 minutes, turning, until golden all around. Drain on paper towels
-        and serve with {1/2 cup sweet-chili-sauce}.
+        Pour oil ¼ inch deep into the skillet (the list counts only the {1/4 cup vegetable-oil} that frying
+        absorbs). Heat the oil over medium heat until it shimmers. Fry the rolls one layer at a time, seam
+        side down first, for 6–7 minutes, turning, until golden all around. Drain on paper towels and serve
+        with {1/2 cup sweet-chili-sauce}.
 
 scratch:
   totalMinutes: 85
@@ -57,8 +58,7 @@ scratch:
         for the last 10. Drain. Stem and thinly slice the mushrooms, and snip the noodles into short lengths.
     - minutes: 8
       text: >-
-        While they soak, finely shred {10 oz green-cabbage}, {1 carrot} and {2 scallion}, and mince
-        {2 tsp ginger}.
+        While they soak, finely shred {10 oz green-cabbage}, {1 carrot} and {2 scallion}, and mince {2 tsp ginger}.
     - minutes: 4
       text: Heat {1 tbsp vegetable-oil} in a wok or large skillet over medium-high heat. <scratchBase>
     - minutes: 19
@@ -79,7 +79,7 @@ scratch:
         roll halfway, fold in the sides and roll into a slim, tight cylinder. Seal the tip with the paste.
     - minutes: 18
       text: >-
-        Pour about {4 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 340°F over medium-high heat. Fry up to 4 rolls at a
-        time for 3–4 minutes, turning, until evenly golden. Stand them upright in a colander to drain, and
-        serve with the sauce.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/3 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 340°F on a
+        thermometer. Fry up to 4 rolls at a time for 3–4 minutes, turning, until evenly golden. Stand them
+        upright in a colander to drain, and serve with the sauce.

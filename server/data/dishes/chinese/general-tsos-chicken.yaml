@@ -12,20 +12,19 @@ variants:
     aliases: [General's Chicken]
     fragments:
       protein: chicken
-      easyProtein: Spread {12 oz frozen-popcorn-chicken} over the rest.
+      easyProtein: Spread {12 oz frozen-popcorn-chicken} over the rest of the pan.
       easyDoneness: 15–18 minutes, turning once, until the chicken is crisp and 165°F inside
       prepareProtein: Cut {12 oz chicken-thighs} into 1¼-inch chunks.
       doneness: 4–5 minutes, until deep brown, craggy and 165°F inside
   tofu:
     title: General Tso's Tofu
     aliases: [General's Tofu]
-    impliedWords: [vegetarian]
     fragments:
       protein: tofu
       broth: '{1/4 cup water}'
       easyProtein: >-
         Cube {12 oz baked-tofu}, toss it with {1 tbsp vegetable-oil} and then {2 tbsp cornstarch}, and spread
-        it over the rest.
+        it over the rest of the pan.
       easyDoneness: 16–18 minutes, turning once, until the tofu is crisp at the corners
       prepareProtein: Press {14 oz extra-firm-tofu} firmly between towels and break it into 1¼-inch chunks.
       doneness: 4–5 minutes, until deep brown and craggy
@@ -34,7 +33,7 @@ variants:
     aliases: [General's Shrimp]
     fragments:
       protein: shrimp
-      easyProtein: Spread {12 oz frozen-breaded-shrimp} over the rest.
+      easyProtein: Spread {12 oz frozen-breaded-shrimp} over the rest of the pan.
       easyDoneness: 13–15 minutes, turning once, until the shrimp are crisp and opaque inside
       prepareProtein: Peel, devein and dry {12 oz shrimp}.
       doneness: 2–3 minutes, until crunchy and opaque inside
@@ -48,7 +47,7 @@ variants:
       doneness: 3 minutes, until deep brown, craggy and at least 145°F inside
 
 easy:
-  totalMinutes: 30
+  totalMinutes: 33
   activeMinutes: 12
   steps:
     - except: [beef]
@@ -75,9 +74,10 @@ easy:
         Slice {2 scallion}. Heat {2 cup microwave-rice} for about 90 seconds per pouch, until steaming.
     - minutes: 4
       text: >-
-        Sizzle the scallions and {1/2 tsp red-pepper-flakes} in {1 tsp vegetable-oil} in a large skillet over
-        medium heat for 30 seconds. Add {1/2 cup general-tso-sauce} and {1 tsp white-vinegar} and simmer 1
-        minute, until sticky. Toss in the <protein> and serve with the broccoli and rice.
+        Above 4 servings, divide all the ingredients into batches from here on. Sizzle the scallions and
+        {1/2 tsp red-pepper-flakes} in {1 tsp vegetable-oil} in a large skillet over medium heat for 30
+        seconds. Add {1/2 cup general-tso-sauce} and {1 tsp white-vinegar} and simmer 1 minute, until sticky.
+        Toss in the <protein> and serve with the broccoli and rice.
 
 scratch:
   totalMinutes: 55
@@ -92,7 +92,8 @@ scratch:
       minutes: 23
       text: >-
         Rinse {1 cup white-rice}, add {1 1/2 cup water} and bring to a boil in a saucepan. Cover and cook over
-        low heat for 17 minutes, until the water is gone. Leave the lid on until serving.
+        low heat for 17 minutes, until the water is gone. Leave the lid on until serving. Start the next step
+        as soon as the lid is on.
     - minutes: 8
       text: >-
         Stir together <broth>, {3 tbsp sugar}, {2 tbsp rice-vinegar}, {2 tbsp soy-sauce},
@@ -106,16 +107,17 @@ scratch:
         piece and press the coating on.
     - minutes: 17
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 365°F over medium-high heat. Shake off loose coating
-        and fry in small batches for <doneness>. Drain on a rack, and let the oil recover before the next
-        batch.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 365°F on a
+        thermometer. Shake off loose coating and fry in small batches for <doneness>. Drain on a rack, and let
+        the oil recover before the next batch.
     - section: Finish
       minutes: 3
       text: Microwave the broccoli in a covered bowl with {2 tbsp water} for 2–3 minutes, until just tender.
     - minutes: 5
       text: >-
-        Heat {2 tsp vegetable-oil} in a wok or large skillet over medium heat. Stir-fry {8 dried-red-chile},
-        the garlic, ginger and scallions for 1 minute, until the chiles darken. Stir the sauce, add it and
-        simmer 1–2 minutes, until thick and shiny. Fold in the <protein>. Ring with the broccoli and serve
-        with the rice; the chiles are for flavor, not for eating.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a wok or large skillet over medium heat. Stir-fry {8 dried-red-chile}, the garlic, ginger and
+        scallions for 1 minute, until the chiles darken. Stir the sauce, add it and simmer 1–2 minutes, until
+        thick and shiny. Fold in the <protein>. Ring with the broccoli and serve with the rice; the chiles are
+        for flavor, not for eating.

@@ -30,7 +30,8 @@ scratch:
       minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Make the walnuts and sauce
       minutes: 9
       text: >-
@@ -48,9 +49,10 @@ scratch:
         foamy, then whisk in {1/2 cup cornstarch} to make a smooth batter. Stir in the shrimp.
     - minutes: 15
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 360°F over medium-high heat. Add the shrimp singly
-        and fry in small batches for 2–3 minutes, until pale gold, crisp and opaque inside. Drain on a rack.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 360°F on a
+        thermometer. Add the shrimp singly and fry in small batches for 2–3 minutes, until pale gold, crisp
+        and opaque inside. Drain on a rack.
     - section: Serve
       minutes: 2
       text: Fold the hot shrimp through the sauce, scatter with the walnuts and serve at once with the rice.

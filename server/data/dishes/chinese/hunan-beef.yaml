@@ -35,9 +35,9 @@ easy:
   steps:
     - minutes: 11
       text: >-
-        <prepareProtein> Toss with {1 tbsp cornstarch}. Heat {2 tbsp vegetable-oil} in a large skillet over
-        medium-high heat and sear one layer at a time for <doneness>. Move to a plate. Above 4 servings, split
-        everything into batches from this step on.
+        <prepareProtein> Toss with {1 tbsp cornstarch}. Above 4 servings, divide all the ingredients into
+        batches from here on. Heat {2 tbsp vegetable-oil} in a large skillet over medium-high heat and sear
+        one layer at a time for <doneness>. Move to a plate.
     - minutes: 6
       text: >-
         Add {12 oz frozen-stir-fry-vegetables} and stir-fry over medium-high heat for 5–6 minutes, until hot
@@ -61,7 +61,8 @@ scratch:
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 17 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Prepare the sauce and vegetables
       minutes: 3
       text: >-
@@ -75,9 +76,9 @@ scratch:
     - section: Stir-fry
       minutes: 6
       text: >-
-        Heat {2 tbsp vegetable-oil} in a wok or large skillet over high heat. Sear the <protein>, one layer at
-        a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from this
-        step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a wok or large skillet over high heat. Sear the <protein>, one layer at a time, for <doneness>. Move
+        to a plate.
     - minutes: 4
       text: >-
         Add the broccoli, bell pepper, baby corn and {3 tbsp water}. Stir-fry over high heat for 3 minutes,

@@ -34,7 +34,8 @@ scratch:
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Prepare the sauce and jalapeños
       minutes: 8
       text: >-
@@ -44,14 +45,15 @@ scratch:
     - section: Fry and glaze
       minutes: 12
       text: >-
-        Toss the chicken with {1/3 cup cornstarch} until the pieces are dry and separate. Heat
-        {1/3 cup vegetable-oil} in a wok or deep skillet over medium-high heat until a piece sizzles on
-        contact. Fry in uncrowded batches for 3 minutes per side, until crisp and 165°F inside. Drain on paper
-        towels.
+        Toss the chicken with {1/3 cup cornstarch} until the pieces are dry and separate. Pour oil ¼ inch deep
+        into a deep, heavy skillet (the list counts only the {1/4 cup vegetable-oil} that frying absorbs).
+        Heat the oil over medium-high heat until a piece sizzles on contact. Fry in uncrowded batches for 3
+        minutes per side, until crisp and 165°F inside. Drain on paper towels.
     - minutes: 4
       text: >-
-        Spoon off all but a film of oil and turn on the exhaust fan. Stir-fry the jalapeños and onion over
-        medium-high heat for 2 minutes, until blistered, then the garlic for 20 seconds.
+        Spoon off all but a film of oil and turn on the exhaust fan. Above 4 servings, divide all the
+        ingredients into batches from here on. Stir-fry the jalapeños and onion over medium-high heat for 2
+        minutes, until blistered, then the garlic for 20 seconds.
     - minutes: 2
       text: >-
         Pour in the sauce and boil 30–60 seconds, until syrupy. Toss in the chicken until the pan is nearly

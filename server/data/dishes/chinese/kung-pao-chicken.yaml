@@ -50,9 +50,9 @@ easy:
         <protein> with {2 tsp cornstarch}.
     - minutes: 7
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Add the <protein>, one
-        layer at a time, and <cookProtein>. Move to a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Add the <protein>, one layer at a time, and
+        <cookProtein>. Move to a plate.
     - minutes: 5
       text: >-
         Stir-fry the bell pepper and zucchini over medium-high heat for 3 minutes, until spotted with brown.
@@ -73,7 +73,8 @@ scratch:
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Prepare the sauce and aromatics
       minutes: 3
       text: >-
@@ -87,9 +88,9 @@ scratch:
     - section: Stir-fry
       minutes: 8
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Add the
-        <protein>, one layer at a time, and <cookProtein>. Move to a plate. Above 4 servings, split everything
-        into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Add the
+        <protein>, one layer at a time, and <cookProtein>. Move to a plate.
     - minutes: 4
       text: >-
         Turn on the exhaust fan and lower the heat to medium. Sizzle the chiles and Sichuan peppercorns in
@@ -98,4 +99,5 @@ scratch:
     - minutes: 2
       text: >-
         Return the <protein>, stir the sauce and pour it in. Toss 1 minute, until it clings with none left in
-        the pan. Add {1/3 cup peanuts} last so they stay crunchy, and serve with the rice.
+        the pan. Add {1/3 cup peanuts} last so they stay crunchy, and serve with the rice. The dried chiles
+        are for flavor, not for eating.

@@ -32,10 +32,12 @@ scratch:
       text: >-
         Slice {12 oz chicken-breast} horizontally into cutlets and pound them to an even ½ inch. Rub with
         {2 tsp soy-sauce}, {1 tbsp shaoxing-wine}, {1/4 tsp salt} and {1/8 tsp white-pepper} and refrigerate.
+        Wash your hands, the knife and the board.
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil with {1 1/3 cup water} in a saucepan. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Make the lemon sauce
       minutes: 6
       text: >-
@@ -54,9 +56,10 @@ scratch:
         damp.
     - minutes: 15
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep skillet, using more or less so that it is ½ inch deep and
-        the pan is at most half full. Heat it to 350°F over medium-high heat. Fry the cutlets, in batches if
-        they would touch, for 3–4 minutes per side, until pale gold, crisp and 165°F inside. Drain on a rack.
+        Pour oil ½ inch deep into a deep, heavy skillet (the list counts only the {1/4 cup vegetable-oil} that
+        frying absorbs). Heat the oil over medium-high heat to 350°F, when a pinch of the coating sizzles at
+        once. Fry the cutlets, in batches if they would touch, for 3–4 minutes per side, until pale gold,
+        crisp and 165°F inside. Drain on a rack.
     - section: Serve
       minutes: 3
       text: >-

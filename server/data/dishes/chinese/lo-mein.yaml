@@ -43,8 +43,7 @@ variants:
       protein: pork
       marinate: ''
       prepareProtein: >-
-        Cut {8 oz pork-tenderloin} into thin strips and rub with {2 tsp hoisin-sauce} and
-        {1/4 tsp five-spice}.
+        Cut {8 oz pork-tenderloin} into thin strips and rub with {2 tsp hoisin-sauce} and {1/4 tsp five-spice}.
       doneness: 3–4 minutes, until caramelized at the edges and 145°F inside
   shrimp:
     title: Shrimp Lo Mein
@@ -73,9 +72,9 @@ easy:
         into 2-inch lengths. <easyProtein>
     - minutes: 6
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in your largest skillet over medium-high heat. Stir-fry the <protein>,
-        one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in your largest skillet over medium-high heat. Stir-fry the <protein>, one
+        layer at a time, for <doneness>. Move to a plate.
     - minutes: 2
       text: >-
         Add {6 oz coleslaw-mix} and the scallions to the skillet and stir-fry over medium-high heat for 2
@@ -108,9 +107,9 @@ scratch:
     - section: Toss the lo mein
       minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Stir-fry the <protein>, one
-        layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into batches from
-        this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large skillet over high heat. Stir-fry the <protein>, one layer at a time, for <doneness>.
+        Move to a plate.
     - minutes: 3
       text: >-
         Add {1 tbsp vegetable-oil}, the carrot, cabbage, snow peas and garlic. Stir-fry over high heat for 2

@@ -34,9 +34,9 @@ easy:
   steps:
     - minutes: 9
       text: >-
-        Drain {1 lb silken-tofu} and cut it into ¾-inch cubes. Slice {2 scallion}. Heat {1 tbsp vegetable-oil}
-        in a deep skillet over medium-high heat. <cookBase> Above 4 servings, split everything into batches
-        from this step on.
+        Drain {1 lb silken-tofu} and cut it into ¾-inch cubes. Slice {2 scallion}. Above 4 servings, divide
+        all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in a deep skillet over
+        medium-high heat. <cookBase>
     - minutes: 6
       text: >-
         Stir in {1/4 cup mapo-tofu-sauce} and {1/2 cup cold water} mixed with {1 tsp cornstarch}. Slide in the
@@ -55,7 +55,8 @@ scratch:
       minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - minutes: 8
       text: >-
         Cut {1 lb silken-tofu} into ¾-inch cubes, put them in a heatproof bowl and cover with boiling water,
@@ -68,8 +69,8 @@ scratch:
         fragrant. Tip them out and crush them to a powder.
     - minutes: 6
       text: >-
-        Heat {2 tbsp vegetable-oil} in the pan over medium-high heat. <cookBase> Above 4 servings, split
-        everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        the pan over medium-high heat. <cookBase>
     - minutes: 3
       text: >-
         Add {2 tbsp doubanjiang} and fry over medium-low heat for 1–2 minutes, until the oil is deep red. Stir

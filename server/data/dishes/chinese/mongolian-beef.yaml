@@ -34,9 +34,9 @@ easy:
         shake off the excess.
     - minutes: 7
       text: >-
-        Heat {3 tbsp vegetable-oil} in a large skillet over medium-high heat. Fry the <protein> in uncrowded
-        batches for <doneness>. Spoon off the oil and put all the batches back in the pan. Above 4 servings,
-        split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {3 tbsp vegetable-oil} in
+        a large skillet over medium-high heat. Fry the <protein> one layer at a time for <doneness>. Spoon off
+        the oil and return the <protein> to the pan.
     - minutes: 2
       text: >-
         Add the scallions, {1/3 cup mongolian-sauce} and {1/4 tsp red-pepper-flakes}. Toss over medium-high
@@ -56,7 +56,8 @@ scratch:
     - minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 17 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Mix the sauce
       minutes: 8
       text: >-
@@ -65,15 +66,15 @@ scratch:
     - section: Sear and glaze
       minutes: 11
       text: >-
-        Dredge the <protein> in {1/4 cup cornstarch} and shake off the excess. Heat {1/4 cup vegetable-oil} in
-        a wok or large skillet over medium-high heat until it shimmers. Fry in uncrowded batches for
-        <doneness>. Move to a plate. Above 4 servings, split everything into batches from this step on.
+        Dredge the <protein> in {1/4 cup cornstarch} and shake off the excess. Pour oil ⅛ inch deep into a
+        large, deep skillet (the list counts only the {3 tbsp vegetable-oil} that frying absorbs). Heat the
+        oil over medium-high heat until it shimmers. Fry in uncrowded batches for <doneness>. Move to a plate.
     - minutes: 5
       text: >-
-        Spoon off all but a film of oil. Stir-fry the onion and {4 dried-red-chile} over medium-high heat for
-        1 minute, then the garlic and ginger for 20 seconds. Pour in the sauce and boil 2 minutes, until the
-        bubbles grow large and shiny.
+        Spoon off all but a film of oil. Above 4 servings, divide all the ingredients into batches from here
+        on. Stir-fry the onion and {4 dried-red-chile} over medium-high heat for 1 minute, then the garlic and
+        ginger for 20 seconds. Pour in the sauce and boil 2 minutes, until the bubbles grow large and shiny.
     - minutes: 2
       text: >-
         Add the <protein> and scallions and toss 1 minute, until the coating has thickened the sauce to a
-        glaze. Serve over the rice.
+        glaze. Serve over the rice. The dried chiles are for flavor, not for eating.

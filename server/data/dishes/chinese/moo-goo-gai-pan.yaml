@@ -14,10 +14,10 @@ easy:
         {1 tbsp cornstarch}, {1 tsp sesame-oil} and {1/2 tsp sugar}.
     - minutes: 9
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook the mushrooms 4
-        minutes, until golden. Add {8 oz frozen-stir-fry-vegetables} and stir-fry 4 minutes, until thawed and
-        dry, then stir in {1 tbsp ginger-garlic-paste}. Above 4 servings, split everything into batches from
-        this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a large skillet over medium-high heat. Cook the mushrooms 4 minutes,
+        until golden. Add {8 oz frozen-stir-fry-vegetables} and stir-fry 4 minutes, until thawed and dry, then
+        stir in {1 tbsp ginger-garlic-paste}.
     - minutes: 4
       text: >-
         Add {9 oz grilled-chicken-strips} and {1/2 cup water-chestnuts|sliced water chestnuts}. Stir the
@@ -38,7 +38,8 @@ scratch:
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered.
+        over low heat for 15 minutes, until the water is absorbed. Set it aside, covered. Start the next step
+        as soon as the lid is on.
     - section: Prepare the sauce and vegetables
       minutes: 10
       text: >-
@@ -55,10 +56,11 @@ scratch:
     - section: Stir-fry
       minutes: 6
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in the pan over high heat. Stir-fry the mushrooms and carrot for 3–4
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in the pan over high heat. Stir-fry the mushrooms and carrot for 3–4
         minutes, until the mushrooms are golden. Add the snow peas, garlic, ginger,
         {1/2 cup water-chestnuts|sliced water chestnuts} and {1/2 cup bamboo-shoots}, drained, and toss 1
-        minute. Above 4 servings, split everything into batches from this step on.
+        minute.
     - minutes: 3
       text: >-
         Stir the sauce and add it with the chicken. Simmer 1–2 minutes, until it turns clear and lightly coats

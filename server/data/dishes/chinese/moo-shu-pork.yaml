@@ -48,9 +48,9 @@ easy:
       text: Stem and slice {4 oz shiitake-mushrooms}, slice {3 scallion} and beat {2 egg}. <prepareMain>
     - minutes: 6
       text: >-
-        Heat {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat. Scramble the eggs 1
-        minute, until set, and move them to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for
-        <doneness>. Add to the eggs. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Scramble the eggs 1 minute, until set, and move them
+        to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for <doneness>. Add to the eggs.
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil} and the mushrooms and cook over medium-high heat for 2 minutes. Add
@@ -84,8 +84,8 @@ scratch:
       minutes: 9
       text: >-
         Cut the dough into {8 ~piece} and flatten them into 3-inch disks. Brush the tops with
-        {2 tsp sesame-oil} and press them together in pairs, oiled sides in. Roll each pair into a 7-inch
-        round.
+        {2 tsp sesame-oil} and press them together in pairs, oiled sides in. Dust the counter with
+        {1 tbsp flour} and roll each pair into a 7-inch round.
     - minutes: 9
       text: >-
         Cook each round in a dry skillet over medium heat for 45–60 seconds per side, until it puffs and has
@@ -93,9 +93,9 @@ scratch:
     - section: Stir-fry and wrap
       minutes: 6
       text: >-
-        Heat {2 tsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Scramble the eggs
-        1 minute, until set, and move them to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for
-        <doneness>. Add to the eggs. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a wok or large nonstick skillet over medium-high heat. Scramble the eggs 1 minute, until set, and move
+        them to a plate. Add {2 tsp vegetable-oil} and stir-fry the <main> for <doneness>. Add to the eggs.
     - minutes: 6
       text: >-
         Add {1 tbsp vegetable-oil}, the ginger and both kinds of mushrooms and stir-fry over medium-high heat

@@ -13,7 +13,8 @@ variants:
       easyMinutes: 22
       easyProtein: >-
         Heat the oven to 425°F. Spread {12 oz frozen-popcorn-chicken} on a sheet pan with space between the
-        pieces. Bake 14–16 minutes, turning once, until very crisp and 165°F inside.
+        pieces. Bake 14–16 minutes, turning once, until very crisp and 165°F inside. Do the next two steps
+        while it bakes.
       prepareProtein: Cut {12 oz chicken-thighs} into 1-inch pieces.
       doneness: 4–5 minutes, until golden and 165°F inside
   beef:
@@ -41,7 +42,6 @@ variants:
       doneness: 2 minutes, until pale gold and opaque in the center
   tofu:
     title: Orange Tofu
-    impliedWords: [vegetarian]
     easy: { totalMinutes: 25, activeMinutes: 25 }
     fragments:
       protein: tofu
@@ -68,9 +68,10 @@ easy:
         Heat {2 cup microwave-jasmine-rice} for about 90 seconds per pouch, until steaming.
     - minutes: 4
       text: >-
-        Put {1/2 cup orange-sauce}, the zest, the juice and {1/4 tsp red-pepper-flakes} in a large skillet.
-        Simmer over medium heat for 2–3 minutes, until syrupy. Off the heat, toss in the <protein> to coat.
-        Serve at once over the rice, topped with the scallions.
+        Above 4 servings, divide all the ingredients into batches from here on. Put {1/2 cup orange-sauce},
+        the zest, the juice and {1/4 tsp red-pepper-flakes} in a large skillet. Simmer over medium heat for
+        2–3 minutes, until syrupy. Off the heat, toss in the <protein> to coat. Serve at once over the rice,
+        topped with the scallions.
 
 scratch:
   totalMinutes: 55
@@ -80,11 +81,12 @@ scratch:
       minutes: 6
       text: >-
         <prepareProtein> Toss with {1 tbsp soy-sauce}, {1 tbsp shaoxing-wine} and {1/4 tsp white-pepper} and
-        refrigerate while you make the rice and sauce.
+        refrigerate while you make the rice and sauce. Wash your hands, the knife and the board.
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Mix the orange sauce
       minutes: 9
       text: >-
@@ -99,9 +101,10 @@ scratch:
         until no wet spots show, and lay them on a tray.
     - minutes: 16
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Fry the <protein> in
-        uncrowded batches for <doneness>. Drain on a rack, and let the oil reheat between batches.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Fry the <protein> in uncrowded batches for <doneness>. Drain on a rack, and let the oil
+        reheat between batches.
     - minutes: 4
       text: >-
         Raise the oil to 375°F and fry each batch again for 45–60 seconds, until deep gold and hard to the
@@ -109,9 +112,10 @@ scratch:
     - section: Glaze and serve
       minutes: 4
       text: >-
-        Heat {2 tsp vegetable-oil} in a wok or large skillet over medium heat. Cook the garlic, ginger and
-        {1/4 tsp red-pepper-flakes} for 30 seconds, until fragrant. Stir the sauce, pour it in and simmer 2
-        minutes, until glossy and thick enough to coat a spoon.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a wok or large skillet over medium heat. Cook the garlic, ginger and {1/4 tsp red-pepper-flakes} for
+        30 seconds, until fragrant. Stir the sauce, pour it in and simmer 2 minutes, until glossy and thick
+        enough to coat a spoon.
     - minutes: 2
       text: >-
         Off the heat, add the <protein> and {1 tsp sesame-oil} and toss until every piece is glazed. Scatter

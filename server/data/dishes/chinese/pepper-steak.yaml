@@ -11,9 +11,9 @@ easy:
     - minutes: 10
       text: >-
         Cut {12 oz sirloin-steak} across the grain into ¼-inch strips and toss with {2 tsp cornstarch} and
-        {1/2 tsp black-pepper}. Heat {1 tbsp vegetable-oil} in a large skillet over high heat. Sear one layer
-        at a time for 1–2 minutes per side, until browned and 145°F inside. Move to a plate. Above 4 servings,
-        split everything into batches from this step on.
+        {1/2 tsp black-pepper}. Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 tbsp vegetable-oil} in a large skillet over high heat. Sear one layer at a time for 1–2 minutes per
+        side, until browned and 145°F inside. Move to a plate.
     - minutes: 6
       text: >-
         Add {2 tsp vegetable-oil} and {12 oz frozen-peppers-and-onions}, still frozen; they will spatter.
@@ -37,7 +37,8 @@ scratch:
     - minutes: 23
       text: >-
         Bring {1 cup white-rice}, rinsed, and {1 1/2 cup water} to a boil in a saucepan. Cover and cook over
-        low heat for 17 minutes, until tender. Leave it covered, off the heat.
+        low heat for 17 minutes, until tender. Leave it covered, off the heat. Start the next step as soon as
+        the lid is on.
     - section: Prepare the gravy and vegetables
       minutes: 3
       text: >-
@@ -50,9 +51,9 @@ scratch:
     - section: Stir-fry
       minutes: 5
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat until it shimmers. Stir-fry the
-        bell peppers and onion for 3 minutes, until charred in spots but still crisp. Tip them into a bowl.
-        Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large skillet over high heat until it shimmers. Stir-fry the bell peppers and onion for 3
+        minutes, until charred in spots but still crisp. Tip them into a bowl.
     - minutes: 5
       text: >-
         Add {1 tbsp vegetable-oil} and sear the steak over high heat, one layer at a time, for 1–2 minutes per

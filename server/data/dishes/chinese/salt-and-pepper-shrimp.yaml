@@ -29,7 +29,8 @@ scratch:
       minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Make the seasoning
       minutes: 4
       text: >-
@@ -44,11 +45,11 @@ scratch:
         the seasoning, then with {1/3 cup cornstarch}, and shake off the excess.
     - minutes: 13
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1 inch deep
-        and the pot is at most half full. Heat it to 375°F over medium-high heat. Fry the shrimp in small
-        batches for 2 minutes, until crisp and opaque. Drain on a rack.
+        Pour oil 1 inch deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {3 tbsp vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 375°F on a
+        thermometer. Fry the shrimp in small batches for 2 minutes, until crisp and opaque. Drain on a rack.
     - minutes: 3
       text: >-
-        Fry the garlic, jalapeño and scallions in {1 tbsp vegetable-oil} in the skillet over medium heat for 2
-        minutes, until the garlic is pale gold. Toss in the shrimp with the remaining seasoning and serve at
-        once with the rice.
+        Above 4 servings, divide all the ingredients into batches from here on. Fry the garlic, jalapeño and
+        scallions in {1 tbsp vegetable-oil} in the skillet over medium heat for 2 minutes, until the garlic is
+        pale gold. Toss in the shrimp with the remaining seasoning and serve at once with the rice.

@@ -12,7 +12,8 @@ variants:
       easyMinutes: 26
       easyProtein: >-
         Heat the oven to 425°F. Bake {12 oz frozen-chicken-tenders} on a sheet pan for 16–18 minutes, turning
-        once, until well browned and 165°F inside. Cut them into bite-size pieces.
+        once, until well browned and 165°F inside. Do the next two steps while they bake, then cut them into
+        bite-size pieces.
       prepareProtein: Cut {12 oz chicken-breast} into 1-inch pieces and pat them dry.
       doneness: 4–5 minutes, until puffed, golden and 165°F inside
   beef:
@@ -39,7 +40,6 @@ variants:
       doneness: 2 minutes, until puffed, pale gold and opaque inside
   tofu:
     title: Sesame Tofu
-    impliedWords: [vegetarian]
     easy: { totalMinutes: 25, activeMinutes: 25 }
     fragments:
       protein: tofu
@@ -66,9 +66,9 @@ easy:
         Slice {1 scallion}. Heat {2 cup microwave-rice} for about 90 seconds per pouch, until steaming.
     - minutes: 3
       text: >-
-        Simmer {1/2 cup sesame-sauce} and {1 tbsp honey} in the skillet over medium heat for 1–2 minutes,
-        until bubbling all over. Turn off the heat and fold in the <protein>. Shower with the sesame seeds and
-        scallion and serve with the rice.
+        Above 4 servings, divide all the ingredients into batches from here on. Simmer {1/2 cup sesame-sauce}
+        and {1 tbsp honey} in the skillet over medium heat for 1–2 minutes, until bubbling all over. Turn off
+        the heat and fold in the <protein>. Shower with the sesame seeds and scallion and serve with the rice.
 
 scratch:
   totalMinutes: 50
@@ -96,18 +96,19 @@ scratch:
         <prepareProtein> Season with {1/4 tsp salt} and {1/4 tsp white-pepper}. In a large bowl, whisk
         {1/3 cup flour}, {1/3 cup cornstarch}, {1/2 tsp baking-powder} and {1 egg}, adding up to
         {1/4 cup cold water} until the batter is smooth and runs off the whisk in a ribbon. Fold in the
-        <protein>.
+        <protein>. Wash your hands, the knife and the board.
     - minutes: 16
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Lower in the pieces one
-        by one so they stay separate, and fry in batches for <doneness>. Lift onto a rack.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Lower in the pieces one by one so they stay separate, and fry in batches for <doneness>.
+        Lift onto a rack.
     - minutes: 4
       text: >-
         Bring the oil to 375°F and fry the batches once more for 1 minute, until crunchy and a shade darker.
     - section: Toss and serve
       minutes: 3
       text: >-
-        Thinly slice {1 scallion}. Rewarm the glaze over medium heat for 1 minute, until it bubbles, then fold
-        in the <protein> and half the sesame seeds. Top with the other half and the scallion, and serve with
-        the rice.
+        Thinly slice {1 scallion}. Above 4 servings, divide all the ingredients into batches from here on.
+        Rewarm the glaze over medium heat for 1 minute, until it bubbles, then fold in the <protein> and half
+        the sesame seeds. Top with the other half and the scallion, and serve with the rice.

@@ -9,10 +9,11 @@ easy:
   steps:
     - minutes: 7
       text: >-
-        Sizzle {1 tbsp ginger-garlic-paste} in {2 tsp vegetable-oil} in a deep skillet over medium heat for 30
-        seconds. Whisk {2 tbsp cornstarch} into {1 1/2 cup chicken-broth} and add it with {2 tsp soy-sauce},
+        Whisk {2 tbsp cornstarch} into {1 1/2 cup chicken-broth} in a bowl. Above 4 servings, divide all the
+        ingredients into batches from here on. Sizzle {1 tbsp ginger-garlic-paste} in {2 tsp vegetable-oil} in
+        a deep skillet over medium heat for 30 seconds. Add the broth with {2 tsp soy-sauce},
         {1/4 tsp white-pepper} and {3/4 cup frozen-peas-and-carrots}. Simmer 4–5 minutes, stirring, until
-        clear and thick. Above 4 servings, split everything into batches from this step on.
+        clear and thick.
     - minutes: 4
       text: >-
         Lightly beat {2 egg}, drizzle over the sauce and simmer 1 minute without stirring, until set. Fold in
@@ -31,11 +32,13 @@ scratch:
       minutes: 23
       text: >-
         Rinse {1 cup white-rice} and bring it to a boil in a saucepan with {1 1/2 cup water}. Cover and cook
-        over low heat for 17 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 17 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - minutes: 15
       text: >-
-        Peel and devein {12 oz shrimp}. Put the shells in a covered saucepan with {1 3/4 cup chicken-broth}
-        and simmer 8 minutes, until pink and fragrant. Strain and keep the broth.
+        Peel and devein {12 oz shrimp} and refrigerate them. Wash your hands, the knife and the board. Put the
+        shells in a covered saucepan with {1 3/4 cup chicken-broth} and simmer 8 minutes, until pink and
+        fragrant. Strain and keep the broth.
     - minutes: 5
       text: >-
         Meanwhile, mince {2 clove garlic} and {1 tsp ginger} and slice {2 scallion}. Lightly beat {2 egg}. In
@@ -43,9 +46,9 @@ scratch:
     - section: Make the sauce
       minutes: 5
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or deep skillet over medium-high heat. Cook {4 oz ground-pork}
-        for 3–4 minutes, crumbling it finely, until no longer pink and 160°F. Stir in the garlic and ginger,
-        then {1 tbsp shaoxing-wine}. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or deep skillet over medium-high heat. Cook {4 oz ground-pork} for 3–4 minutes, crumbling it
+        finely, until no longer pink and 160°F. Stir in the garlic and ginger, then {1 tbsp shaoxing-wine}.
     - minutes: 4
       text: >-
         Add the broth, {2 tsp soy-sauce}, {1/2 tsp sugar} and {1/4 tsp white-pepper} and bring to a boil. Add

@@ -47,8 +47,9 @@ easy:
       text: <easyProtein>
     - minutes: 8
       text: >-
-        Cut {1 green-bell-pepper} and {1/2 onion} into 1-inch squares. Heat {2 tsp vegetable-oil} in a large
-        skillet over medium-high heat and stir-fry them 3 minutes, until blistered but still crunchy.
+        Cut {1 green-bell-pepper} and {1/2 onion} into 1-inch squares. Above 4 servings, divide all the
+        ingredients into batches from here on. Heat {2 tsp vegetable-oil} in a large skillet over medium-high
+        heat and stir-fry them 3 minutes, until blistered but still crunchy.
     - minutes: 3
       text: >-
         Add {3/4 cup pineapple-chunks}, drained, {2/3 cup sweet-and-sour-sauce} and {1 tsp soy-sauce}. Simmer
@@ -66,7 +67,8 @@ scratch:
       minutes: 23
       text: >-
         Bring {1 cup white-rice}, rinsed, and {1 1/2 cup water} to a boil in a saucepan. Cover and cook over
-        low heat for 17 minutes, until the water is absorbed, then set it aside with the lid on.
+        low heat for 17 minutes, until the water is absorbed, then set it aside with the lid on. Start the
+        next step as soon as the lid is on.
     - section: Mix the sweet and sour sauce
       minutes: 8
       text: >-
@@ -83,15 +85,16 @@ scratch:
         {2 tsp vegetable-oil} and {1/2 cup cold water} until smooth and thick enough to coat a finger.
     - minutes: 19
       text: >-
-        Pour about {2 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1–1½ inches
-        deep and the pot is at most half full. Heat it to 350°F over medium-high heat. Dip the pieces in the
-        batter, let the excess drip off and slip them into the oil singly. Fry in uncrowded batches, turning,
-        for <doneness>. Drain on a rack.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 350°F on a
+        thermometer. Dip the pieces in the batter, let the excess drip off and slip them into the oil singly.
+        Fry in uncrowded batches, turning, for <doneness>. Drain on a rack.
     - section: Finish
       minutes: 4
       text: >-
-        Heat {2 tsp vegetable-oil} in a wok or large skillet over high heat. Stir-fry the bell pepper and
-        onion for 2 minutes, until blistered but still crunchy.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a wok or large skillet over high heat. Stir-fry the bell pepper and onion for 2 minutes, until
+        blistered but still crunchy.
     - minutes: 4
       text: >-
         Stir the sauce and add it with the pineapple. Simmer over medium heat for 1–2 minutes, until clear,

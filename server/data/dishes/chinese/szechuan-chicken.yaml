@@ -31,9 +31,9 @@ easy:
       text: Cut {2 stalk celery} and {1 green-bell-pepper} into thin strips. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {2 tbsp vegetable-oil} in a large skillet over medium-high heat. Stir-fry the <protein>, one
-        layer at a time, for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches
-        from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        a large skillet over medium-high heat. Stir-fry the <protein>, one layer at a time, for <doneness>.
+        Lift onto a plate.
     - minutes: 4
       text: >-
         Stir-fry the celery, bell pepper and {1 cup matchstick-carrots} over medium-high heat for 2 minutes,
@@ -49,12 +49,12 @@ scratch:
     - section: Marinate and start the rice
       minutes: 7
       text: >-
-        <prepareProtein> Toss with {1 tsp soy-sauce}, {2 tsp shaoxing-wine} and {2 tsp cornstarch}, and
-        refrigerate.
+        <prepareProtein> Toss with {1 tsp soy-sauce}, {2 tsp shaoxing-wine} and {2 tsp cornstarch}, and refrigerate.
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Prepare the seasonings
       minutes: 4
       text: >-
@@ -68,8 +68,9 @@ scratch:
     - section: Stir-fry
       minutes: 6
       text: >-
-        Heat {2 tbsp vegetable-oil} in the pan over high heat. Stir-fry the <protein>, one layer at a time,
-        for <doneness>. Lift onto a plate. Above 4 servings, split everything into batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tbsp vegetable-oil} in
+        the pan over high heat. Stir-fry the <protein>, one layer at a time, for <doneness>. Lift onto a
+        plate.
     - minutes: 4
       text: >-
         Over medium heat, fry {1 1/2 tbsp doubanjiang}, {6 dried-red-chile}, the garlic and the ginger in
@@ -78,4 +79,5 @@ scratch:
     - minutes: 2
       text: >-
         Stir the sauce, add it with the <protein> and toss 1 minute, until it clings. Sprinkle with the
-        crushed Sichuan peppercorns, starting with half, as they numb the tongue. Serve with the rice.
+        crushed Sichuan peppercorns, starting with half, as they numb the tongue. Serve with the rice. The
+        dried chiles are for flavor, not for eating.

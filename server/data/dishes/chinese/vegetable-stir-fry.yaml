@@ -67,9 +67,9 @@ easy:
   steps:
     - minutes: 11
       text: >-
-        <prepareMain> Heat {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Cook
-        the <main>, one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything
-        into batches from this step on.
+        <prepareMain> Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Cook the <main>, one
+        layer at a time, for <doneness>. Move to a plate.
     - minutes: 7
       text: >-
         Add {2 tsp vegetable-oil} and <easyVegetables>, straight from the freezer. Stir-fry over medium-high
@@ -90,8 +90,7 @@ scratch:
         over low heat for 17 minutes, until the water is absorbed. Leave it covered, off the heat.
     - minutes: 3
       text: >-
-        Meanwhile, whisk <sauceBase>, {1 tbsp shaoxing-wine}, {1 1/2 tsp sugar}, {1 tsp sesame-oil} and
-        {1 tbsp cornstarch}.
+        Meanwhile, whisk <sauceBase>, {1 tbsp shaoxing-wine}, {1 1/2 tsp sugar}, {1 tsp sesame-oil} and {1 tbsp cornstarch}.
     - section: Cut everything
       minutes: 14
       text: >-
@@ -101,9 +100,9 @@ scratch:
     - section: Stir-fry
       minutes: 7
       text: >-
-        Heat {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Cook the
-        <main>, one layer at a time, for <doneness>. Move to a plate. Above 4 servings, split everything into
-        batches from this step on.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat
+        {1 1/2 tbsp vegetable-oil} in a wok or large nonstick skillet over medium-high heat. Cook the <main>,
+        one layer at a time, for <doneness>. Move to a plate.
     - minutes: 6
       text: >-
         Add {1 tbsp vegetable-oil}, the broccoli and the carrot and stir-fry over medium-high heat for 1

@@ -26,15 +26,15 @@ scratch:
     - section: Make the broth
       minutes: 28
       text: >-
-        Peel and devein {3 oz shrimp}. Put the shells in a pot with {4 1/2 cup chicken-broth},
-        {4 slice ginger} and the white parts of {3 scallion}. Cover and simmer over low heat for 20 minutes,
-        until fragrant, while you make the wontons.
+        Thinly slice the green tops of {3 scallion} and set them aside. Peel and devein {3 oz shrimp}. Put the
+        shells in a pot with {4 1/2 cup chicken-broth}, {4 slice ginger} and the scallion whites. Cover and
+        simmer over low heat for 20 minutes, until fragrant, while you make the wontons.
     - section: Fill the wontons
       minutes: 7
       text: >-
-        Chop the shrimp and thinly slice the scallion greens. Combine the shrimp and half the greens with
-        {4 oz ground-pork}, {2 tsp soy-sauce}, {2 tsp shaoxing-wine}, {1 tsp cornstarch}, {1/2 tsp sesame-oil}
-        and {1/8 tsp white-pepper}. Stir hard in one direction for 2 minutes, until sticky.
+        Chop the shrimp and combine them with half the scallion greens, {4 oz ground-pork}, {2 tsp soy-sauce},
+        {2 tsp shaoxing-wine}, {1 tsp cornstarch}, {1/2 tsp sesame-oil} and {1/8 tsp white-pepper}. Stir hard
+        in one direction for 2 minutes, until sticky.
     - minutes: 15
       text: >-
         Lay out {18 wonton-wrapper}, a few at a time, and put 2 level teaspoons of filling on each. Wet the

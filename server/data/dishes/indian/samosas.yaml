@@ -21,8 +21,8 @@ variants:
     keywords: [lamb, keema, meat]
     fragments:
       easyFilling: >-
-        Cook {10 oz ground-lamb} in a skillet over medium-high heat for 5–6 minutes, breaking it up finely, until
-        browned and 160°F. Spoon off the fat.
+        Cook {10 oz ground-lamb} in a skillet over medium-high heat for 5–6 minutes, breaking it up finely,
+        until browned and 160°F. Spoon off the fat.
       startMinutes: 12
       startFilling: >-
         Finely chop {1/2 onion}. Cook it with {12 oz ground-lamb} in a skillet over medium-high heat for 8
@@ -33,12 +33,13 @@ variants:
     impliedWords: [keema]
     fragments:
       easyFilling: >-
-        Cook {10 oz ground-chicken} in {1 tbsp vegetable-oil} in a skillet over medium-high heat for 5–6 minutes,
-        breaking it up finely, until dry and 165°F.
+        Cook {10 oz ground-chicken} in {1 tbsp vegetable-oil} in a skillet over medium-high heat for 5–6
+        minutes, breaking it up finely, until dry and 165°F.
       startMinutes: 12
       startFilling: >-
-        Finely chop {1/2 onion}. Cook it with {12 oz ground-chicken} in {2 tsp vegetable-oil} in a skillet over
-        medium-high heat for 8 minutes, breaking the meat up finely, until dry and 165°F. Tip it into a bowl.
+        Finely chop {1/2 onion}. Cook it with {12 oz ground-chicken} in {2 tsp vegetable-oil} in a skillet
+        over medium-high heat for 8 minutes, breaking the meat up finely, until dry and 165°F. Tip it into a
+        bowl.
       filling: chicken
 
 easy:
@@ -49,13 +50,14 @@ easy:
       text: Heat the oven to 425°F and set {2 pie-crust} on the counter to soften. <easyFilling>
     - minutes: 13
       text: >-
-        Add {1/2 cup frozen-peas}, {1 tbsp ginger-garlic-paste}, {2 tsp curry-powder}, {1 tsp garam-masala} and
-        {1/4 tsp salt}. Cook over medium heat for 2 minutes, until fragrant. Squeeze in {1/4 lemon}, spread on a
-        plate and cool 10 minutes.
+        Add {1/2 cup frozen-peas}, {1 tbsp ginger-garlic-paste}, {2 tsp curry-powder}, {1 tsp garam-masala}
+        and {1/4 tsp salt}. Cook over medium heat for 2 minutes, until fragrant. Squeeze in {1/4 lemon},
+        spread on a plate and cool 10 minutes.
     - minutes: 10
       text: >-
-        Unroll the pastry and cut it into {8 ~wedge}, each a quarter of a round. Put ¼ cup of filling on one half
-        of each wedge. Wet the edges, fold the other half over to make a triangle and crimp it shut with a fork.
+        Unroll the pastry and cut it into {8 ~wedge}, each a quarter of a round. Put ¼ cup of filling on one
+        half of each wedge. Wet the edges, fold the other half over to make a triangle and crimp it shut with
+        a fork.
     - minutes: 23
       text: >-
         Set them on a parchment-lined sheet pan and brush with {1 tbsp vegetable-oil}. Bake at 425°F for 18–22
@@ -68,9 +70,9 @@ scratch:
     - section: Make the dough
       minutes: 38
       text: >-
-        Mix {1 1/2 cup flour}, {1/2 tsp ajwain} and {1/2 tsp salt}. Rub in {3 tbsp vegetable-oil} until a squeezed
-        handful holds together. Work in {6 tbsp water}, adding drops more only if needed, to make a stiff dough.
-        Knead 2 minutes, cover and rest 30 minutes while you make the filling.
+        Mix {1 1/2 cup flour}, {1/2 tsp ajwain} and {1/2 tsp salt}. Rub in {3 tbsp vegetable-oil} until a
+        squeezed handful holds together. Work in {6 tbsp water}, adding drops more only if needed, to make a
+        stiff dough. Knead 2 minutes, cover and rest 30 minutes while you make the filling.
     - section: Make the filling
       minutes: <startMinutes>
       text: <startFilling>
@@ -78,8 +80,8 @@ scratch:
       text: >-
         Mince {1 serrano}. Sizzle it with {1 tsp cumin-seeds} and {1 tbsp ginger|grated ginger} in
         {1 tbsp vegetable-oil} in a skillet over medium heat for 1 minute. Add the <filling>,
-        {1/2 cup frozen-peas}, {2 tsp ground-coriander}, {1 tsp garam-masala}, {1 tsp amchur} and {3/4 tsp salt}.
-        Cook 3 minutes, until dry and fragrant. Spread on a plate to cool completely.
+        {1/2 cup frozen-peas}, {2 tsp ground-coriander}, {1 tsp garam-masala}, {1 tsp amchur} and
+        {3/4 tsp salt}. Cook 3 minutes, until dry and fragrant. Spread on a plate to cool completely.
     - section: Make the tamarind chutney
       minutes: 8
       text: >-
@@ -88,15 +90,15 @@ scratch:
     - section: Shape and fry
       minutes: 8
       text: >-
-        Divide the dough into {4 ~ball}. Roll each into an oval about 9 by 6 inches and cut it in half crosswise.
-        Keep the pieces covered.
+        Divide the dough into {4 ~ball}. Roll each into an oval about 9 by 6 inches and cut it in half
+        crosswise. Keep the pieces covered.
     - minutes: 14
       text: >-
-        Wet the straight edge of a piece, bring its two corners together to make a cone and pinch the seam shut.
-        Pack about ¼ cup of filling into each cone, then wet the rim and press it firmly closed.
+        Wet the straight edge of a piece, bring its two corners together to make a cone and pinch the seam
+        shut. Pack about ¼ cup of filling into each cone, then wet the rim and press it firmly closed.
     - minutes: 30
       text: >-
-        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway; frying uses up only about
-        {1/4 cup vegetable-oil}. Heat it over medium heat to 325°F. Fry a few samosas at a time for 10–12 minutes,
-        turning, until golden and hard when tapped. Hotter oil leaves the pastry soft inside. Drain on a rack and
-        serve with the chutney.
+        Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts only the
+        {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium heat to 325°F on a thermometer.
+        Fry a few samosas at a time for 10–12 minutes, turning, until golden and hard when tapped. Hotter oil
+        leaves the pastry soft inside. Drain on a rack and serve with the chutney.

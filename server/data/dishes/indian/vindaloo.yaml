@@ -12,8 +12,8 @@ variants:
       easyCook: simmer 8–10 minutes, until it is 165°F inside
       prepareProtein: Cut {14 oz chicken-thighs} into 1½-inch pieces.
       finish: >-
-        Add the potatoes with the chicken, its marinade and {1 1/4 cup water}. Cover and simmer over medium-low
-        heat for 20 minutes, until the potatoes are tender and the chicken is at least 165°F.
+        Add the potatoes with the chicken, its marinade and {1 1/4 cup water}. Cover and simmer over
+        medium-low heat for 20 minutes, until the potatoes are tender and the chicken is at least 165°F.
   lamb:
     title: Lamb Vindaloo
     scratch: { totalMinutes: 135, activeMinutes: 45 }
@@ -34,8 +34,8 @@ variants:
       easyCook: simmer gently 6–7 minutes, until it is 145°F inside
       prepareProtein: Cut {14 oz pork-shoulder} into 1-inch chunks, keeping some fat.
       finish: >-
-        Add the potatoes to the pot, cover and simmer over medium-low heat for 20 minutes, until the potatoes are
-        tender and the pork breaks under a spoon (about 195°F).
+        Add the potatoes to the pot, cover and simmer over medium-low heat for 20 minutes, until the potatoes
+        are tender and the pork breaks under a spoon (about 195°F).
   shrimp:
     title: Shrimp Vindaloo
     fragments:
@@ -55,12 +55,13 @@ easy:
       text: Drain {8 oz canned-potatoes}, halve them and pat them dry. <easyPrepare>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a deep skillet over medium-high heat and cook the potatoes 4 minutes, until
-        golden. Stir in {2 tsp ginger-garlic-paste} and {1/4 tsp cayenne} for 30 seconds.
+        Heat {1 tbsp vegetable-oil} in a deep skillet (a wide pot above 4 servings) over medium-high heat and
+        cook the potatoes 4 minutes, until golden. Stir in {2 tsp ginger-garlic-paste} and {1/4 tsp cayenne}
+        for 30 seconds.
     - minutes: 12
       text: >-
-        Pour in {15 oz vindaloo-sauce} and {1/4 cup water}. When it bubbles, turn the heat to medium-low, add the
-        <protein>, cover and <easyCook>.
+        Pour in {15 oz vindaloo-sauce} and {1/4 cup water}. When it bubbles, turn the heat to medium-low, add
+        the <protein>, cover and <easyCook>.
     - minutes: 4
       text: >-
         Microwave {3 cup microwave-basmati-rice|ready-cooked basmati rice} for 90 seconds per pouch, until
@@ -74,27 +75,28 @@ scratch:
       minutes: 19
       text: >-
         Stem {4 dried-red-chile}. Toast them with {2 tsp coriander-seeds}, {1 tsp cumin-seeds},
-        {1/2 tsp mustard-seeds}, {1/2 tsp black-peppercorns} and {4 whole-cloves} in a dry, heavy pot over medium
-        heat for 2 minutes, until fragrant. Tip into a small blender, add {1/4 cup hot water} and soak 15 minutes.
+        {1/2 tsp mustard-seeds}, {1/2 tsp black-peppercorns} and {4 whole-cloves} in a dry, heavy pot over
+        medium heat for 2 minutes, until fragrant. Tip into a small blender, add {1/4 cup hot water} and soak
+        15 minutes.
     - minutes: 5
       text: >-
         Add {6 clove garlic}, {1/2 oz ginger|sliced ginger}, {3 tbsp apple-cider-vinegar},
-        {1 tbsp kashmiri-chili-powder}, {1/4 tsp ground-cinnamon}, {1/4 tsp turmeric} and {1 tsp salt}. Blend 2
-        minutes, until smooth.
+        {1 tbsp kashmiri-chili-powder}, {1/4 tsp ground-cinnamon}, {1/4 tsp turmeric} and {1 tsp salt}. Blend
+        2 minutes, until smooth. If the blades spin without catching, add a splash more water.
     - minutes: 5
       text: >-
         <prepareProtein> Rub with {2 tbsp ~of the paste} and refrigerate while you brown the onion.
     - section: Simmer the curry
       minutes: 19
       text: >-
-        Finely chop {1 onion}. Cook it in {3 tbsp vegetable-oil} in the pot over medium heat for 12 minutes, until
-        well browned. Add {2 tbsp tomato-paste}, {2 tsp brown-sugar} and the remaining spice paste and stir 3–4
-        minutes, until the oil separates.
+        Finely chop {1 onion}. Cook it in {3 tbsp vegetable-oil} in the pot over medium heat for 12 minutes,
+        until well browned. Add {2 tbsp tomato-paste}, {2 tsp brown-sugar} and the remaining spice paste and
+        stir 3–4 minutes, until the oil separates.
     - only: [lamb, pork]
       minutes: 55
       text: >-
-        Add the <protein> with its marinade and {1 3/4 cup water}. Cover and simmer over low heat for 50 minutes,
-        stirring now and then, until the meat is starting to soften. Add water if it begins to stick.
+        Add the <protein> with its marinade and {1 3/4 cup water}. Cover and simmer over low heat for 50
+        minutes, stirring now and then, until the meat is starting to soften. Add water if it begins to stick.
     - minutes: 25
       text: Peel {8 oz yukon-gold-potato} and cut into ¾-inch chunks. <finish>
     - section: Cook the rice and serve
@@ -105,5 +107,5 @@ scratch:
         minutes off the heat.
     - minutes: 2
       text: >-
-        Crush a few pieces of potato into the sauce if it is thin. It should taste hot and clearly sour. Top with
-        {2 tbsp cilantro|chopped cilantro} and serve with the rice.
+        Crush a few pieces of potato into the sauce if it is thin. It should taste hot and clearly sour. Top
+        with {2 tbsp cilantro|chopped cilantro} and serve with the rice.

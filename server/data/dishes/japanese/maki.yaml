@@ -5,15 +5,16 @@ servings: 2
 
 fragments:
   spread: >-
-    Cut {2 sheet nori} in half. Lay one piece shiny side down on a sushi mat or a sheet of parchment, long edge
-    toward you. With wet fingers, spread a scant ½ cup of rice per roll over it, leaving ¾ inch bare at the far
-    edge.
+    Cut {2 sheet nori} in half. Lay one piece shiny side down on a sushi mat or a sheet of parchment, long
+    edge toward you. With wet fingers, spread a scant ½ cup of rice per roll over it, leaving ¾ inch bare at
+    the far edge.
   roll: >-
-    Lay a finger-thick line of <filling> across the middle of the rice. Holding it in place, lift the mat until
-    the near edge of the rice meets the far edge. Press gently, then roll onto the seam. Repeat with the rest.
+    Lay a finger-thick line of <filling> across the middle of the rice. Holding it in place, lift the mat
+    until the near edge of the rice meets the far edge. Press gently, then roll onto the seam. Repeat with the
+    rest.
   slice: >-
-    Cut each roll into 6 pieces with a sharp, wet knife. Serve right away with {2 tbsp soy-sauce}, {1 tsp wasabi}
-    and {2 tbsp pickled-ginger}.
+    Cut each roll into 6 pieces with a sharp, wet knife. Serve right away with {2 tbsp soy-sauce},
+    {1 tsp wasabi} and {2 tbsp pickled-ginger}.
 
 variants:
   tuna:
@@ -44,8 +45,7 @@ variants:
     fragments:
       filling: cucumber
       prepareFilling: >-
-        Quarter {2 persian-cucumber} lengthwise, slice away the wet cores and toss the strips with
-        {1 tsp sesame-seeds}.
+        Quarter {2 persian-cucumber} lengthwise, slice away the wet cores and toss the strips with {1 tsp sesame-seeds}.
   salmon-avocado:
     title: Salmon Avocado Roll
     aliases: [Salmon Avocado Maki]
@@ -84,7 +84,8 @@ easy:
     - minutes: 12
       text: >-
         Microwave {2 cup microwave-sticky-rice|ready-cooked short-grain rice} for 90 seconds per tray, until
-        steaming. Fold in {2 tbsp seasoned-rice-vinegar}, spread it on a plate and cool 10 minutes.
+        steaming. Fold in {2 tbsp seasoned-rice-vinegar}, spread it on a plate and cool 10 minutes while you
+        prepare the filling.
     - minutes: 3
       text: <prepareFilling>
     - minutes: 3
@@ -101,16 +102,16 @@ scratch:
     - section: Make the sushi rice
       minutes: 18
       text: >-
-        Rinse {3/4 cup sushi-rice} until the water runs almost clear. Drain, then soak it in {1 cup water} in a
-        small saucepan for 15 minutes.
+        Rinse {3/4 cup sushi-rice} until the water runs almost clear. Drain, then soak it in {1 cup water} in
+        a small saucepan for 15 minutes.
     - minutes: 28
       text: >-
         Bring to a boil, cover and cook over low heat for 14 minutes, until the water is absorbed. Rest it 10
         minutes off the heat, still covered.
     - minutes: 17
       text: >-
-        Dissolve {2 tsp sugar} and {1/2 tsp salt} in {2 tbsp rice-vinegar}. Fold it into the hot rice in a wide
-        bowl. Cover with a damp towel and cool 15 minutes; hot rice makes nori shrivel.
+        Dissolve {2 tsp sugar} and {1/2 tsp salt} in {2 tbsp rice-vinegar}. Fold it into the hot rice in a
+        wide bowl. Cover with a damp towel and cool 15 minutes; hot rice makes nori shrivel.
     - section: Fill and roll
       minutes: 3
       text: <prepareFilling>

@@ -44,20 +44,20 @@ easy:
   steps:
     - minutes: 5
       text: >-
-        Cover {14 oz udon-noodles|precooked udon noodles} with boiling water for 2 minutes, tease them apart and
-        drain. <prepareProtein>
+        Cover {14 oz udon-noodles|precooked udon noodles} with boiling water for 2 minutes, tease them apart
+        and drain. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more than two servings,
-        make this dish in batches. Add the <protein> and <cookProtein>. Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Add the <protein> and <cookProtein>. Move to a plate.
     - minutes: 5
       text: >-
-        Add {10 oz frozen-stir-fry-vegetables} and cook over medium-high heat for 4–5 minutes, until hot, with no
-        water left in the pan.
+        Add {10 oz frozen-stir-fry-vegetables} and cook over medium-high heat for 4–5 minutes, until hot, with
+        no water left in the pan.
     - minutes: 3
       text: >-
-        Add the noodles, the <protein>, {3 tbsp teriyaki-sauce}, {1 tbsp soy-sauce} and {1 tbsp butter}. Toss 2
-        minutes, until the noodles are glazed. Top with <garnish>.
+        Add the noodles, the <protein>, {3 tbsp teriyaki-sauce}, {1 tbsp soy-sauce} and {1 tbsp butter}. Toss
+        2 minutes, until the noodles are glazed. Top with <garnish>.
 
 scratch:
   totalMinutes: 32
@@ -71,22 +71,22 @@ scratch:
     - section: Prepare the stir-fry
       minutes: 10
       text: >-
-        Cut {5 oz green-cabbage} into wide ribbons and {2 scallion} into short lengths. Thinly slice {1/2 onion},
-        {1 carrot} and the caps of {3 oz shiitake-mushrooms}. <prepareProtein>
+        Cut {5 oz green-cabbage} into wide ribbons and {2 scallion} into short lengths. Thinly slice
+        {1/2 onion}, {1 carrot} and the caps of {3 oz shiitake-mushrooms}. <prepareProtein>
     - minutes: 3
       text: >-
-        Boil {14 oz udon-noodles|fresh or frozen udon noodles} for 1 minute, just until the strands come apart.
-        Rinse and drain well.
+        Boil {14 oz udon-noodles|fresh or frozen udon noodles} for 1 minute, just until the strands come
+        apart. Rinse and drain well.
     - section: Fry the noodles
       minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large skillet over medium-high heat. Add the <protein> and
-        <cookProtein>. Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large skillet over medium-high heat. Add the <protein> and <cookProtein>. Move to a plate.
     - minutes: 5
       text: >-
-        Add {1 tbsp vegetable-oil} with the onion, carrot and mushrooms and stir-fry over high heat for 2 minutes.
-        Add the cabbage and cook 2 minutes, until its edges brown.
+        Add {1 tbsp vegetable-oil} with the onion, carrot and mushrooms and stir-fry over high heat for 2
+        minutes. Add the cabbage and cook 2 minutes, until its edges brown.
     - minutes: 4
       text: >-
-        Add the noodles, <protein>, scallions and sauce, in batches if the pan is crowded. Toss over high heat for
-        2 minutes, until the noodles are evenly brown and the pan is dry. Top with <garnish>.
+        Add the noodles, <protein>, scallions and sauce. Toss over high heat for 2 minutes, until the noodles
+        are evenly brown and the pan is dry. Top with <garnish>.

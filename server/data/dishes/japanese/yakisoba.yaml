@@ -53,12 +53,12 @@ easy:
         Loosen {12 oz yakisoba-noodles} in a colander under hot water and shake them dry. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more than two servings,
-        make this dish in batches. Add the <protein> and <cookProtein>. Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Add the <protein> and <cookProtein>. Move to a plate.
     - minutes: 4
       text: >-
-        Add {1 tbsp vegetable-oil}, the noodles and {3 cup coleslaw-mix}. Stir-fry over medium-high heat for 3–4
-        minutes, until the slaw wilts and the noodles brown in spots.
+        Add {1 tbsp vegetable-oil}, the noodles and {3 cup coleslaw-mix}. Stir-fry over medium-high heat for
+        3–4 minutes, until the slaw wilts and the noodles brown in spots.
     - minutes: 2
       text: >-
         Return the <protein>, add {1/3 cup yakisoba-sauce} and toss 1 minute, until glossy. Top with
@@ -71,8 +71,7 @@ scratch:
     - section: Make the sauce
       minutes: 3
       text: >-
-        Whisk <sauceBase>, {1 1/2 tbsp ketchup}, {2 tsp sugar} and {1/4 tsp black-pepper} until the sugar
-        dissolves.
+        Whisk <sauceBase>, {1 1/2 tbsp ketchup}, {2 tsp sugar} and {1/4 tsp black-pepper} until the sugar dissolves.
     - section: Prepare the stir-fry
       minutes: 10
       text: >-
@@ -81,17 +80,18 @@ scratch:
     - section: Fry the noodles
       minutes: 6
       text: >-
-        Loosen {12 oz yakisoba-noodles} under hot water and shake them dry. Heat {1 tbsp vegetable-oil} in a large
-        nonstick skillet over medium-high heat. Spread the noodles in it, in batches if needed, and cook 2 minutes
-        per side, until crisp in places. Slide them onto a large plate.
+        Loosen {12 oz yakisoba-noodles} under hot water and shake them dry. Above 2 servings, divide all the
+        ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in a large nonstick skillet over
+        medium-high heat. Spread the noodles in it and cook 2 minutes per side, until crisp in places. Slide
+        them onto a large plate.
     - minutes: 6
       text: >-
-        Heat {2 tsp vegetable-oil} in the skillet over medium-high heat. Add the <protein> and <cookProtein>. Add
-        to the plate.
+        Heat {2 tsp vegetable-oil} in the skillet over medium-high heat. Add the <protein> and <cookProtein>.
+        Add to the plate.
     - minutes: 4
       text: >-
-        Add {1 tsp vegetable-oil}, the onion and the carrot and stir-fry over medium-high heat for 2 minutes. Add
-        the cabbage and cook 2 minutes, until wilted but still crunchy.
+        Add {1 tsp vegetable-oil}, the onion and the carrot and stir-fry over medium-high heat for 2 minutes.
+        Add the cabbage and cook 2 minutes, until wilted but still crunchy.
     - minutes: 3
       text: >-
         Return everything to the pan, pour in the sauce and toss 1–2 minutes, until it is absorbed and smells

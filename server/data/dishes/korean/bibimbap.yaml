@@ -39,10 +39,10 @@ easy:
   steps:
     - minutes: 7
       text: >-
-        Heat {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat. Stir-fry
-        {1 cup matchstick-carrots} for 2 minutes, until pliable, and move to a plate. Cook {5 oz spinach} for
-        1–2 minutes, until wilted, and set it beside them. Season both with {2 tsp sesame-oil} and
-        {1/4 tsp salt}.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Stir-fry {1 cup matchstick-carrots} for 2 minutes,
+        until pliable, and move to a plate. Cook {5 oz spinach} for 1–2 minutes, until wilted, and set it
+        beside them. Season both with {2 tsp sesame-oil} and {1/4 tsp salt}.
     - minutes: 7
       text: >-
         Heat {1 tsp vegetable-oil} in the skillet over medium-high heat. <easyTopping> Stir in
@@ -73,8 +73,7 @@ scratch:
     - section: Mix the sauce
       minutes: 3
       text: >-
-        Stir {3 tbsp gochujang}, {1 tbsp water}, {2 tsp sugar}, {2 tsp sesame-oil} and {1 tsp rice-vinegar}
-        until smooth.
+        Stir {3 tbsp gochujang}, {1 tbsp water}, {2 tsp sugar}, {2 tsp sesame-oil} and {1 tsp rice-vinegar} until smooth.
     - section: Cook the vegetables
       minutes: 13
       text: >-
@@ -84,8 +83,9 @@ scratch:
     - minutes: 12
       text: >-
         Cut {1 carrot} and {1/2 zucchini} into matchsticks and slice the caps of {3 oz shiitake-mushrooms}.
-        Set a large nonstick skillet over medium-high heat. Sharing {1 tbsp vegetable-oil} and {1/4 tsp salt}
-        among them, stir-fry each vegetable separately for 2 minutes, until just tender.
+        Above 4 servings, divide all the ingredients into batches from here on. Set a large nonstick skillet
+        over medium-high heat. Sharing {1 tbsp vegetable-oil} and {1/4 tsp salt} among them, stir-fry each
+        vegetable separately for 2 minutes, until just tender.
     - section: Finish the bowls
       minutes: 6
       text: >-

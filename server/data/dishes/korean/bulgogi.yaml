@@ -41,8 +41,7 @@ variants:
       seasoning: '{2 tbsp gochujang}, {1 tbsp gochugaru}, {1 1/2 tbsp soy-sauce}, {1 tbsp brown-sugar}'
       easyProtein: Slice {12 oz pork-tenderloin} as thinly as you can and put it in a bowl.
       prepareProtein: >-
-        Freeze {12 oz pork-shoulder} for 25 minutes, until firm, then cut it into bite-size slices ⅛ inch
-        thick.
+        Freeze {12 oz pork-shoulder} for 25 minutes, until firm, then cut it into bite-size slices ⅛ inch thick.
       prepareMinutes: 30
       doneness: 5–6 minutes, until sticky, lightly charred and at least 145°F
 
@@ -52,8 +51,7 @@ easy:
   steps:
     - minutes: 16
       text: >-
-        Thinly slice {1/2 onion} and {2 scallion}. <easyProtein> Mix in <easySauce> and the onion, and leave
-        10 minutes.
+        Thinly slice {1/2 onion} and {2 scallion}. <easyProtein> Mix in <easySauce> and the onion, and leave 10 minutes.
     - minutes: 9
       text: >-
         Heat {1 tbsp vegetable-oil} in a large skillet over medium-high heat. Lift the <protein> and onion out
@@ -69,7 +67,7 @@ scratch:
   steps:
     - section: Slice and marinate
       minutes: <prepareMinutes>
-      text: <prepareProtein>
+      text: <prepareProtein> Wash your hands, the knife and the board.
     - minutes: 7
       text: >-
         For the marinade, peel {1/4 asian-pear} and finely grate it into a large bowl with {3 clove garlic}

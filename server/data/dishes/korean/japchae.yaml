@@ -39,9 +39,9 @@ easy:
         and chewy. Drain, rinse and snip them a few times with scissors.
     - minutes: 9
       text: >-
-        Meanwhile, slice {4 oz cremini-mushrooms} and {1/2 onion}. Heat {1 tbsp vegetable-oil} in a large
-        nonstick skillet over medium-high heat and stir-fry them with <easyMain> for <doneness>. Above 4
-        servings, split everything into batches from this step on.
+        Meanwhile, slice {4 oz cremini-mushrooms} and {1/2 onion}. Above 2 servings, divide all the
+        ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in a large nonstick skillet over
+        medium-high heat and stir-fry them with <easyMain> for <doneness>.
     - minutes: 3
       text: >-
         Add {3/4 cup matchstick-carrots} and {3 oz spinach} and toss over medium-high heat for 2 minutes,
@@ -75,10 +75,10 @@ scratch:
         rinse and snip them into 8-inch lengths.
     - minutes: 9
       text: >-
-        Heat {2 tsp vegetable-oil} in a large nonstick skillet over medium-high heat. Stir-fry the onion,
-        carrot and bell pepper for 3 minutes, until just tender, and add them to the bowl. Add
-        {2 tsp vegetable-oil} and stir-fry the <main> and mushrooms for <doneness>. Add them too. Above 4
-        servings, split everything into batches from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {2 tsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Stir-fry the onion, carrot and bell pepper for 3
+        minutes, until just tender, and add them to the bowl. Add {2 tsp vegetable-oil} and stir-fry the
+        <main> and mushrooms for <doneness>. Add them too.
     - section: Toss
       minutes: 5
       text: >-

@@ -10,9 +10,9 @@ easy:
   steps:
     - minutes: 6
       text: >-
-        Snip {1 cup kimchi} and {4 slice precooked-bacon} into small pieces with scissors. Melt
-        {1 tbsp butter} in a large nonstick skillet over medium-high heat and fry them 3–4 minutes, until the
-        kimchi browns at the edges. Above 4 servings, split everything into batches from this step on.
+        Snip {1 cup kimchi} and {4 slice precooked-bacon} into small pieces with scissors. Above 2 servings,
+        divide all the ingredients into batches from here on. Melt {1 tbsp butter} in a large nonstick skillet
+        over medium-high heat and fry them 3–4 minutes, until the kimchi browns at the edges.
     - minutes: 5
       text: >-
         Add {3 cup microwave-sticky-rice}, unheated, with {2 tbsp gochujang-sauce} and
@@ -20,11 +20,11 @@ easy:
         until evenly red and hot. Stir in {2 tsp sesame-oil}, divide among bowls and wipe out the skillet.
     - minutes: 4
       text: >-
-        Fry {2 egg} in {2 tsp vegetable-oil} over medium heat for 3 minutes, until the whites are set. Put one
-        on each bowl and sprinkle with {2 tsp furikake}.
+        Fry {2 egg}, without crowding, in {2 tsp vegetable-oil} over medium heat for 3 minutes, until the
+        whites are set. Put one on each bowl and sprinkle with {2 tsp furikake}.
 
 scratch:
-  totalMinutes: 65
+  totalMinutes: 70
   activeMinutes: 28
   steps:
     - section: Cook and cool the rice
@@ -37,14 +37,14 @@ scratch:
     - section: Fry the kimchi
       minutes: 7
       text: >-
-        Squeeze {1 1/4 cup kimchi}, the sourer the better, over a bowl and chop it. Mix {3 tbsp ~of its juice}
-        with {1 tbsp gochujang}, {1 tsp soy-sauce} and {1 tsp sugar}. Dice {1/2 onion}, slice {2 scallion} and
-        cut {4 slice bacon} into ½-inch pieces.
+        Meanwhile, squeeze {1 1/4 cup kimchi}, the sourer the better, over a bowl and chop it. Mix
+        {3 tbsp ~of its juice} with {1 tbsp gochujang}, {1 tsp soy-sauce} and {1 tsp sugar}. Dice {1/2 onion},
+        slice {2 scallion} and cut {4 slice bacon} into ½-inch pieces.
     - minutes: 9
       text: >-
-        Cook the bacon in a large nonstick skillet over medium heat for 4–5 minutes, until nearly crisp. Add
-        the onion and kimchi and fry in the fat for 4 minutes, until the kimchi darkens. Above 4 servings,
-        split everything into batches from this step on.
+        Above 2 servings, divide all the ingredients into batches from here on. Cook the bacon in a large
+        nonstick skillet over medium heat for 4–5 minutes, until nearly crisp. Add the onion and kimchi and
+        fry in the fat for 4 minutes, until the kimchi darkens.
     - minutes: 6
       text: >-
         Add the rice and the gochujang mixture and stir-fry over medium-high heat for 3 minutes, until evenly
@@ -53,6 +53,6 @@ scratch:
     - section: Top and serve
       minutes: 5
       text: >-
-        In another skillet, fry {2 egg} in {2 tsp vegetable-oil} over medium heat for 3 minutes, until the
-        whites are set. Serve on the rice with the scallions, {1 sheet nori}, crumbled, and
+        In another skillet, fry {2 egg}, without crowding, in {2 tsp vegetable-oil} over medium heat for 3
+        minutes, until the whites are set. Serve on the rice with the scallions, {1 sheet nori}, crumbled, and
         {1 tsp sesame-seeds}.

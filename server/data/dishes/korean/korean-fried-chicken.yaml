@@ -13,8 +13,7 @@ variants:
       easyGlaze: '{1/4 cup gochujang-sauce}, {1 1/2 tbsp honey} and {1 tbsp ketchup}'
       garlic: '{3 clove garlic}'
       glaze: >-
-        {2 tbsp gochujang}, {2 tbsp ketchup}, {3 tbsp honey}, {1 tbsp soy-sauce}, {2 tsp rice-vinegar} and
-        {1 tbsp water}
+        {2 tbsp gochujang}, {2 tbsp ketchup}, {3 tbsp honey}, {1 tbsp soy-sauce}, {2 tsp rice-vinegar} and {1 tbsp water}
   soy-garlic:
     title: Soy Garlic Korean Fried Chicken
     aliases: [Soy Garlic Wings, Soy Garlic Fried Chicken]
@@ -41,7 +40,7 @@ easy:
         {1/2 cup pickled-daikon-and-carrot}.
 
 scratch:
-  totalMinutes: 80
+  totalMinutes: 85
   activeMinutes: 55
   steps:
     - section: Season the chicken
@@ -63,16 +62,16 @@ scratch:
       minutes: 10
       text: >-
         Mix {1/2 cup potato-starch} with {1/2 tsp baking-powder}, press the wings into it and shake off the
-        excess. Pour about {3 cup vegetable-oil} into a deep, heavy pot, using more or less so that it is 1½
-        inches deep and the pot is at most half full. Heat it to 330°F over medium-high heat.
+        excess. Pour oil 1½ inches deep into a heavy pot, filling it no more than halfway (the list counts
+        only the {1/4 cup vegetable-oil} that frying absorbs). Heat the oil over medium-high heat to 330°F on
+        a thermometer.
     - minutes: 20
       text: >-
         Fry at 330°F in uncrowded batches for 8–9 minutes, until pale gold and 165°F at the bone. Rest them on
         a rack for at least 5 minutes.
     - minutes: 12
       text: >-
-        Raise the oil to 375°F. Fry each batch again for 3–4 minutes, until deep gold and the crust sounds
-        hard when tapped.
+        Raise the oil to 375°F. Fry each batch again for 3–4 minutes, until deep gold and the crust sounds hard when tapped.
     - section: Glaze and serve
       minutes: 4
       text: >-

@@ -29,11 +29,19 @@ variants:
       cookProtein: sear 1–2 minutes per side, until browned and 145°F inside
   tofu:
     title: Tofu Basil Fried Rice
-    keywords: [tofu, vegetarian]
+    keywords: [tofu, tofu and vegetable]
     fragments:
       protein: tofu
       prepareProtein: Press {8 oz extra-firm-tofu} dry and cut it into ½-inch cubes.
       cookProtein: cook 5–6 minutes, turning now and then, until golden
+      savorySauces: '{2 tbsp soy-sauce}, {2 tsp hoisin-sauce}'
+      easySauce: '{2 tbsp soy-sauce}, {1 tbsp sweet-soy-sauce}'
+  vegetable:
+    title: Vegetable Basil Fried Rice
+    fragments:
+      protein: broccoli and mushrooms
+      prepareProtein: Cut {5 oz broccoli} into tiny florets and slice {4 oz mushrooms}.
+      cookProtein: stir-fry 4–5 minutes, until just tender and the pan is dry
       savorySauces: '{2 tbsp soy-sauce}, {2 tsp hoisin-sauce}'
       easySauce: '{2 tbsp soy-sauce}, {1 tbsp sweet-soy-sauce}'
 
@@ -45,17 +53,17 @@ easy:
       text: Cut {1 red-bell-pepper} into short strips. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more than two servings,
-        make this dish in batches. Add the <protein> and <cookProtein>. Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. Add the <protein> and <cookProtein>. Move to a plate.
     - minutes: 3
       text: >-
-        Add {1 tbsp vegetable-oil} and the bell pepper and stir-fry over medium-high heat for 2 minutes. Push it
-        aside, crack in {2 egg} and scramble until just set.
+        Add {1 tbsp vegetable-oil} and the bell pepper and stir-fry over medium-high heat for 2 minutes. Push
+        it aside, crack in {2 egg} and scramble until just set.
     - minutes: 6
       text: >-
         Crumble in {3 cup microwave-jasmine-rice|ready-cooked jasmine rice}, unheated, and stir-fry over
-        medium-high heat for 3 minutes, until hot. Add <easySauce>, {2 tsp chili-garlic-sauce}, the <protein> and
-        {1 cup thai-basil|Thai basil leaves} and toss 1 minute, until the leaves wilt.
+        medium-high heat for 3 minutes, until hot. Add <easySauce>, {2 tsp chili-garlic-sauce}, the <protein>
+        and {1 cup thai-basil|Thai basil leaves} and toss 1 minute, until the leaves wilt.
 
 scratch:
   totalMinutes: 70
@@ -72,24 +80,23 @@ scratch:
     - section: Make the sauce and chile paste
       minutes: 5
       text: >-
-        Meanwhile, stir together <savorySauces>, {1 tsp dark-soy-sauce} and {1 1/2 tsp sugar}. Separately, pound
-        {5 clove garlic} and {3 thai-chile} to a rough paste, or mince them together.
+        Meanwhile, stir together <savorySauces>, {1 tsp dark-soy-sauce} and {1 1/2 tsp sugar}. Separately,
+        pound {5 clove garlic} and {3 thai-chile} to a rough paste, or mince them together. Use fewer chiles
+        for less heat, and wash your hands afterward.
     - section: Fry the rice
       minutes: 7
       text: >-
-        Slice {1/2 onion} and {1 red-bell-pepper} and pick {1 1/2 cup thai-basil|Thai basil leaves}.
-        <prepareProtein>
+        Slice {1/2 onion} and {1 red-bell-pepper} and pick {1 1/2 cup thai-basil|Thai basil leaves}. <prepareProtein>
     - minutes: 7
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Add the <protein> and <cookProtein>.
-        Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large skillet over high heat. Add the <protein> and <cookProtein>. Move to a plate.
     - minutes: 3
       text: >-
-        Add {2 tbsp vegetable-oil}, the onion, the bell pepper and the pounded garlic and chiles. Stir-fry over
-        medium-high heat for 1–2 minutes, until the garlic is pale gold. Push aside, crack in {2 egg} and scramble
-        until barely set.
+        Add {2 tbsp vegetable-oil}, the onion, the bell pepper and the pounded garlic and chiles. Stir-fry
+        over medium-high heat for 1–2 minutes, until the garlic is pale gold. Push aside, crack in {2 egg} and
+        scramble until barely set.
     - minutes: 5
       text: >-
-        Add the rice and sauce, in batches if the pan is more than half full. Stir-fry over high heat for 3
-        minutes, pressing out lumps, until evenly brown and starting to crackle. Toss in the <protein> and basil
-        until the leaves wilt.
+        Add the rice and sauce. Stir-fry over high heat for 3 minutes, pressing out lumps, until evenly brown
+        and starting to crackle. Toss in the <protein> and basil until the leaves wilt.

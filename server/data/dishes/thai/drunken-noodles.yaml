@@ -63,17 +63,18 @@ easy:
         still chewy. Drain and rinse. Start the next step while the water heats.
     - minutes: 9
       text: >-
-        <prepareProtein> Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more
-        than two servings, make this dish in batches. Add the <protein> and <cookProtein>. Move to a plate.
+        <prepareProtein> Above 2 servings, divide all the ingredients into batches from here on. Heat
+        {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Add the <protein> and
+        <cookProtein>. Move to a plate.
     - minutes: 5
       text: >-
-        Add {1 tbsp vegetable-oil} and {7 oz frozen-peppers-and-onions} to the skillet. Cook over medium-high heat
-        for 4–5 minutes, until their water has cooked away.
+        Add {1 tbsp vegetable-oil} and {7 oz frozen-peppers-and-onions} to the skillet. Cook over medium-high
+        heat for 4–5 minutes, until their water has cooked away.
     - minutes: 4
       text: >-
-        Add the noodles, the <protein>, <easySauce> and {2 tsp chili-garlic-sauce}. Toss over medium-high heat for
-        2 minutes, until the noodles have soaked up the sauce. Fold in {1 cup thai-basil|Thai basil leaves} and
-        serve.
+        Add the noodles, the <protein>, <easySauce> and {2 tsp chili-garlic-sauce}. Toss over medium-high heat
+        for 2 minutes, until the noodles have soaked up the sauce. Fold in
+        {1 cup thai-basil|Thai basil leaves} and serve.
 
 scratch:
   totalMinutes: 45
@@ -82,16 +83,15 @@ scratch:
     - section: Soak the noodles
       minutes: 25
       text: >-
-        Cover {7 oz wide-rice-noodles} with hot tap water and soak 25 minutes, until limp, while you prepare
-        everything else.
+        Cover {7 oz wide-rice-noodles} with hot tap water and soak 25 minutes, until limp, while you prepare everything else.
     - section: Make the sauce and chile paste
       minutes: 3
       text: >-
         Stir together <savorySauces>, {2 tsp dark-soy-sauce}, {2 tsp brown-sugar} and {2 tbsp water}.
     - minutes: 4
       text: >-
-        Pound {5 clove garlic} and {3 thai-chile} to a rough paste in a mortar, or mince them together. This is
-        medium-hot; use fewer chiles for less heat, and wash your hands afterward.
+        Pound {5 clove garlic} and {3 thai-chile} to a rough paste in a mortar, or mince them together. This
+        is medium-hot; use fewer chiles for less heat, and wash your hands afterward.
     - section: Stir-fry
       minutes: 9
       text: >-
@@ -99,18 +99,19 @@ scratch:
         {1 1/2 cup thai-basil|Thai basil leaves}. <prepareProtein>
     - minutes: 5
       text: >-
-        Boil the soaked noodles in a large pot of water for 1–2 minutes, until soft but still chewy. Drain well
-        and toss with {1 tsp vegetable-oil}.
+        Boil the soaked noodles in a large pot of water for 1–2 minutes, until soft but still chewy. Drain
+        well and toss with {1 tsp vegetable-oil}.
     - minutes: 7
       text: >-
-        Turn on the exhaust fan. Heat {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Add the
-        <protein> in one layer and <cookProtein>. Move to a plate.
+        Turn on the exhaust fan. Above 2 servings, divide all the ingredients into batches from here on. Heat
+        {1 tbsp vegetable-oil} in a wok or large skillet over high heat. Add the <protein> in one layer and
+        <cookProtein>. Move to a plate.
     - minutes: 3
       text: >-
-        Add {1 1/2 tbsp vegetable-oil} and the pounded garlic and chiles and stir 20 seconds. Add the onion and
-        bell pepper and stir-fry over high heat for 2 minutes, until blistered but still crisp.
+        Add {1 1/2 tbsp vegetable-oil}, the onion and the bell pepper and stir-fry over high heat for 2
+        minutes, until blistered but still crisp. Add the pounded garlic and chiles and stir 20 seconds, until
+        fragrant.
     - minutes: 4
       text: >-
-        Return the <protein> with the noodles, sauce and tomato, in batches if the pan is more than half full.
-        Toss over high heat for 2 minutes, until the sauce is absorbed, then leave 30 seconds to char. Off the
-        heat, fold in the basil until it wilts.
+        Return the <protein> with the noodles, sauce and tomato. Toss over high heat for 2 minutes, until the
+        sauce is absorbed, then leave 30 seconds to char. Off the heat, fold in the basil until it wilts.

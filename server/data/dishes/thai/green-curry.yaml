@@ -67,18 +67,18 @@ easy:
         Cut {1 red-bell-pepper} into strips. Drain and rinse {4 oz bamboo-shoots}. <prepareProtein>
     - minutes: 4
       text: >-
-        Put {1/3 cup coconut-milk}, from the thick top of the can, in a wide saucepan with
-        {3 tbsp green-curry-paste}. Cook over medium heat for 2–3 minutes, stirring, until thick, shiny and very
-        fragrant. <jarNote>
+        Put {1/3 cup coconut-milk}, from the thick top of the can, in a wide saucepan (a large pot above 4
+        servings) with {3 tbsp green-curry-paste}. Cook over medium heat for 2–3 minutes, stirring, until
+        thick, shiny and very fragrant. <jarNote>
     - minutes: 11
       text: >-
-        Stir in {1 1/3 cup coconut-milk}, {1/2 cup water}, <easySeasoning> and {2 tsp brown-sugar}. Add the bell
-        pepper and bamboo shoots and simmer over medium heat for 3 minutes. <cookProtein>
+        Stir in {1 1/3 cup coconut-milk}, {1/2 cup water}, <easySeasoning> and {2 tsp brown-sugar}. Add the
+        bell pepper and bamboo shoots and simmer over medium heat for 3 minutes. <cookProtein>
     - minutes: 3
       text: >-
         Microwave {3 cup microwave-jasmine-rice|ready-cooked jasmine rice} for 90 seconds per pouch, until
-        steaming. Take the curry off the heat, stir in {1/2 cup thai-basil|Thai basil leaves} and serve it with
-        the rice.
+        steaming. Take the curry off the heat, stir in {1/2 cup thai-basil|Thai basil leaves} and serve it
+        with the rice.
 
 scratch:
   totalMinutes: 55
@@ -87,8 +87,9 @@ scratch:
     - section: Make the green curry paste
       minutes: 5
       text: >-
-        Toast {2 tsp coriander-seeds} and {1/2 tsp cumin-seeds} in a dry, wide saucepan over medium heat for 2
-        minutes, until fragrant. Crush them to a powder in a mortar or under a heavy pan.
+        Toast {2 tsp coriander-seeds} and {1/2 tsp cumin-seeds} in a dry, wide saucepan (a large pot above 4
+        servings) over medium heat for 2 minutes, until fragrant. Crush them to a powder in a mortar or under
+        a heavy pan.
     - minutes: 9
       text: >-
         Peel the tough layers from {2 stalk lemongrass} and slice the pale bottom 4 inches paper-thin. Chop
@@ -99,12 +100,12 @@ scratch:
         Put everything you chopped in a small blender with the crushed spices,
         {1/2 cup cilantro|chopped cilantro with its stems}, {1/4 cup thai-basil|Thai basil leaves}, the grated
         zest of {1 lime}, <pasteSeasoning> and {1/4 cup water}. Blend 2 minutes, scraping down often, until
-        smooth.
+        smooth. If the blades spin without catching, add a splash more water.
     - section: Cook the rice
       minutes: 25
       text: >-
-        Rinse {1 cup jasmine-rice} and bring it to a boil in another saucepan with {1 1/3 cup water}. Cover and
-        cook over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        Rinse {1 cup jasmine-rice} and bring it to a boil in another saucepan with {1 1/3 cup water}. Cover
+        and cook over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
     - section: Cook the curry
       minutes: 7
       text: >-
@@ -113,16 +114,16 @@ scratch:
     - minutes: 7
       text: >-
         Put {1/3 cup coconut-milk}, from the thick top of the can, in the wide saucepan with
-        {1 tbsp vegetable-oil} and all of the paste. Cook over medium heat for 5–6 minutes, stirring, until the
-        paste is thick and oil beads at its edges.
+        {1 tbsp vegetable-oil} and all of the paste. Cook over medium heat for 5–6 minutes, stirring, until
+        the paste is thick and oil beads at its edges.
     - minutes: 8
       text: >-
-        Stir in {1 1/3 cup coconut-milk}, <broth>, <seasoning> and {1 tbsp palm-sugar|chopped palm sugar}. Tear in
-        {4 makrut-lime-leaves}. Add the eggplant and bamboo shoots and simmer over medium heat for 5–6 minutes,
-        until the eggplant is almost soft.
+        Stir in {1 1/3 cup coconut-milk}, <broth>, <seasoning> and {1 tbsp palm-sugar|chopped palm sugar}.
+        Tear in {4 makrut-lime-leaves}. Add the eggplant and bamboo shoots and simmer over medium heat for 5–6
+        minutes, until the eggplant is almost soft.
     - minutes: 7
       text: Add the bell pepper. <cookProtein> Keep the bubbles gentle, or the sauce turns grainy.
     - minutes: 2
       text: >-
-        Take the pan off the heat and stir in {1/2 cup thai-basil|Thai basil leaves}. Fluff the rice and serve it
-        alongside. The lime leaves are for fragrance, not for eating.
+        Take the pan off the heat and stir in {1/2 cup thai-basil|Thai basil leaves}. Fluff the rice and serve
+        it alongside. The lime leaves are for fragrance, not for eating.

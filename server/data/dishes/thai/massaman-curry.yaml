@@ -20,8 +20,8 @@ variants:
       easyCook: Add the chicken and simmer 7–8 minutes, until it is 165°F inside.
       braiseMinutes: 12
       braise: >-
-        Cut {12 oz chicken-thighs} into 2-inch pieces and add them. Cover and simmer over low heat for 10 minutes,
-        until they reach 165°F.
+        Cut {12 oz chicken-thighs} into 2-inch pieces and add them. Cover and simmer over low heat for 10
+        minutes, until they reach 165°F.
   beef:
     title: Beef Massaman Curry
     keywords: [beef, neua]
@@ -32,9 +32,9 @@ variants:
       braisingWater: '{1 1/2 cup water}'
       braiseMinutes: 95
       braise: >-
-        Cut {14 oz chuck-roast} into 1-inch chunks and add them. Cover and simmer over low heat for 90 minutes,
-        until a fork slides in easily (about 195°F). Stir now and then, adding water to keep the beef just
-        covered.
+        Cut {14 oz chuck-roast} into 1-inch chunks and add them. Cover and simmer over low heat for 90
+        minutes, until a fork slides in easily (about 195°F). Stir now and then, adding water to keep the beef
+        just covered.
   tofu:
     title: Tofu Massaman Curry
     keywords: [tofu, tofu and vegetable]
@@ -58,12 +58,13 @@ easy:
       text: Cut {1/2 onion} into thin wedges. Drain, rinse and halve {15 oz canned-potatoes}. <easyPrepare>
     - minutes: 5
       text: >-
-        Heat {1 tbsp vegetable-oil} in a saucepan over medium heat. Cook the onion 3 minutes, until it starts to
-        soften. Add {3 tbsp massaman-curry-paste} and stir 1 minute, until fragrant. <jarNote>
+        Heat {1 tbsp vegetable-oil} in a saucepan (a wide pot above 4 servings) over medium heat. Cook the
+        onion 3 minutes, until it starts to soften. Add {3 tbsp massaman-curry-paste} and stir 1 minute, until
+        fragrant. <jarNote>
     - minutes: 15
       text: >-
-        Stir in {1 2/3 cup coconut-milk}, {1/4 cup water}, {1 1/2 tbsp brown-sugar}, <easySeasoning>, the potatoes
-        and {1/4 cup peanuts}. Simmer over medium heat for 6 minutes. <easyCook>
+        Stir in {1 2/3 cup coconut-milk}, {1/4 cup water}, {1 1/2 tbsp brown-sugar}, <easySeasoning>, the
+        potatoes and {1/4 cup peanuts}. Simmer over medium heat for 6 minutes. <easyCook>
     - minutes: 3
       text: >-
         Microwave {3 cup microwave-jasmine-rice|ready-cooked jasmine rice} for 90 seconds per pouch, until
@@ -76,22 +77,23 @@ scratch:
     - section: Make the massaman paste
       minutes: 20
       text: >-
-        Stem, seed and tear up {3 guajillo-chile}. Soak in boiling water for 20 minutes, until soft. Meanwhile,
-        thinly slice {2 shallot}, {4 clove garlic}, {1/2 oz galangal} and the pale core of {1 stalk lemongrass}.
+        Stem, seed and tear up {3 guajillo-chile}. Cover with boiling water and soak 20 minutes, until soft.
+        Meanwhile, thinly slice {2 shallot}, {4 clove garlic}, {1/2 oz galangal} and the pale core of
+        {1 stalk lemongrass}.
     - minutes: 7
       text: >-
-        Toast the sliced aromatics in a dry, heavy pot over medium heat for 5–6 minutes, stirring, until browned
-        in spots. Off the heat, stir in {2 tsp ground-coriander}, {1 tsp ground-cumin}, {1/8 tsp ground-cloves}
-        and {1/8 tsp nutmeg}.
+        Toast the sliced aromatics in a dry, heavy pot over medium heat for 5–6 minutes, stirring, until
+        browned in spots. Off the heat, stir in {2 tsp ground-coriander}, {1 tsp ground-cumin},
+        {1/8 tsp ground-cloves} and {1/8 tsp nutmeg}.
     - minutes: 4
       text: >-
-        Scrape it all into a small blender. Add the drained chiles, <pasteSeasoning> and {1/3 cup water} and blend
-        2–3 minutes, until smooth.
+        Scrape it all into a small blender. Add the drained chiles, <pasteSeasoning> and {1/3 cup water} and
+        blend 2–3 minutes, until smooth. If the blades spin without catching, add a splash more water.
     - section: Simmer the curry
       minutes: 9
       text: >-
-        Put {1 tbsp vegetable-oil}, {1/3 cup coconut-milk}, {1 cinnamon-stick}, {4 cardamom-pod} and the paste in
-        the pot. Cook over medium heat for 5 minutes, stirring, until the oil separates. Stir in
+        Put {1 tbsp vegetable-oil}, {1/3 cup coconut-milk}, {1 cinnamon-stick}, {4 cardamom-pod} and the paste
+        in the pot. Cook over medium heat for 5 minutes, stirring, until the oil separates. Stir in
         {1 1/3 cup coconut-milk}, <braisingWater> and <seasoning>, bring to a simmer and turn the heat to low.
     - minutes: <braiseMinutes>
       text: <braise>
@@ -108,6 +110,6 @@ scratch:
         minutes off the heat.
     - minutes: 3
       text: >-
-        Stir {2 tbsp palm-sugar|chopped palm sugar} and {1 tbsp tamarind-paste} into the curry until dissolved. It
-        should taste sweet first, then salty and slightly sour. Remove the cinnamon and cardamom and serve with
-        the rice.
+        Stir {2 tbsp palm-sugar|chopped palm sugar} and {1 tbsp tamarind-paste} into the curry until
+        dissolved. It should taste sweet first, then salty and slightly sour. Remove the cinnamon and cardamom
+        and serve with the rice.

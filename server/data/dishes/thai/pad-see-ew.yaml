@@ -59,20 +59,22 @@ easy:
     - minutes: 14
       text: >-
         Boil {7 oz wide-rice-noodles} in a large pot of water for 5 minutes, stirring so they don't stick. Add
-        {8 oz frozen-broccoli} and cook 2–3 minutes more, until the noodles are soft but still chewy. Drain, rinse
-        briefly and shake dry.
+        {8 oz frozen-broccoli} and cook 2–3 minutes more, until the noodles are soft but still chewy. Drain,
+        rinse briefly and shake dry. Start the next step while the water heats.
     - minutes: 9
       text: >-
-        <prepareProtein> Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more
-        than two servings, make this dish in batches. Add the <protein> and <cookProtein>.
+        <prepareProtein> Above 2 servings, divide all the ingredients into batches from here on. Heat
+        {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Add the <protein> and
+        <cookProtein>. Move to a plate.
     - minutes: 2
       text: >-
-        Push everything to one side, add {1 tbsp vegetable-oil} and {2 tsp jarred-garlic} and crack in {2 egg}.
-        Scramble over medium-high heat for 1 minute, until just set.
+        Add {1 tbsp vegetable-oil} and {2 tsp jarred-garlic} to the skillet and crack in {2 egg}. Scramble
+        over medium-high heat for 1 minute, until just set.
     - minutes: 4
       text: >-
-        Add <easySauce>, the noodles and the broccoli and toss to coat. Spread flat and cook over medium-high heat
-        for 3 minutes, turning only twice, until the noodles brown in spots.
+        Add <easySauce>, the noodles and the broccoli and toss to coat. Spread flat and cook over medium-high
+        heat for 3 minutes, turning only twice, until the noodles brown in spots. Toss in the <protein> and
+        serve.
 
 scratch:
   totalMinutes: 45
@@ -81,8 +83,8 @@ scratch:
     - section: Prepare the noodles and sauce
       minutes: 25
       text: >-
-        Cover {7 oz wide-rice-noodles} with hot tap water and soak 25 minutes, until limp. Do the next two steps
-        while you wait.
+        Cover {7 oz wide-rice-noodles} with hot tap water and soak 25 minutes, until limp. Do the next two
+        steps while you wait.
     - minutes: 3
       text: >-
         Stir <savorySauces>, {1 tbsp dark-soy-sauce}, {1 tbsp sugar} and {1 tsp rice-vinegar} in a small bowl
@@ -93,22 +95,23 @@ scratch:
         into wide ribbons. <prepareProtein> Toss the <protein> with {1 tsp soy-sauce}.
     - minutes: 5
       text: >-
-        Boil the soaked noodles in a large pot of water for 1–2 minutes, until soft but still chewy. Drain well
-        and toss with {1 tsp vegetable-oil}.
+        Boil the soaked noodles in a large pot of water for 1–2 minutes, until soft but still chewy. Drain
+        well and toss with {1 tsp vegetable-oil}.
     - section: Stir-fry
       minutes: 7
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or large cast-iron skillet over high heat until it shimmers. Add the
-        <protein> in one layer and <cookProtein>. Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or large cast-iron skillet over high heat until it shimmers. Add the <protein> in one layer and
+        <cookProtein>. Move to a plate.
     - minutes: 4
       text: >-
-        Add {1 tbsp vegetable-oil} and the garlic, then crack in {2 egg}. Scramble over high heat for 30 seconds.
-        Add the broccoli and stir-fry 2 minutes, until the leaves wilt. Move it all to the plate and wipe the pan.
+        Lower the heat to medium-high. Add {1 tbsp vegetable-oil} and the garlic, then crack in {2 egg}.
+        Scramble for 30 seconds. Add the broccoli and stir-fry 2 minutes, until the leaves wilt. Move it all
+        to the plate and wipe the pan.
     - minutes: 4
       text: >-
-        Heat {1 tbsp vegetable-oil} over high heat. Toss in the noodles and sauce, at most two servings at a time.
-        Spread them out and cook 45 seconds without stirring. Flip and repeat twice, until charred in spots.
+        Heat {1 tbsp vegetable-oil} over high heat. Toss in the noodles and sauce. Spread them out and cook 45
+        seconds without stirring. Flip and repeat twice, until charred in spots.
     - minutes: 2
       text: >-
-        Return everything to the pan, sprinkle with {1/4 tsp white-pepper} and toss 30 seconds, until hot. Serve
-        right away.
+        Return everything to the pan, sprinkle with {1/4 tsp white-pepper} and toss 30 seconds, until hot. Serve right away.

@@ -53,12 +53,13 @@ easy:
       text: <prepareProtein> Cut {1 red-bell-pepper} into thin strips.
     - minutes: 4
       text: >-
-        Stir {1/3 cup coconut-milk}, {3 tbsp panang-curry-paste} and {1 tbsp peanut-butter} together in a large
-        skillet. Cook over medium heat for 2–3 minutes, stirring, until thick and shiny. <jarNote>
+        Stir {1/3 cup coconut-milk}, {3 tbsp panang-curry-paste} and {1 tbsp peanut-butter} together in a
+        large skillet (a wide pot above 4 servings). Cook over medium heat for 2–3 minutes, stirring, until
+        thick and shiny. <jarNote>
     - minutes: 5
       text: >-
-        Stir in {1 1/3 cup coconut-milk}, {1 tbsp brown-sugar} and <easySeasoning>. Simmer over medium heat for 4
-        minutes, until the sauce coats a spoon.
+        Stir in {1 1/3 cup coconut-milk}, {1 tbsp brown-sugar} and <easySeasoning>. Simmer over medium heat
+        for 4 minutes, until the sauce coats a spoon.
     - minutes: 7
       text: Add the bell pepper and <cookProtein>.
     - minutes: 3
@@ -73,22 +74,25 @@ scratch:
     - section: Make the panang paste
       minutes: 23
       text: >-
-        Stem and seed {3 guajillo-chile} and {2 dried-red-chile}. Tear them up, cover with boiling water and soak
-        20 minutes, until soft.
+        Stem and seed {3 guajillo-chile} and {2 dried-red-chile}. Tear them up, cover with boiling water and
+        soak 20 minutes, until soft.
     - minutes: 6
       text: >-
-        Meanwhile, toast {2 tsp coriander-seeds} and {1 tsp cumin-seeds} in a large, dry skillet over medium heat
-        for 2 minutes, until a shade darker. Grind them with {3 tbsp peanuts} in a small blender until sandy.
+        Meanwhile, toast {2 tsp coriander-seeds} and {1 tsp cumin-seeds} in a large, dry skillet (a wide pot
+        above 4 servings) over medium heat for 2 minutes, until a shade darker. Grind them with
+        {3 tbsp peanuts} in a small blender until sandy.
     - minutes: 10
       text: >-
         Thinly slice the pale, tender core of {1 stalk lemongrass}. Chop {1 shallot}, {4 clove garlic} and
         {1/2 oz galangal}. Add them all to the blender with the drained chiles, <pasteSeasoning> and
-        {1/3 cup water}. Blend 2–3 minutes, scraping down, until smooth.
+        {1/3 cup water}. Blend 2–3 minutes, scraping down, until smooth. If the blades spin without catching,
+        add a splash more water.
     - section: Cook the rice
       minutes: 25
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Leave it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Cook the curry
       minutes: 7
       text: >-
@@ -100,8 +104,8 @@ scratch:
         medium heat for 5–6 minutes, stirring constantly because the peanuts stick, until red oil seeps out.
     - minutes: 5
       text: >-
-        Stir in {1 1/4 cup coconut-milk}, {1 1/2 tbsp palm-sugar|chopped palm sugar}, <seasoning> and half of the
-        lime leaves. Simmer over medium heat for 3–4 minutes, until the sauce coats a spoon.
+        Stir in {1 1/4 cup coconut-milk}, {1 1/2 tbsp palm-sugar|chopped palm sugar}, <seasoning> and half of
+        the lime leaves. Simmer over medium heat for 3–4 minutes, until the sauce coats a spoon.
     - minutes: 8
       text: >-
         Add the bell pepper and <cookProtein>. Drizzle with {1 tbsp coconut-milk}, scatter the remaining lime

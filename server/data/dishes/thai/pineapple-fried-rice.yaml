@@ -27,15 +27,22 @@ variants:
       protein: chicken and shrimp
       prepareProtein: Peel and devein {5 oz shrimp}. Cut {5 oz chicken-breast} into ½-inch pieces.
       cookProtein: >-
-        Stir-fry the chicken 2 minutes, then add the shrimp and cook 3 minutes more, until they are pink and the
-        chicken is 165°F inside.
+        Stir-fry the chicken 2 minutes, then add the shrimp and cook 3 minutes more, until they are pink and
+        the chicken is 165°F inside.
   tofu:
     title: Tofu Pineapple Fried Rice
-    keywords: [tofu, vegetarian]
+    keywords: [tofu, tofu and vegetable]
     fragments:
       protein: tofu
       prepareProtein: Press {8 oz extra-firm-tofu} dry and cut it into ½-inch cubes.
       cookProtein: Add the tofu and cook 5–6 minutes, turning now and then, until golden.
+      seasoning: '{2 tbsp soy-sauce}, {1/8 tsp salt}'
+  vegetable:
+    title: Vegetable Pineapple Fried Rice
+    fragments:
+      protein: vegetables
+      prepareProtein: Cut {4 oz broccoli} into tiny florets and dice {1 red-bell-pepper}.
+      cookProtein: Add the broccoli and bell pepper and stir-fry 4 minutes, until just tender.
       seasoning: '{2 tbsp soy-sauce}, {1/8 tsp salt}'
 
 easy:
@@ -46,14 +53,14 @@ easy:
       text: Drain {8 oz pineapple-chunks} and pat them dry. Slice {2 scallion}. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat; for more than two servings,
-        make this dish in batches. <cookProtein> Move to a plate.
+        Above 2 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large nonstick skillet over medium-high heat. <cookProtein> Move to a plate.
     - minutes: 5
       text: >-
         Add {1 tbsp vegetable-oil}, crack in {2 egg} and scramble 30 seconds. Crumble in
         {3 cup microwave-jasmine-rice|ready-cooked jasmine rice}, unheated, and add
-        {1/2 cup frozen-peas-and-carrots} and {2 tsp curry-powder}. Stir-fry over medium-high heat for 4 minutes,
-        until the rice is hot and evenly yellow.
+        {1/2 cup frozen-peas-and-carrots} and {2 tsp curry-powder}. Stir-fry over medium-high heat for 4
+        minutes, until the rice is hot and evenly yellow.
     - minutes: 3
       text: >-
         Add the pineapple, the <protein>, {2 tbsp soy-sauce} and {1/4 cup cashews}. Toss 2 minutes, until the
@@ -71,21 +78,22 @@ scratch:
         minutes off the heat.
     - minutes: 30
       text: >-
-        Spread the rice on a sheet pan and refrigerate it, uncovered, for 30 minutes, until the grains feel dry.
-        Damp rice turns to mush in the pan.
+        Spread the rice on a sheet pan and refrigerate it, uncovered, for 30 minutes, until the grains feel
+        dry. Damp rice turns to mush in the pan.
     - section: Prepare the stir-fry
       minutes: 10
       text: >-
-        Meanwhile, cut {1 1/4 cup pineapple|peeled fresh pineapple} into ½-inch pieces. Dice {1/2 onion}, mince
-        {3 clove garlic} and slice {2 scallion}. <prepareProtein>
+        Meanwhile, cut {1 1/4 cup pineapple|peeled fresh pineapple} into ½-inch pieces. Dice {1/2 onion},
+        mince {3 clove garlic} and slice {2 scallion}. <prepareProtein>
     - minutes: 2
       text: Stir together <seasoning>, {1 tsp sugar} and {1/4 tsp white-pepper} for the sauce.
     - section: Fry the rice
       minutes: 5
       text: >-
-        Toast {1/3 cup cashews} in {1 tsp vegetable-oil} in a wok or large skillet over medium heat for 2 minutes,
-        until golden, and set them aside. Turn the heat to high and sear the pineapple 2 minutes, until browned in
-        spots. Move it to a plate and wipe the pan.
+        Above 2 servings, divide all the ingredients into batches from here on. Toast {1/3 cup cashews} in
+        {1 tsp vegetable-oil} in a wok or large skillet over medium heat for 2 minutes, until golden, and set
+        them aside. Turn the heat to high and sear the pineapple 2 minutes, until browned in spots. Move it to
+        a plate and wipe the pan.
     - minutes: 6
       text: Heat {1 tbsp vegetable-oil} over medium-high heat. <cookProtein> Add to the plate.
     - minutes: 3
@@ -94,6 +102,6 @@ scratch:
         minutes, until glassy. Push aside, crack in {2 egg} and scramble 30 seconds, until barely set.
     - minutes: 5
       text: >-
-        Add the rice, {2 tsp curry-powder} and the sauce, in batches if the pan is more than half full. Stir-fry
-        over high heat for 3 minutes, until the grains are separate and yellow. Return the <protein> with the
-        pineapple, cashews, scallions and {2 tbsp raisins} and toss 1 minute, until hot.
+        Add the rice, {2 tsp curry-powder} and the sauce. Stir-fry over high heat for 3 minutes, until the
+        grains are separate and yellow. Return the <protein> with the pineapple, cashews, scallions and
+        {2 tbsp raisins} and toss 1 minute, until hot.

@@ -62,8 +62,9 @@ easy:
       text: <prepareProtein> Pick {1/2 cup thai-basil|Thai basil leaves} from their stems.
     - minutes: 3
       text: >-
-        Heat {2 tsp vegetable-oil} in a deep skillet over medium heat. Add {3 tbsp red-curry-paste} and cook 1–2
-        minutes, mashing it, until it darkens and stains the oil red. <jarNote>
+        Heat {2 tsp vegetable-oil} in a deep skillet (a wide pot above 4 servings) over medium heat. Add
+        {3 tbsp red-curry-paste} and cook 1–2 minutes, mashing it, until it darkens and stains the oil red.
+        <jarNote>
     - minutes: 6
       text: >-
         Stir in {1 2/3 cup coconut-milk}, {1/4 cup water}, <easySeasoning> and {2 tsp brown-sugar}. Add
@@ -83,17 +84,19 @@ scratch:
     - section: Make the red curry paste
       minutes: 23
       text: >-
-        Snip {3 guajillo-chile} and {4 dried-red-chile} into pieces, discarding the stems and seeds. Cover with
-        boiling water and soak 20 minutes, until limp. The large chiles give color and the small ones heat.
+        Snip {3 guajillo-chile} and {4 dried-red-chile} into pieces, discarding the stems and seeds. Cover
+        with boiling water and soak 20 minutes, until limp. The large chiles give color and the small ones
+        heat.
     - minutes: 8
       text: >-
-        Meanwhile, peel the tough layers from {2 stalk lemongrass} and slice the pale bottom 4 inches paper-thin.
-        Chop {1 shallot}, {4 clove garlic} and {1/2 oz galangal}.
+        Meanwhile, peel the tough layers from {2 stalk lemongrass} and slice the pale bottom 4 inches
+        paper-thin. Chop {1 shallot}, {4 clove garlic} and {1/2 oz galangal}.
     - minutes: 5
       text: >-
         Drain the chiles and put them in a small blender with everything you chopped,
         {2 tbsp cilantro|chopped cilantro stems}, {1 tsp ground-coriander}, {1/4 tsp white-pepper},
-        <pasteSeasoning> and {1/3 cup water}. Blend 2–3 minutes, scraping down, until no flecks of skin are left.
+        <pasteSeasoning> and {1/3 cup water}. Blend 2–3 minutes, scraping down, until no flecks of skin are
+        left. If the blades spin without catching, add a splash more water.
     - section: Cook the rice
       minutes: 25
       text: >-
@@ -102,17 +105,18 @@ scratch:
     - section: Cook the curry
       minutes: 7
       text: >-
-        While the rice cooks, trim and halve {4 oz green-beans}, slice {1/2 red-bell-pepper}, and drain and rinse
-        {4 oz bamboo-shoots}. <prepareProtein>
+        While the rice cooks, trim and halve {4 oz green-beans}, slice {1/2 red-bell-pepper}, and drain and
+        rinse {4 oz bamboo-shoots}. <prepareProtein>
     - minutes: 7
       text: >-
-        Heat {1 tbsp vegetable-oil} and {1/3 cup coconut-milk} in a deep skillet over medium heat. Add all of the
-        paste and cook 5–6 minutes, stirring, until it is thick and red oil pools around it.
+        Heat {1 tbsp vegetable-oil} and {1/3 cup coconut-milk} in a deep skillet (a wide pot above 4 servings)
+        over medium heat. Add all of the paste and cook 5–6 minutes, stirring, until it is thick and red oil
+        pools around it.
     - minutes: 7
       text: >-
-        Stir in {1 1/3 cup coconut-milk}, {3/4 cup water}, <seasoning>, {1 tbsp palm-sugar|chopped palm sugar} and
-        {4 makrut-lime-leaves}. Add the green beans and bamboo shoots and simmer over medium heat for 5 minutes,
-        until the beans start to bend.
+        Stir in {1 1/3 cup coconut-milk}, {3/4 cup water}, <seasoning>, {1 tbsp palm-sugar|chopped palm sugar}
+        and {4 makrut-lime-leaves}. Add the green beans and bamboo shoots and simmer over medium heat for 5
+        minutes, until the beans start to bend.
     - minutes: 7
       text: >-
         Stir in the bell pepper. <cookProtein> Off the heat, remove the lime leaves and stir in

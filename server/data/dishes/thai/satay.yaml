@@ -34,12 +34,12 @@ easy:
   steps:
     - minutes: 15
       text: >-
-        <easyPrepare> Toss with {1 1/2 tbsp yellow-curry-paste}, {1 tbsp vegetable-oil}, {2 tsp brown-sugar} and
-        {1 tbsp water}. Leave 10 minutes while the broiler heats on high, with a rack 4 inches below it.
+        <easyPrepare> Toss with {1 1/2 tbsp yellow-curry-paste}, {1 tbsp vegetable-oil}, {2 tsp brown-sugar}
+        and {1 tbsp water}. Leave 10 minutes while the broiler heats on high, with a rack 4 inches below it.
     - minutes: 4
       text: >-
-        Thread the <protein> lengthwise onto skewers and lay them on a foil-lined sheet pan. Cover the bare ends
-        of wooden skewers with foil so they don't burn.
+        Thread the <protein> lengthwise onto skewers and lay them on a foil-lined sheet pan. Cover the bare
+        ends of wooden skewers with foil so they don't burn.
     - minutes: 8
       text: Broil <doneness>.
     - minutes: 3
@@ -60,19 +60,19 @@ scratch:
         {3/4 tsp turmeric} and {1/2 tsp ground-cumin}.
     - minutes: 65
       text: >-
-        <prepareProtein> Coat them in the marinade, cover and refrigerate 1 hour. Soak {8 ~bamboo skewer} in
-        water, and make the sauce and relish while you wait.
+        <prepareProtein> Coat them in the marinade, cover and refrigerate 1 hour. Wash your hands, the knife
+        and the board. Soak {8 ~bamboo skewer} in water, and make the sauce and relish while you wait.
     - section: Make the peanut sauce
       minutes: 7
       text: >-
-        Grind {1/2 cup peanuts} in a blender until sandy. Mince {1/2 shallot} and {1 clove garlic} and cook them
-        in {2 tsp vegetable-oil} in a small saucepan over medium heat for 2 minutes, until soft. Stir in
+        Grind {1/2 cup peanuts} in a blender until sandy. Mince {1/2 shallot} and {1 clove garlic} and cook
+        them in {2 tsp vegetable-oil} in a small saucepan over medium heat for 2 minutes, until soft. Stir in
         {1 tsp paprika} and {1/4 tsp red-pepper-flakes}.
     - minutes: 7
       text: >-
         Add the peanuts, {3/4 cup coconut-milk}, {1 1/2 tbsp brown-sugar}, {2 tsp tamarind-paste} and
-        {1 tsp fish-sauce}. Simmer over low heat for 5 minutes, stirring, until thick enough to cling. Loosen it
-        with water if it stiffens as it cools.
+        {1 tsp fish-sauce}. Simmer over low heat for 5 minutes, stirring, until thick enough to cling. Loosen
+        it with water if it stiffens as it cools.
     - section: Make the cucumber relish
       minutes: 5
       text: >-
@@ -81,8 +81,8 @@ scratch:
     - section: Grill the skewers
       minutes: 6
       text: >-
-        Weave the <protein> onto the skewers so that it lies flat, and discard the marinade. Heat a grill pan or
-        grill over medium-high heat and brush it with {2 tsp vegetable-oil}.
+        Weave the <protein> onto the skewers so that it lies flat, and discard the marinade. Heat a grill pan
+        or grill over medium-high heat and brush it with {2 tsp vegetable-oil}.
     - minutes: 9
       text: >-
         Working in batches if needed, grill the skewers over medium-high heat for <doneness>. Serve with the

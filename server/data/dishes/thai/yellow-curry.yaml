@@ -24,15 +24,14 @@ variants:
     fragments:
       prepareProtein: Peel and devein {10 oz shrimp}.
       cookProtein: >-
-        Simmer, uncovered, for 5 minutes to thicken the sauce. Add the shrimp and cook 3 minutes, until pink and
-        opaque.
+        Simmer, uncovered, for 5 minutes to thicken the sauce. Add the shrimp and cook 3 minutes, until pink and opaque.
   beef:
     title: Beef Yellow Curry
     fragments:
       prepareProtein: Slice {10 oz sirloin-steak} thinly across the grain.
       cookProtein: >-
-        Simmer, uncovered, for 5 minutes to thicken the sauce. Add the beef and cook 2–3 minutes, just until it
-        reaches 145°F.
+        Simmer, uncovered, for 5 minutes to thicken the sauce. Add the beef and cook 2–3 minutes, just until
+        it reaches 145°F.
   tofu:
     title: Tofu Yellow Curry
     keywords: [tofu, tofu and vegetable]
@@ -59,16 +58,17 @@ easy:
   steps:
     - minutes: 6
       text: >-
-        Slice {1/2 onion} and cut {1 carrot} into thin coins. Drain, rinse and quarter {15 oz canned-potatoes}.
-        <prepareProtein>
+        Slice {1/2 onion} and cut {1 carrot} into thin coins. Drain, rinse and quarter
+        {15 oz canned-potatoes}. <prepareProtein>
     - minutes: 5
       text: >-
-        Heat {1 tbsp vegetable-oil} in a saucepan over medium heat. Cook the onion and carrot 3 minutes, until the
-        onion is glassy. Add {3 tbsp yellow-curry-paste} and stir 1 minute. <jarNote>
+        Heat {1 tbsp vegetable-oil} in a saucepan (a wide pot above 4 servings) over medium heat. Cook the
+        onion and carrot 3 minutes, until the onion is glassy. Add {3 tbsp yellow-curry-paste} and stir 1
+        minute. <jarNote>
     - minutes: 15
       text: >-
-        Stir in {1 2/3 cup coconut-milk}, {1/2 cup water}, {1 tbsp brown-sugar}, <easySeasoning> and the potatoes
-        and bring to a simmer over medium heat. <cookProtein>
+        Stir in {1 2/3 cup coconut-milk}, {1/2 cup water}, {1 tbsp brown-sugar}, <easySeasoning> and the
+        potatoes and bring to a simmer over medium heat. <cookProtein>
     - minutes: 3
       text: >-
         Microwave {3 cup microwave-jasmine-rice|ready-cooked jasmine rice} for 90 seconds per pouch, until
@@ -81,33 +81,34 @@ scratch:
     - section: Make the yellow curry paste
       minutes: 15
       text: >-
-        Stem and seed {3 dried-red-chile} and soak in boiling water for 15 minutes, until soft. Meanwhile, chop
-        {2 shallot}, {4 clove garlic} and {1/2 oz ginger}, and thinly slice the pale core of {1 stalk lemongrass}.
+        Stem and seed {3 dried-red-chile}, cover with boiling water and soak 15 minutes, until soft.
+        Meanwhile, chop {2 shallot}, {4 clove garlic} and {1/2 oz ginger}, and thinly slice the pale core of
+        {1 stalk lemongrass}.
     - minutes: 4
       text: >-
         Put the drained chiles and everything you chopped in a small blender with {1 tbsp curry-powder},
         {1 tsp ground-coriander}, {3/4 tsp turmeric}, {1/4 tsp salt} and {1/4 cup water}. Blend 2 minutes,
-        scraping down, until smooth.
+        scraping down, until smooth. If the blades spin without catching, add a splash more water.
     - section: Start the curry
       minutes: 7
       text: >-
-        Peel {10 oz yukon-gold-potato} and cut into ¾-inch chunks. Cut {1 carrot} into thick coins and {1/2 onion}
-        into wedges. <prepareProtein>
+        Peel {10 oz yukon-gold-potato} and cut into ¾-inch chunks. Cut {1 carrot} into thick coins and
+        {1/2 onion} into wedges. <prepareProtein>
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} and {1/3 cup coconut-milk} in a heavy pot over medium heat. Add the paste and
-        cook 5 minutes, stirring, until it is deep gold and no longer smells raw.
+        Heat {1 tbsp vegetable-oil} and {1/3 cup coconut-milk} in a heavy pot over medium heat. Add the paste
+        and cook 5 minutes, stirring, until it is deep gold and no longer smells raw.
     - minutes: 15
       text: >-
         Stir in {1 1/3 cup coconut-milk}, <broth>, <seasoning>, {1 tbsp palm-sugar|chopped palm sugar} and the
-        potatoes, carrot and onion. Cover and simmer over medium-low heat for 12 minutes, until the potatoes are
-        almost tender.
+        potatoes, carrot and onion. Cover and simmer over medium-low heat for 12 minutes, until the potatoes
+        are almost tender.
     - section: Cook the rice
       minutes: 23
       text: >-
-        As soon as the lid is on the curry, rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with
-        {1 1/3 cup water}. Cover and cook over low heat for 15 minutes, until the water is absorbed. Leave it
-        covered, off the heat.
+        As soon as the lid is on the curry, rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan
+        with {1 1/3 cup water}. Cover and cook over low heat for 15 minutes, until the water is absorbed.
+        Leave it covered, off the heat.
     - section: Finish the curry
       minutes: 11
       text: <cookProtein> When a knife slides easily through the potatoes, serve the curry with the rice.

@@ -50,7 +50,7 @@ easy:
     - minutes: 10
       text: >-
         Heat the oven to 375°F. Cut {1 persian-cucumber} into long, thin strips and slice {1/2 jalapeno}.
-        <prepareProtein> Coat the <protein> with <easyMarinade>.
+        <prepareProtein> Coat the <protein> with <easyMarinade>. Wash your hands, the knife and the board.
     - minutes: 9
       text: >-
         Heat {1 tbsp vegetable-oil} in a large nonstick skillet over medium-high heat. Cook the <protein>, one
@@ -72,7 +72,7 @@ scratch:
         For the marinade, peel {1 stalk lemongrass} and mince the tender bottom 4 inches with {1 shallot} and
         {2 clove garlic}. Mix with <savorySauce>, {1 tbsp brown-sugar}, {2 tsp vegetable-oil} and
         {1/4 tsp black-pepper}. <prepareProtein> Coat with the marinade and refrigerate while you make the
-        pickles.
+        pickles. Wash your hands, the knife and the board.
     - section: Pickle the vegetables
       minutes: 8
       text: >-

@@ -41,8 +41,9 @@ easy:
       text: Discard the ginger and add {2 tsp fish-sauce}. <easyProtein>
     - minutes: 4
       text: >-
-        Put {4 oz bean-sprouts} and the remaining onion on the noodles and ladle the boiling broth and
-        <protein> over them. Serve with {4 sprig thai-basil}, {1 lime} in wedges and {2 tbsp hoisin-sauce}.
+        Rinse {4 oz bean-sprouts} and put them on the noodles with the remaining onion. Ladle the boiling
+        broth and <protein> over them. Serve with {4 sprig thai-basil}, {1 lime} in wedges and
+        {2 tbsp hoisin-sauce}.
 
 scratch:
   totalMinutes: 255
@@ -65,7 +66,8 @@ scratch:
       text: >-
         Return the bones and brisket to the pot with the onion, ginger, spices, {3/4 tsp salt} and
         {9 cup water}, using a second pot if needed. Bring to a boil, skim and partly cover. Simmer over low
-        heat for 100 minutes, until a chopstick slides into the brisket (about 195°F).
+        heat for 100 minutes, until a chopstick slides into the brisket (about 195°F). Add water as needed to
+        keep the meat covered.
     - only: [beef]
       minutes: 80
       text: >-
@@ -75,8 +77,8 @@ scratch:
       minutes: 42
       text: >-
         Put {1 1/2 lb chicken-leg-quarters} in a large pot with the onion, ginger, spices, {3/4 tsp salt} and
-        {7 cup water}. Bring to a boil, skim and partly cover. Simmer over low heat for 30 minutes, until the
-        chicken is at least 165°F at the bone.
+        {7 cup water}, or enough to cover, using a second pot if needed. Bring to a boil, skim and partly
+        cover. Simmer over low heat for 30 minutes, until the chicken is at least 165°F at the bone.
     - only: [chicken]
       minutes: 48
       text: >-

@@ -14,9 +14,10 @@ easy:
         Cut {12 oz sirloin-steak} into ¾-inch cubes, pat them dry and season with {1/2 tsp black-pepper}.
     - minutes: 6
       text: >-
-        Heat {1 tbsp vegetable-oil} in a large, heavy skillet over high heat. Sear the beef, one layer at a
-        time, for 2 minutes without moving it. Add the onion and shake the pan for 2 minutes, until the beef
-        is browned all over and 145°F inside.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a large, heavy skillet over high heat. Sear the beef, one layer at a time, for 2 minutes without
+        moving it. Add the onion and shake the pan for 2 minutes, until the beef is browned all over and 145°F
+        inside.
     - minutes: 2
       text: >-
         With all the beef in the pan and the heat on low, add {1 tbsp garlic-butter} and
@@ -34,12 +35,13 @@ scratch:
       minutes: 7
       text: >-
         Trim {14 oz ribeye-steak} and cut it into ¾-inch cubes. Toss with {1 tbsp oyster-sauce},
-        {2 tsp soy-sauce}, {1 tsp fish-sauce}, {2 tsp sugar} and {1/2 tsp black-pepper}. Leave it to marinate
-        while the rice cooks.
+        {2 tsp soy-sauce}, {1 tsp fish-sauce}, {2 tsp sugar} and {1/2 tsp black-pepper}. Refrigerate while the
+        rice cooks. Wash your hands, the knife and the board.
     - minutes: 22
       text: >-
         Rinse {1 cup jasmine-rice} and bring it to a boil in a saucepan with {1 1/3 cup water}. Cover and cook
-        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat.
+        over low heat for 15 minutes, until the water is absorbed. Keep it covered, off the heat. Start the
+        next step as soon as the lid is on.
     - section: Make the salad and dip
       minutes: 12
       text: >-
@@ -53,9 +55,10 @@ scratch:
     - section: Shake the beef
       minutes: 8
       text: >-
-        Heat {1 tbsp vegetable-oil} in a wok or heavy skillet over high heat until it just smokes. Drain the
-        beef and sear one spaced-out layer at a time for 90 seconds, untouched. Shake the pan to tumble the
-        cubes and cook 2 minutes more, until crusty and 145°F inside.
+        Above 4 servings, divide all the ingredients into batches from here on. Heat {1 tbsp vegetable-oil} in
+        a wok or heavy skillet over high heat until it just smokes. Drain the beef and sear one spaced-out
+        layer at a time for 90 seconds, untouched. Shake the pan to tumble the cubes and cook 2 minutes more,
+        until crusty and 145°F inside.
     - minutes: 3
       text: >-
         Lower the heat to medium. With all the beef in the pan, add {1 tbsp butter}, the garlic and the

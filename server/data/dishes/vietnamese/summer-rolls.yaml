@@ -18,12 +18,11 @@ variants:
     title: Shrimp and Pork Summer Rolls
     keywords: [pork, shrimp and pork]
     aliases: [Shrimp and Pork Spring Rolls Goi Cuon]
-    scratch: { totalMinutes: 60, activeMinutes: 45 }
+    scratch: { totalMinutes: 65, activeMinutes: 45 }
     fragments:
       protein: shrimp and meat
       easyProtein: >-
-        Pull any tails off {4 oz cooked-shrimp} and halve them lengthwise. Cut {3 oz deli-ham} into wide
-        strips.
+        Pull any tails off {4 oz cooked-shrimp} and halve them lengthwise. Cut {3 oz deli-ham} into wide strips.
       proteinMinutes: 28
       cookProtein: >-
         Simmer {4 oz pork-loin}, in pieces 1 inch thick, in a saucepan of water for 12–15 minutes, until 145°F
@@ -47,8 +46,7 @@ easy:
   steps:
     - minutes: 8
       text: >-
-        Cover {2 oz rice-vermicelli} with boiling water and soak 4–6 minutes, until tender. Rinse cold and
-        shake very dry.
+        Cover {2 oz rice-vermicelli} with boiling water and soak 4–6 minutes, until tender. Rinse cold and shake very dry.
     - minutes: 4
       text: >-
         <easyProtein> Set out {1 cup bagged-shredded-lettuce}, {1/2 cup matchstick-carrots},
@@ -61,7 +59,7 @@ easy:
         {1/3 cup peanut-sauce}.
 
 scratch:
-  totalMinutes: 45
+  totalMinutes: 47
   activeMinutes: 42
   steps:
     - section: Prepare the fillings
@@ -69,8 +67,7 @@ scratch:
       text: <cookProtein>
     - minutes: 8
       text: >-
-        Boil {2 oz rice-vermicelli} in a pot of water for 2–4 minutes, until tender. Rinse cold and spread on
-        a towel to dry.
+        Boil {2 oz rice-vermicelli} in a pot of water for 2–4 minutes, until tender. Rinse cold and spread on a towel to dry.
     - minutes: 5
       text: >-
         Tear the stiff ribs out of {6 leaf butter-lettuce}, since they would pierce the wrappers. Cut

@@ -48,8 +48,7 @@ variants:
       protein: tofu
       easyMarinade: '{1 tbsp lemongrass-paste} and {1 tbsp soy-sauce}'
       easyDressing: >-
-        a mix of {1/4 cup sweet-chili-sauce}, {1 1/2 tbsp soy-sauce}, {1 tbsp white-vinegar} and
-        {3 tbsp water}
+        a mix of {1/4 cup sweet-chili-sauce}, {1 1/2 tbsp soy-sauce}, {1 tbsp white-vinegar} and {3 tbsp water}
       marinadeSauce: '{1 1/2 tbsp soy-sauce}'
       dressingSauce: '{2 1/2 tbsp soy-sauce}'
       prepareProtein: Press {14 oz extra-firm-tofu} dry and cut it into bite-size slabs ½ inch thick.
@@ -86,7 +85,7 @@ scratch:
         For the marinade, peel {2 stalk lemongrass} and mince the pale bottom 4 inches with {1 shallot} and
         {2 clove garlic}. Stir in <marinadeSauce>, {1 tbsp honey}, {1 tbsp vegetable-oil} and
         {1/2 tsp black-pepper}. <prepareProtein> Coat with the marinade and refrigerate while you prepare the
-        rest.
+        rest. Wash your hands, the knife and the board.
     - section: Make the dressing and pickle
       minutes: 6
       text: >-
