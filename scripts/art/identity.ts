@@ -2,7 +2,6 @@ import {
   createArc,
   createBox,
   createEllipse,
-  createPolygon,
   convertPolarToPoint,
   fillPath,
   positionShape,
@@ -15,11 +14,9 @@ const LIGHT_GREEN = '#ABF59C';
 const ORANGE = '#EC8632';
 const WHITE = '#FFFFFF';
 
-const EGG_WHITE = createPolygon(
-  [184, 168, 136, 158, 180, 172, 144, 176, 182, 150, 158, 184, 176, 144, 164].map((radius, index) =>
-    convertPolarToPoint(radius, index * 24),
-  ),
-);
+const EGG_WHITE = `M-30 -160 C20 -188 84 -176 108 -122 C118 -98 136 -90 154 -68 C190 -22 182 36 146 70
+  C128 88 124 102 112 124 C86 176 16 186 -28 158 C-48 146 -66 146 -90 140 C-158 122 -184 56 -162 4
+  C-154 -16 -158 -34 -156 -58 C-150 -112 -108 -142 -68 -147 C-54 -149 -42 -153 -30 -160Z`;
 
 /** Draws the C of Cookback: a pan rim that is also a counter-clockwise arrow. */
 function drawArrow(color: string): Shape {
@@ -54,7 +51,7 @@ const drawSplash = (textColor: string): Shape => [
     fill="${textColor}">Cookback</text>`,
 ];
 
-// Android's safe zone is a circle of 66/108 of the canvas. At this scale the mark's radius is 0.26 of the canvas.
+// Android's safe zone is a circle of 66/108 of the canvas. At this scale the mark fits inside it.
 const ADAPTIVE_SCALE = 0.66;
 
 export const IDENTITY_IMAGES = [

@@ -11,6 +11,7 @@ import {
 import { drawBeefStrip, drawGrilledChunk, drawSalmonCube, drawSlicedFillet } from '../ingredients/proteins';
 import {
   drawCarrotSlice,
+  drawLeafStrip,
   drawLettuceLeaf,
   drawMushroomSlice,
   scatterShreddedLettuce,
@@ -47,7 +48,7 @@ export const drawPokeBowl = () =>
   drawBowl(RIM_COLORS.charcoal, [
     drawRice([0, 0, 392]),
     scatterShapes(8, [-255, -105, 78, 100], drawCucumberSlice),
-    scatterShapes(70, [-200, 210, 95], () => drawShred(105, 12, ['#7d2a7a', '#a3479f', '#bd6fb8'])),
+    scatterShapes(70, [-200, 210, 95], () => drawLeafStrip(105, 12, ['#7d2a7a', '#a3479f', '#bd6fb8'])),
     scatterShapes(70, [20, 295, 90, 62], () => drawShred(105, 10, ['#f67d1f', '#ff9a38'])),
     scatterShapes(22, [235, 165, 105], () => drawCube(56, ['#ffbe2b', '#ffcb3d'])),
     scatterShapes(56, [255, -105, 105, 125], () => drawPea(25, 17)),

@@ -20,6 +20,7 @@ import {
   drawSolid,
   fillBlurredPath,
   positionShape,
+  scaleShape,
   type Shape,
 } from '../primitives';
 
@@ -64,37 +65,41 @@ const drawMuffinHalf = () =>
 
 export const drawBreakfastSandwich = (): Shape => [
   drawPlate(RIM_COLORS.teal, CELADON_COLOR),
-  stackLayers([
-    [130, drawMuffinHalf()],
-    [105, drawPatty(62)],
-    [88, drawCheeseLayer()],
-    [
-      20,
-      drawSolid(createDisc(312, 42, 7), {
-        color: '#fffdf7',
-        shadeColor: '#e3bd7c',
-        bevel: 10,
-        texture: [60, 0.15, 8],
-      }),
-    ],
-    [
-      20,
-      drawSolid('M-130 0 L90 0 C110 70 40 70 30 110 C30 190 -34 190 -34 116 C-44 76 -140 90 -130 0Z', {
-        color: '#ffa514',
-        bevel: 13,
-        gloss: 0.9,
-      }),
-    ],
-    [
-      -20,
-      arrangeAtPoses(
-        [
-          [-115, 8, 10],
-          [120, 6, -12],
-        ],
-        drawBaconStrip,
-      ),
-    ],
-    [-180, drawMuffinHalf()],
-  ]),
+  scaleShape(
+    1.1,
+    1.1,
+    stackLayers([
+      [130, drawMuffinHalf()],
+      [105, drawPatty(62)],
+      [88, drawCheeseLayer()],
+      [
+        20,
+        drawSolid(createDisc(312, 42, 7), {
+          color: '#fffdf7',
+          shadeColor: '#e3bd7c',
+          bevel: 10,
+          texture: [60, 0.15, 8],
+        }),
+      ],
+      [
+        20,
+        drawSolid('M-130 0 L90 0 C110 70 40 70 30 110 C30 190 -34 190 -34 116 C-44 76 -140 90 -130 0Z', {
+          color: '#ffa514',
+          bevel: 13,
+          gloss: 0.9,
+        }),
+      ],
+      [
+        -20,
+        arrangeAtPoses(
+          [
+            [-115, 8, 10],
+            [120, 6, -12],
+          ],
+          drawBaconStrip,
+        ),
+      ],
+      [-180, drawMuffinHalf()],
+    ]),
+  ),
 ];

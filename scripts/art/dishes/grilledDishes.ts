@@ -77,7 +77,7 @@ export const drawRibs = (): Shape => [
 export const drawGrilledPlate = (): Shape => [
   drawPlate(RIM_COLORS.charcoal),
   positionShape(165, 215, drawCornCob(), -32, 1.12),
-  scatterShapes(11, [-175, 215, 145, 115], drawRoastPotato),
+  scatterShapes(11, [-160, 205, 130, 105], drawRoastPotato),
   scatterHerbs(26, [-190, 205, 130, 100]),
   positionShape(
     -10,

@@ -14,6 +14,7 @@ import {
   drawSolid,
   drawStrand,
   positionShape,
+  scaleShape,
   scatterShapes,
   strokeBlurredPath,
   strokePath,
@@ -27,7 +28,7 @@ function drawSandwichHalf(): Shape {
       shadeColor: '#c98434',
       bevel: 7,
       elevation: 7,
-      texture: [11, 0.3, 3],
+      texture: [13, 0.3],
     });
   return [
     positionShape(0, 105, drawSolid(createBox(510, 190, 20), { color: '#b8703a', bevel: 6, elevation: 16 })),
@@ -72,7 +73,7 @@ function drawSandwichHalf(): Shape {
 
 export const drawSandwich = (): Shape => [
   drawPlate(RIM_COLORS.blue),
-  scatterShapes(12, [-235, 170, 70, 90], () =>
+  scatterShapes(13, [-235, 170, 70, 90], () =>
     drawSolid(createBlob(62, 48, 0.1), {
       color: '#fbdc80',
       bevel: 7,
@@ -83,7 +84,7 @@ export const drawSandwich = (): Shape => [
   arrangeAtPoses(
     [
       [-62, -175, -20, 0.98],
-      [80, 75, 12, 1],
+      [62, 58, 12, 0.98],
     ],
     drawSandwichHalf,
   ),
@@ -120,15 +121,21 @@ export const drawSub = (): Shape => [
   positionShape(
     0,
     -10,
-    drawSubRoll([
-      positionShape(0, 78, drawFillingEdge(730, 34, '#72bd3a', 19)),
-      arrangeInRow(6, [-290, 26, 0], [290, 26, 90], () => drawTomatoSlice(58)),
-      [28, -8].map((y) => arrangeInRow(10, [-320, y, -20], [320, y, -30], () => drawBeefStrip('#a2562a'))),
-      positionShape(0, -14, drawFillingEdge(680, 30, '#ffdf7a', 24)),
-      arrangeInRow(5, [-280, 6, 170, 0.7], [280, 6, 200], () => drawBellPepperStrip(['#48a032', '#f7e6c0'])),
-    ]),
+    scaleShape(
+      1,
+      1.18,
+      drawSubRoll([
+        positionShape(0, 78, drawFillingEdge(730, 34, '#72bd3a', 19)),
+        arrangeInRow(6, [-290, 26, 0], [290, 26, 90], () => drawTomatoSlice(58)),
+        [28, -8].map((y) => arrangeInRow(10, [-320, y, -20], [320, y, -30], () => drawBeefStrip('#a2562a'))),
+        positionShape(0, -14, drawFillingEdge(680, 38, '#ffd766', 14)),
+        arrangeInRow(5, [-280, 6, 170, 0.7], [280, 6, 200], () =>
+          drawBellPepperStrip(['#48a032', '#f7e6c0']),
+        ),
+      ]),
+    ),
     -24,
-    1.04,
+    1,
   ),
 ];
 

@@ -29,6 +29,7 @@ import {
   createSeries,
   drawMound,
   drawSolid,
+  fillBlurredPath,
   fillPath,
   positionShape,
   sampleItem,
@@ -61,14 +62,16 @@ export const drawSlaw = () =>
   drawBowl(
     RIM_COLORS.teal,
     [
+      drawSauce(createLobedCircle(385, 0.02), '#fbf3d2'),
       drawMound(420, [0, 0, 335], '#f4f2c4', () =>
-        drawLeafStrip(170, 22, ['#fbf9de', '#eaf3bc', '#fffcec', '#d3e89c', '#b4d974']),
+        drawLeafStrip(115, 16, ['#fbf9de', '#eaf3bc', '#fffcec', '#d3e89c', '#b4d974']),
       ),
       createSeries(2, () => [
-        scatterShapes(26, [0, 0, 315], () => drawLeafStrip(160, 14, ['#a3479f', '#bd6fb8'])),
-        scatterShapes(34, [0, 0, 315], () => drawLeafStrip(140, 8, ['#ff9433', '#ffa94d'])),
-        scatterShapes(44, [0, 0, 305], () => drawLeafStrip(180, 18, ['#fffcec', '#eaf3bc', '#c8e38c'])),
+        scatterShapes(26, [0, 0, 310], () => drawLeafStrip(120, 12, ['#a3479f', '#bd6fb8'])),
+        scatterShapes(34, [0, 0, 310], () => drawLeafStrip(110, 8, ['#ff9433', '#ffa94d'])),
+        scatterShapes(44, [0, 0, 305], () => drawLeafStrip(130, 14, ['#fffcec', '#eaf3bc', '#c8e38c'])),
       ]),
+      scatterShapes(16, [0, 0, 300], () => fillBlurredPath(createBlob(44, 30, 0.3), '#fffae4', 10, 0.55)),
       scatterPepper(70, [0, 0, 320]),
       positionShape(0, -30, drawCilantroSprig(), 20, 1.4),
     ],

@@ -20,7 +20,7 @@ import {
   scatterShreddedLettuce,
 } from '../ingredients/saladVegetables';
 import { drawFillingEdge } from '../ingredients/sandwichLayers';
-import { drawDollop, drawDrizzle, drawSauce } from '../ingredients/sauces';
+import { drawDollop, drawSauce, MELTED_CHEESE } from '../ingredients/sauces';
 import { createWedge, FLATBREAD, scatterCharSpots } from '../ingredients/starches';
 import { CELADON_COLOR, drawBowl, drawDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import { drawCube, drawGuacamole, scatterPicoDeGallo } from '../ingredients/vegetables';
@@ -32,10 +32,13 @@ import {
   createBox,
   createEllipse,
   createSeries,
+  createSpiral,
   drawSolid,
-  fillPath,
+  fillBlurredPath,
   positionShape,
+  scaleShape,
   scatterShapes,
+  strokePath,
   type Area,
   type Shape,
 } from '../primitives';
@@ -121,18 +124,20 @@ export const drawQuesadilla = (): Shape => [
 ];
 
 const drawEnchilada = (): Shape => [
-  drawSolid(createBox(138, 560, 44, 4), { ...FLATBREAD, color: '#f7d98e', bevel: 20 }),
-  [-262, 262].map((y) => [
-    positionShape(0, y, fillPath(createEllipse(50, 17), '#6b3014')),
-    scatterGroundBeef(4, [0, y, 34, 4]),
-  ]),
-  drawSolid(createBox(146, 400, 50, 14), {
-    color: '#cc3a18',
+  drawSolid(
+    createBox(138, 545, 44, 4),
+    { ...FLATBREAD, color: '#f7d98e', bevel: 20 },
+    [-250, 250].map((y) =>
+      positionShape(0, y, scaleShape(1, 0.34, strokePath(createSpiral(58, 2), '#c4822e', 9))),
+    ),
+  ),
+  drawSolid(createBox(148, 410, 50, 14), {
+    color: '#d9481c',
     bevel: 24,
     elevation: 4,
-    gloss: 0.6,
+    gloss: 0.5,
     texture: [50, 0.3, 16],
-    mottle: ['#a5260e', 40, 0.4],
+    mottle: ['#b02c0e', 40, 0.4],
   }),
 ];
 
@@ -144,8 +149,8 @@ export const drawEnchiladas = (): Shape => [
     -5,
     [
       arrangeInRow(4, [213, 0, 0], [-213, 0, 0], drawEnchilada),
-      scatterShreddedCheese(170, [0, 0, 265, 105]),
-      drawDrizzle(500, 150),
+      drawSolid(createBlob(272, 100, 0.16, 26), MELTED_CHEESE),
+      scatterShreddedCheese(50, [0, 0, 265, 135]),
       scatterShapes(5, [0, 0, 230, 110], () => drawRedOnionSlice(36)),
       scatterShapes(5, [0, -20, 240, 130], drawChiliSlice),
       scatterShapes(8, [0, 0, 250, 150], drawCilantroLeaf),
@@ -158,11 +163,11 @@ export const drawFajitas = () =>
   drawBowl(
     RIM_COLORS.terracotta,
     [
-      drawSauce(createBlob(375, 375, 0.03, 18), '#8a4a1c'),
+      fillBlurredPath(createEllipse(365), '#5e3012', 14),
       scatterShapes(130, [0, 0, 335], () =>
         drawBellPepperStrip(['#f6dca4', '#e6b468', '#f0c880', '#e5341f', '#48a032']),
       ),
-      scatterShapes(44, [0, 0, 315], () => positionShape(0, 0, drawBellPepperStrip(), 0, 1.2)),
+      scatterShapes(44, [0, 0, 300], () => positionShape(0, 0, drawBellPepperStrip(), 0, 1.2)),
       arrangeInRow(5, [-25, -175, 28, 1.1], [-255, -65, -4], drawSteakSlice),
       positionShape(
         180,

@@ -82,11 +82,11 @@ export const drawFriedRice = (): Shape => [
 export const drawLoMein = (): Shape => [
   drawPlate(RIM_COLORS.red),
   drawNoodles([0, 0, 350], LO_MEIN_COLORS, 15),
-  scatterShapes(9, [0, 0, 280], drawBeefStrip),
+  scatterShapes(10, [0, 0, 305], drawBeefStrip),
   scatterShapes(7, [0, 0, 290], drawSnowPea),
   scatterShapes(6, [0, 0, 280], () => drawBellPepperStrip(['#e5341f'])),
   scatterShapes(20, [0, 0, 290], () => drawShred(100, 10, ['#f67d1f'])),
-  scatterShapes(20, [0, 0, 230], () => drawShred(220, 15, [...LO_MEIN_COLORS])),
+  scatterShapes(7, [0, 0, 230], () => drawShred(220, 15, [...LO_MEIN_COLORS])),
   scatterScallions(20, [0, 0, 250]),
   scatterSesame(60, [0, 0, 260]),
   arrangeInRow(2, [235, -40, -14], [275, -40, -9], () =>

@@ -1,5 +1,6 @@
 import {
   applyMaterial,
+  arrangeInRow,
   createArc,
   createBlob,
   createBox,
@@ -9,9 +10,11 @@ import {
   darkenColor,
   drawSolid,
   fillBlurredPath,
+  lightenColor,
   positionShape,
   sampleItem,
   sampleOffset,
+  sampleRange,
   scatterShapes,
   strokeBlurredPath,
   strokePath,
@@ -80,14 +83,18 @@ export const drawSalmonCube = () =>
     ),
   );
 
-export const drawBeefStrip = (color = '#8f4a24') =>
-  drawSolid(createBlob(72, 30, 0.24, 11), {
-    color,
-    bevel: 9,
-    gloss: 0.55,
-    texture: [26, 0.4, 6],
-    mottle: [darkenColor(color), 28, 0.45],
-  });
+export const drawBeefStrip = (color = '#a85628') =>
+  drawSolid(
+    createBox(118, 62, 16, 11),
+    { color, bevel: 4, elevation: 6, gloss: 0.25, texture: [40, 0.25, 12] },
+    [
+      fillBlurredPath(createBox(88, 32, 14), lightenColor(color, 0.5), 7, 0.8),
+      arrangeInRow(6, [-48, 0, 24], [48, 0, 24], () =>
+        strokePath(`M0 -34 Q${sampleOffset(10)} 0 0 ${sampleRange(6, 34)}`, darkenColor(color), 3, 0.6),
+      ),
+      strokeBlurredPath('M-64 30 L64 30', darkenColor(color, 1.5), 18, 0.9),
+    ],
+  );
 
 export const scatterGroundBeef = (count: number, area: Area) =>
   scatterShapes(count, area, () =>

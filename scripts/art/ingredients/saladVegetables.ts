@@ -63,12 +63,14 @@ export const drawRedOnionSlice = (radius = 52): Shape => [
 
 export const drawOliveSlice = () => drawStrand(createEllipse(15, 13), '#3b3034', 13);
 
-export const drawBellPepperStrip = (colors = ['#e5341f', '#48a032', '#ffc226']) =>
-  drawSolid('M-82 18 Q0 -44 82 10 Q88 26 72 34 Q0 -8 -68 40 Q-86 36 -82 18Z', {
-    color: sampleItem(colors),
-    bevel: 7,
-    gloss: 0.8,
-  });
+export function drawBellPepperStrip(colors = ['#e5341f', '#48a032', '#ffc226']): Shape {
+  const color = sampleItem(colors);
+  return drawSolid(
+    'M-80 34 Q-84 -6 -44 -14 Q20 -24 84 4 L62 24 Q10 6 -38 16 Q-54 20 -56 38Z',
+    { color, bevel: 4, elevation: 5, gloss: 0.5 },
+    strokeBlurredPath('M66 26 Q10 6 -38 16 Q-54 20 -56 40', lightenColor(color, 1.3), 22, 0.85),
+  );
+}
 
 export const drawCarrotSlice = () =>
   drawSolid(
