@@ -19,13 +19,14 @@ function convertShareIntent({ files, text }: ShareIntent): IncomingContent {
 }
 
 export function ShareIntentReceiver({ onShare }: ShareReceiverProps) {
-  const { hasShareIntent, shareIntent, resetShareIntent, error } = useShareIntent();
+  const { shareIntent, resetShareIntent, error } = useShareIntent();
   const deliverShare = useEffectEvent(() => {
     onShare(convertShareIntent(shareIntent));
     resetShareIntent();
   });
   useEffect(() => {
-    if (hasShareIntent || error) deliverShare();
-  }, [hasShareIntent, shareIntent, error]);
+    // `hasShareIntent` stays false for a share without content, such as a .txt file on Android.
+    if (shareIntent.type || error) deliverShare();
+  }, [shareIntent, error]);
   return null;
 }

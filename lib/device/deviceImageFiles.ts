@@ -31,6 +31,22 @@ function deleteAppOwnedFile(uri: string) {
   }
 }
 
+function listStaleCopies(directory: Directory) {
+  try {
+    return directory
+      .list()
+      .filter(
+        (entry) =>
+          entry instanceof File &&
+          IMAGE_COPY_NAME_PATTERN.test(entry.name) &&
+          Date.now() - (entry.lastModified ?? 0) > STALE_COPY_AGE_MS,
+      );
+  } catch {
+    // The directory does not exist yet or cannot be read.
+    return [];
+  }
+}
+
 export const deviceImageFiles: ImageFiles = {
   openImage: async (uri) => new File(uri),
 
@@ -53,10 +69,6 @@ export const deviceImageFiles: ImageFiles = {
       new Directory(Paths.cache, 'ImagePicker'),
       ...listAppGroupDirectories(),
     ];
-    for (const entry of directories.flatMap((directory) => (directory.exists ? directory.list() : []))) {
-      const isImageCopy = entry instanceof File && IMAGE_COPY_NAME_PATTERN.test(entry.name);
-      if (isImageCopy && Date.now() - (entry.modificationTime ?? 0) > STALE_COPY_AGE_MS)
-        deleteAppOwnedFile(entry.uri);
-    }
+    for (const file of directories.flatMap(listStaleCopies)) deleteAppOwnedFile(file.uri);
   },
 };
