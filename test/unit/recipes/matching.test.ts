@@ -63,7 +63,7 @@ test.each([
   'Lamb Pad Thai',
   'Beet Burrito',
   'Beer Pad Thai',
-  'Mutter Paneer',
+  'Bitter Chicken',
   'Larb Biryani',
   'Churro Beans',
   'Crispy Taro',
