@@ -1,82 +1,18 @@
 import {
-  calculateMedian,
   getBottom,
   getCenterY,
-  getRight,
+  measureHorizontalGap,
   measureVerticalOverlap,
   mergeFrames,
 } from '@/domain/order/geometry';
 import type { TextFrame } from '@/domain/order/types';
-import { findEdgeComponents, type EdgeComponent } from './edgeComponents';
+import { findEdgeComponents } from './edgeComponents';
+import { estimateGlyphHeight, MIN_GLYPH_HEIGHT, selectGlyphs } from './glyphSelection';
 import { cropImage, type GrayImage } from './grayImage';
+import { createSpatialIndex } from './spatialIndex';
 
-const MIN_GLYPH_HEIGHT = 6;
-/** In median glyph heights. */
-const MAX_GLYPH_HEIGHT = 4.2;
 /** In line heights. A wider gap starts another line, which separates a name from its price as ML Kit does. */
 const MAX_WORD_GAP = 0.85;
-
-/** Indexes frames by the grid cells that they cover, so that a photo's many components take linear time. */
-function createSpatialIndex<Frame extends TextFrame>(cellSize: number) {
-  const cells = new Map<number, Set<Frame>>();
-  const listKeys = (frame: TextFrame, marginX: number) => {
-    const keys: number[] = [];
-    for (let row = Math.floor(frame.top / cellSize); row * cellSize <= getBottom(frame); row++) {
-      const firstColumn = Math.floor((frame.left - marginX) / cellSize);
-      for (let column = firstColumn; column * cellSize <= getRight(frame) + marginX; column++) {
-        keys.push(row * 4096 + column);
-      }
-    }
-    return keys;
-  };
-  return {
-    addFrame(frame: Frame, area: TextFrame = frame) {
-      for (const key of listKeys(area, 0)) cells.set(key, (cells.get(key) ?? new Set<Frame>()).add(frame));
-    },
-    findNeighbors(frame: TextFrame, marginX: number): Frame[] {
-      const neighbors = new Set<Frame>();
-      for (const key of listKeys(frame, marginX)) cells.get(key)?.forEach((other) => neighbors.add(other));
-      return Array.from(neighbors).filter((other) => other !== frame);
-    },
-  };
-}
-
-const isInside = (inner: TextFrame, outer: TextFrame) =>
-  inner.left > outer.left &&
-  inner.top > outer.top &&
-  getRight(inner) < getRight(outer) &&
-  getBottom(inner) < getBottom(outer);
-
-const measureHorizontalGap = (first: TextFrame, second: TextFrame) =>
-  Math.max(first.left, second.left) - Math.min(getRight(first), getRight(second));
-
-/** Tells a button, stepper or quantity box from a large "O", which has another letter right beside it. */
-function isOutline(component: EdgeComponent, neighbors: readonly EdgeComponent[]): boolean {
-  if (component.width > 1.5 * component.height) return true;
-  const hasAdjacentLetter = neighbors.some(
-    (other) =>
-      !isInside(other, component) &&
-      !isInside(component, other) &&
-      measureVerticalOverlap(other, component) > 0.6 * component.height &&
-      measureHorizontalGap(other, component) < 0.25 * component.height,
-  );
-  return !hasAdjacentLetter && component.width > 0.8 * component.height;
-}
-
-function selectGlyphs(components: readonly EdgeComponent[], glyphHeight: number): EdgeComponent[] {
-  const candidates = components.filter(({ width, height }) => {
-    const isHorizontalRule = height < 0.5 * glyphHeight && width > 2.5 * glyphHeight;
-    return height <= MAX_GLYPH_HEIGHT * glyphHeight && !isHorizontalRule;
-  });
-  const index = createSpatialIndex<EdgeComponent>(2 * glyphHeight);
-  candidates.forEach((component) => index.addFrame(component));
-  return candidates.filter(
-    (component) =>
-      !component.isHollow ||
-      component.height < 1.3 * glyphHeight ||
-      !isOutline(component, index.findNeighbors(component, glyphHeight)),
-  );
-}
 
 function isOnSameLine(run: TextFrame, next: TextFrame): boolean {
   // A comma or a quotation mark overlaps its neighbor less than a letter does.
@@ -94,7 +30,7 @@ function mergeIntoRuns(
   const runs = new Set<TextFrame>();
   for (const frame of [...frames].sort((left, right) => left.left - right.left)) {
     const [run = { ...frame }, ...otherRuns] = index
-      .findNeighbors(frame, MAX_GLYPH_HEIGHT * glyphHeight)
+      .findNeighbors(frame, 2.5 * glyphHeight)
       .filter((other) => runs.has(other) && isOnSameLine(other, frame) && canJoin(other, frame))
       .sort((left, right) => measureVerticalOverlap(right, frame) - measureVerticalOverlap(left, frame));
     // A mark that precedes its line's first tall letter has started a run of its own.
@@ -156,18 +92,4 @@ export function detectLineFrames(image: GrayImage): TextFrame[] {
   return mergeIntoRuns(words, glyphHeight, continuesLine)
     .filter((line) => line.height >= Math.max(MIN_GLYPH_HEIGHT, 0.55 * glyphHeight))
     .sort((upper, lower) => getCenterY(upper) - getCenterY(lower));
-}
-
-/** Returns the median height of the components that share a baseline with a neighbor, which few in a photo do. */
-function estimateGlyphHeight(components: readonly EdgeComponent[]): number {
-  const sorted = components
-    .filter((component) => component.height >= MIN_GLYPH_HEIGHT)
-    .sort((first, second) => getBottom(first) - getBottom(second) || first.left - second.left);
-  const aligned = sorted.filter((component, index) => {
-    const next = sorted[index + 1];
-    return (
-      next && getBottom(next) === getBottom(component) && next.left - getRight(component) < 0.5 * next.height
-    );
-  });
-  return calculateMedian(aligned.map((component) => component.height));
 }

@@ -10,6 +10,10 @@ export const getCenterY = (frame: TextFrame): number => frame.top + frame.height
 export const measureVerticalOverlap = (first: TextFrame, second: TextFrame): number =>
   Math.min(getBottom(first), getBottom(second)) - Math.max(first.top, second.top);
 
+/** Negative when the frames overlap. */
+export const measureHorizontalGap = (first: TextFrame, second: TextFrame) =>
+  Math.max(first.left, second.left) - Math.min(getRight(first), getRight(second));
+
 export function mergeFrames(first: TextFrame, second: TextFrame): TextFrame {
   const left = Math.min(first.left, second.left);
   const top = Math.min(first.top, second.top);

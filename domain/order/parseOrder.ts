@@ -1,3 +1,4 @@
+import { checkItemsAddUp } from './orderArithmetic';
 import { detectAmountFormat, detectCurrency, type AmountFormat } from './parsing/amounts';
 import { tightenFrames } from './parsing/fontMetrics';
 import { extractHistoryCard } from './parsing/historyCard';
@@ -52,11 +53,11 @@ export function parseOrder(lines: readonly TextLine[]): ParsedOrder {
   const format = detectAmountFormat(pageLines);
   const panelLines = selectOrderPanel(pageLines, format);
   const panelOrder = panelLines && parseColumn(panelLines, format);
-  if (panelOrder?.restaurant && panelOrder.items.length > 0) return panelOrder;
-
   const pageOrder = parseColumn(pageLines, format);
-  // A panel without items is a narrow summary under a wide list.
-  if (!panelOrder?.items.length) return pageOrder;
+  // A panel whose items are missing or incomplete is a narrow summary under a wide list.
+  const addsUp = (order: ParsedOrder) => checkItemsAddUp(order.items, order.subtotalCents);
+  if (!panelOrder?.items.length || (addsUp(pageOrder) && !addsUp(panelOrder))) return pageOrder;
+  if (panelOrder.restaurant) return panelOrder;
   const restaurantFields = pageOrder.restaurant ? (['restaurant'] as const) : [];
   return {
     ...panelOrder,

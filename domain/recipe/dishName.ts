@@ -12,7 +12,7 @@ const createPattern = (source: string) => new RegExp(source, 'gi');
 
 /** A count before a name, in group 1. The number in "7 Layer Burrito" or "10 pc Wings" is not one. */
 export const LEADING_COUNT_PATTERN = new RegExp(
-  String.raw`^([1-9]\d?) (?!${UNIT}|&|(?:layer|spice|alarm|way|grain|topping|flavou?r|season|treasure|delight|leche|mare|up|star|item|and|n)s?\b|cheese (?:pizza|blend|mac)|bean (?:salad|chili)|meats? (?:combo|plate|pizza))`,
+  String.raw`^([1-9]\d?) (?!${UNIT}|&|(?:layer|spice|alarm|way|grain|topping|flavou?r|season|treasure|delight|leche|mare|up|star|item|kind|scoop|and|n)s?\b|cheese (?:pizza|blend|mac)|bean (?:salad|chili)|meats? (?:combo|plate|pizza))`,
   'i',
 );
 

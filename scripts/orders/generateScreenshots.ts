@@ -9,6 +9,7 @@ import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 import { findChromiumPath } from '../findChromium';
 import { CART_LAYOUTS } from './layouts/carts';
+import { DIRECT_ORDER_LAYOUTS } from './layouts/directOrders';
 import { HELD_OUT_LAYOUTS } from './layouts/heldOut';
 import { MIXED_LAYOUT } from './layouts/mixed';
 import { RECEIPT_LAYOUTS } from './layouts/receipts';
@@ -18,7 +19,7 @@ import { createRandom, type Random } from './random';
 import { BUNDLED_FONT_FAMILY, renderScreenshot, type Theme } from './screenshotRenderer';
 
 const LAYOUT_SETS = new Map<string, Record<string, Layout>>([
-  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS }],
+  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS, ...DIRECT_ORDER_LAYOUTS }],
   ['mixed', { mixed: MIXED_LAYOUT }],
   ['held-out', HELD_OUT_LAYOUTS],
 ]);

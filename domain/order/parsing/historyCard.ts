@@ -5,15 +5,18 @@ import { findTrailingAmount, type Amount, type AmountFormat } from './amounts';
 import { MAX_ITEM_PITCH } from './itemBlocks';
 import type { ItemList } from './items';
 import { measureLinePitch, type OrderRow } from './orderRow';
+import { SEPARATOR_PATTERN } from './textRepair';
 
 function listNames(rows: readonly OrderRow[]): ParsedItem[] {
-  const isOnePerRow = rows.some((row) => row.hasLeadingQuantity);
+  const isOnePerRow =
+    rows.some((row) => row.hasLeadingQuantity) ||
+    rows.every((row) => row.label.length < 28 && !SEPARATOR_PATTERN.test(row.text));
   const entries = isOnePerRow
     ? rows.map(({ label, quantity }) => ({ name: label, quantity: quantity ?? 1 }))
     : rows
-        .map((row) => row.label + (/ [·•+*«»-]$/.test(row.text) ? ',' : ''))
+        .map((row) => row.label + (/ [^\w&]$/.test(row.text) ? ',' : ''))
         .join(' ')
-        .split(/, | ?[·•] ?| [-+*«»=] /)
+        .split(SEPARATOR_PATTERN)
         .map((name) => ({ name: name.trim(), quantity: 1 }));
   return entries
     .filter(({ name }) => /\p{L}{2}/u.test(name))

@@ -24,7 +24,8 @@ function listRowsAbove(rows: readonly OrderRow[], priceIndex: number, minIndex: 
     const isThumbnailText =
       row.frame.left + row.frame.width < lowerRow.frame.left &&
       row.label.length < 5 &&
-      (lowerRow.label !== '' || !/^\p{Lu}\p{Ll}{2}/u.test(row.label));
+      !row.hasLeadingQuantity &&
+      !/^\p{Lu}(?:\p{Ll}{2}|\p{Lu}{2})/u.test(row.label);
     if (row.label === '' || isThumbnailText || (lowerRow.label !== '' && measureIndent(lowerRow, row) > 4))
       continue;
     // A stepper or a button row beside the price adds space above it.

@@ -1,11 +1,12 @@
 import { sumCents } from '../../money';
 import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
 import { normalizeText } from '../../text';
-import { MENU_CATEGORY_PATTERN, NOTE_PATTERN } from '../vocabulary/screen';
+import { CONTROL_PATTERN, MENU_CATEGORY_PATTERN, NOTE_PATTERN } from '../vocabulary/screen';
 import { MAX_ITEM_PITCH, type ItemBlock } from './itemBlocks';
 import { isModifierText, isWrappedLine } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
+import { SEPARATOR_PATTERN } from './textRepair';
 
 const MAX_NAME_LINE_COUNT = 6;
 const MAX_BARE_QUANTITY = 20;
@@ -38,7 +39,8 @@ function selectNameRows({ nameRow, followingRows, price }: ItemBlock, pageRight:
   for (const row of nearbyRows) {
     if (row.price && row.price !== price && (row.price.isInline || row.price.sign || row.label === '')) break;
     if (row.label === '' || row.frame.left + row.frame.width < nameRow.left) continue;
-    const isText = row.role === 'content' || row.role === 'interface';
+    const isText =
+      row.role === 'content' || (row.role === 'interface' && !CONTROL_PATTERN.test(row.normalizedLabel));
     if (!isText || nameRows.length === MAX_NAME_LINE_COUNT || !isWrappedLine(upperRow, row, rightLimit))
       break;
     nameRows.push((upperRow = row));
@@ -78,12 +80,12 @@ function splitModifiers(rows: readonly OrderRow[], pageRight: number): string[] 
       !row.isBulleted &&
       /[,·•]/.test(upperRow.label) &&
       upperRow.frame.width > 0.7 * (pageRight - upperRow.frame.left);
-    return `${continuesList ? ' ' : ', '}${row.label}`;
+    return `${continuesList || upperRow?.label.endsWith(',') ? ' ' : ', '}${row.label}`;
   });
   return text
     .join('')
     .replace(/\(?\+? ?[$£€₹] ?\d+(?:\.\d+)?\)?/g, '')
-    .split(/,(?: |$)| ?[·•] ?| [-+*|»«] /)
+    .split(SEPARATOR_PATTERN)
     .map((modifier) => modifier.trim())
     .filter((modifier) => /\p{L}{2}/u.test(modifier) && !/^(?:each|ea)\.?$/.test(modifier))
     .filter(

@@ -1,6 +1,8 @@
+import { sumCents } from '../../money';
 import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
 import { getRight } from '../geometry';
 import { INSTRUCTION_PATTERN } from '../vocabulary/food';
+import { ITEM_COUNT_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
 import { isModifierText } from './lineWrapping';
 import { isPriced, measureIndent, measureLinePitch, type OrderRow, type PricedRow } from './orderRow';
 
@@ -49,6 +51,21 @@ function groupByPriceColumn(rows: readonly PricedRow[]): PricedRow[][] {
   return columns.sort((first, second) => countQuantities(second) - countQuantities(first));
 }
 
+/** A dish can be named like interface text or a charge, as "The Special" is. Only the subtotal can show that. */
+function selectRowsByArithmetic(rows: readonly OrderRow[], subtotalCents: number | undefined): PricedRow[] {
+  const pricedRows = rows
+    .filter(isPriced)
+    .filter(({ role }) => role === 'content' || role === 'interface' || role === 'charge')
+    .filter(
+      ({ price, isPriceList, normalizedLabel }) =>
+        !isPriceList &&
+        !price.isInline &&
+        !ITEM_COUNT_PATTERN.test(normalizedLabel) &&
+        !ORDER_PAGE_PATTERN.test(normalizedLabel),
+    );
+  return sumCents(pricedRows.map((row) => row.price.readings[0])) === subtotalCents ? pricedRows : [];
+}
+
 /** Merges an old price and the new price printed directly below it into one price. */
 export function mergeStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
   const mergedRows: OrderRow[] = [];
@@ -86,7 +103,10 @@ export function mergeStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
  * Lists the plausible answers to "which rows hold an item's price?", the likeliest first.
  * Text followed by a price can also be a modifier or a recommendation.
  */
-export function listItemPriceRowSets(rows: readonly OrderRow[]): PricedRow[][] {
+export function listItemPriceRowSets(
+  rows: readonly OrderRow[],
+  subtotalCents: number | undefined,
+): PricedRow[][] {
   const pricedRows = rows.filter(isPriced).filter((row) => row.role === 'content');
   const columnRows = pricedRows.filter((row) => !row.price.isInline);
   const columns = groupByPriceColumn(columnRows);
@@ -105,6 +125,7 @@ export function listItemPriceRowSets(rows: readonly OrderRow[]): PricedRow[][] {
       .flatMap((itemRows) => [itemRows.filter((row) => !isInstruction(row)), itemRows]),
     pricedRows.filter(hasQuantity),
     columnRows.filter((row) => row.price.sign !== '+'),
+    selectRowsByArithmetic(rows, subtotalCents),
   ].filter(
     (rowSet, index, allSets) =>
       rowSet.length > 0 &&

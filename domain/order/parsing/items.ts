@@ -79,7 +79,7 @@ export function extractItems(
   );
   const buildDrafts = (anchorRows: readonly OrderRow[]) =>
     buildItemDrafts(splitIntoItemBlocks(rows, anchorRows), pageRight);
-  const candidates = listItemPriceRowSets(rows)
+  const candidates = listItemPriceRowSets(rows, subtotal?.readings[0])
     .map(buildDrafts)
     .filter((drafts) => drafts.length > 0);
 

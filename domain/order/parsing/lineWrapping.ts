@@ -28,12 +28,13 @@ export function isModifierText({ label, normalizedLabel, isBulleted }: OrderRow)
 function scoreWording(upper: OrderRow, lower: OrderRow): number {
   if (/(?:[&,+/-]|\b(?:with|and|of|in|on|or|the|de|con|al|w)|\([^)]*)$/i.test(upper.label)) return 3;
   if (/^(?:[&(]|(?:and|with|in|of|on|over|de|con) |w\/)/.test(lower.label)) return 0.7;
-  let score = /\b(?:crispy|fried|grilled|spicy|roasted|baked|smoked|steamed|fresh)$/i.test(upper.label)
+  let score = /\b(?:crispy|fried|grilled|spicy|roasted|baked|smoked|steamed|fresh|own)$/i.test(upper.label)
     ? 1.5
     : 0;
   if (NOTE_PATTERN.test(lower.label)) score -= 1.5;
   if (INSTRUCTION_PATTERN.test(lower.normalizedLabel) && !/^with /.test(lower.normalizedLabel)) score -= 2;
   if (OPTION_PATTERN.test(normalizeText(lower.label.split(',')[0] ?? ''))) score -= 0.6;
+  if (/^(?:small|medium|large|regular|mild)\b|^\d+ ?k?cal/.test(lower.normalizedLabel)) score -= 1;
   if (upper.label.endsWith(')')) score -= 1;
   if (/[,·•:] | [-+|*«»] /.test(lower.label) && !upper.label.includes(',')) score -= 1.3;
   if (isSentenceCase(lower.label) && !isSentenceCase(upper.label)) score -= 1.5;

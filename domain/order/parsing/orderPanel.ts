@@ -2,6 +2,7 @@ import { getRight } from '../geometry';
 import type { TextLine } from '../types';
 import { findTrailingAmount, type AmountFormat } from './amounts';
 import { groupLinesIntoRows } from './rowGrouping';
+import { classifySummaryLabel } from './summaryLabels';
 
 const MIN_OUTSIDE_LINE_COUNT = 3;
 
@@ -11,7 +12,7 @@ const MIN_OUTSIDE_LINE_COUNT = 3;
  */
 export function selectOrderPanel(lines: readonly TextLine[], format: AmountFormat): TextLine[] | null {
   for (const cells of groupLinesIntoRows(lines)) {
-    const labelIndex = cells.findIndex((cell) => /^(?:\w+ )?(?:sub ?)?total:?$/i.test(cell.text));
+    const labelIndex = cells.findIndex((cell) => /total/i.test(cell.text) && classifySummaryLabel(cell.text));
     const [label, value] = [cells[labelIndex], cells[labelIndex + 1]];
     if (!label || !value || findTrailingAmount(value.text, format)?.startIndex !== 0) continue;
     const margin = 1.5 * label.frame.height;

@@ -2,11 +2,16 @@ import { normalizeText } from '../../text';
 import { calculateMedian } from '../geometry';
 import { BRAND_WORD_PATTERN, RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
 import { PERSON_MENTION_PATTERN } from '../vocabulary/personal';
-import { ITEM_COUNT_PATTERN, MENU_PAGE_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
+import {
+  ITEM_COUNT_PATTERN,
+  MENU_CATEGORY_PATTERN,
+  MENU_PAGE_PATTERN,
+  ORDER_PAGE_PATTERN,
+} from '../vocabulary/screen';
 import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
 import { measureLinePitch, type OrderRow } from './orderRow';
-import { hasContactDetail, isPersonName } from './personalData';
+import { isPersonName } from './personalData';
 import { extractRestaurantName, readParagraph } from './restaurantName';
 
 const MIN_CERTAIN_SCORE = 1.5;
@@ -27,14 +32,19 @@ interface RestaurantMatch {
 }
 
 const isNameLine = (row: OrderRow) =>
-  row.role === 'content' || /^(?:\d+|restaurant|[^(]*\))$/i.test(row.text);
+  (row.role === 'content' && !/^\d{1,2} ?[x×]? /.test(row.text)) ||
+  /^(?:\d+\.?|restaurant\.?|[^(]*\))$/i.test(row.text);
 
 /** Returns the value of a label such as "Your cart from": the rest of its row, or else the next row. */
 function readLabelValue(rows: readonly OrderRow[], index: number): string | null {
   const [row, nextRow] = [rows[index], rows[index + 1]];
   if (!row) return null;
   const restOfRow = row.text.slice(row.text.indexOf(row.label) + row.label.length).replace(/^\W+/, '');
-  const isNextRowValue = nextRow && !nextRow.price && measureLinePitch(row, nextRow) < 3;
+  const isNextRowValue =
+    nextRow &&
+    !nextRow.price &&
+    !PERSON_MENTION_PATTERN.test(normalizeText(nextRow.text)) &&
+    measureLinePitch(row, nextRow) < 3;
   return (
     (restOfRow.length > 3 ? extractRestaurantName(restOfRow) : null) ??
     (isNextRowValue ? extractRestaurantName(readParagraph(rows, index + 1, isNameLine)) : null)
@@ -46,7 +56,11 @@ function findIntroducedName(rows: readonly OrderRow[]): string | null {
     if (row.role === 'upsellHeading' || row.price || BANNER_PATTERN.test(row.normalizedLabel)) continue;
     for (const pattern of [...INTRODUCTION_PATTERNS, AMBIGUOUS_INTRODUCTION_PATTERN]) {
       // A sentence can wrap before its phrase is complete. After the phrase, only the name continues.
-      const paragraph = readParagraph(rows, index, pattern.test(row.label) ? isNameLine : undefined);
+      const paragraph = readParagraph(
+        rows,
+        index,
+        (next) => !pattern.test(row.label) || isNameLine(next) || / (?:is|has|was|will)\b/.test(next.label),
+      );
       const match = pattern.exec(paragraph);
       if (!match) continue;
       // A greeting can end with the customer's name.
@@ -69,8 +83,7 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
   const hasBrandWord = hasRestaurantWord || BRAND_WORD_PATTERN.test(normalizedName);
   const sizeRatio = row.font.size / bodySize;
   const nextText = next && measureLinePitch(row, next) < 3 ? normalizeText(next.text) : '';
-  const isAboveAddress =
-    next?.role === 'personal' && hasContactDetail(next.text) && !/^(?:home|work)/.test(nextText);
+
   const features: readonly (readonly [boolean, number])[] = [
     [hasRestaurantWord, 1],
     [hasBrandWord, 0.5],
@@ -88,14 +101,16 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
       1,
     ],
     [previous?.role === 'payment' && next?.role === 'total', 3],
-    // In an address block, the plain line above the street is the recipient.
-    [isAboveAddress && !hasBrandWord && sizeRatio < 1.1 && /^\p{L}+(?: [\p{L}'.-]+){1,2}$/u.test(name), -4],
+
     [
       isModifierText({ ...row, label: name, normalizedLabel: normalizedName, isBulleted: false }) &&
         sizeRatio < 1.1,
       -2.5,
     ],
-    [/^\p{Ll}/u.test(name), -0.8],
+    [/^\p{Ll}/u.test(name) && (sizeRatio < 0.98 || name.includes(' ')), -1],
+    // What a crop leaves of the item above, or a section's heading.
+    [sizeRatio < 0.93 && !hasBrandWord && Boolean(next?.price), -0.6],
+    [MENU_CATEGORY_PATTERN.exec(normalizedName)?.[0] === normalizedName || /^[A-Z]\d+\.? /.test(name), -3],
     // Sentence case.
     [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name), -2.5],
     [/ \p{Ll}{4}/u.test(name), -1],
@@ -134,7 +149,11 @@ export function findRestaurant(allRows: readonly OrderRow[], itemsTop: number): 
   const bodySize = calculateMedian((pricedRows.length > 2 ? pricedRows : rows).map((row) => row.font.size));
   let best: { name: string; score: number } | undefined;
   for (const [index, row] of rows.entries()) {
-    const isPastHeader = itemsTop === Infinity && (row.role === 'subtotal' || row.role === 'upsellHeading');
+    const isPastHeader =
+      itemsTop === Infinity &&
+      (row.role === 'subtotal' ||
+        row.role === 'upsellHeading' ||
+        (row.role === 'content' && row.price && best));
     if (row.frame.top >= itemsTop || isPastHeader) break;
     const name = row.price ? null : readCandidateName(rows, index, bodySize);
     const score = name ? scoreCandidate(rows, index, name, bodySize) : -Infinity;

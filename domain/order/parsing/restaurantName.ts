@@ -6,7 +6,7 @@ import { removeTrailingDebris, repairGlyphs } from './textRepair';
 const MAX_NAME_LENGTH = 80;
 /** A separator dot as printed or misread, the start of an address, or the rest of a sentence. */
 const NAME_END_PATTERN =
-  / [·•|*«»¢=] |(?: -|,) (?=\d)(?![^(]*\))|[!?](?: |$)|\. (?=Your|We|It)| (?:is|has|was|will|on(?= \w+,? (?:\w+ )?\d)|at(?= \d)) /;
+  / [·•|*«»¢=] |(?: -|,) (?=\d)(?![^(]*\))|[!?](?: |$)|\. (?=Your|We|It)| (?:is|has|was|will|on(?= \w+,? (?:\w+ )?\d)|at(?= \d))(?: |$)/;
 
 /** Returns the restaurant's name at the start of `text`, or null when that is interface text or an address. */
 export function extractRestaurantName(text: string): string | null {
@@ -17,7 +17,9 @@ export function extractRestaurantName(text: string): string | null {
   const name = repairGlyphs(removeTrailingDebris(printedName)).replace(/[.,]$/, '');
   const brand = name.replace(/ \(.*\)$/, '');
   const isName =
-    /\p{L}{2}/u.test(brand) && name.length <= MAX_NAME_LENGTH && !/[$£€₹] ?\d|^us\b|\.com\b/.test(name);
+    /\p{L}{2}/u.test(brand) &&
+    name.length <= MAX_NAME_LENGTH &&
+    !/^[^(]*\)|[$£€₹] ?\d|^us\b|\.com\b/.test(name);
   return isName && !isInterfaceText(brand) && !hasContactDetail(brand) ? name : null;
 }
 
@@ -37,7 +39,7 @@ function continuesParagraph(text: string, upperRow: OrderRow, row: OrderRow): bo
 export function readParagraph(
   rows: readonly OrderRow[],
   startIndex: number,
-  canJoin: (row: OrderRow) => boolean = () => true,
+  canJoin: (row: OrderRow) => boolean,
 ): string {
   const [firstRow, ...followingRows] = rows.slice(startIndex, startIndex + 5);
   if (!firstRow) return '';

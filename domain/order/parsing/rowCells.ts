@@ -1,5 +1,6 @@
-import { getRight, mergeFrames } from '../geometry';
+import { getRight, measureHorizontalGap, mergeFrames } from '../geometry';
 import type { TextLine } from '../types';
+import { CONTROL_PATTERN } from '../vocabulary/screen';
 import { findTrailingAmount, type Amount, type AmountFormat } from './amounts';
 import { estimateFontMetrics, estimateTextWidth, sliceLine } from './fontMetrics';
 
@@ -15,7 +16,8 @@ const FREE_AMOUNT: Amount = { readings: [0], sign: '', isParenthesized: false, i
 /** Each matches a quantity with its marks, and captures the number. */
 const QUANTITY_PATTERNS = [
   /^[^\p{L}\p{N}#$]{0,3}([1-9]\d?)(?: ?[xX×%vV]{1,2})?[^\p{L}\p{N}".%]{0,3}$/u,
-  /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]))|×|[*%@] )(?![Ll]arge$)/u,
+  /^([1-9]) ?\.$/,
+  /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]|[$£€]|\d+(?: ?(?:pc|oz)|[/"])))|×|[*%@] )(?![Ll]arge$)/u,
   /^([Il|T]) ?[x×](?: |$)/,
   /^(?:[x×] ?|[([])([1-9]\d?)(?:[)\]] | |$)/,
   /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?)\)?(?: ?[-·•*+|«»] ?| |$)/i,
@@ -66,26 +68,27 @@ function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
     : cells;
 }
 
-/** Joins the pieces of a phrase that the recognizer split between words. */
+function areAdjacentWords(left: TextLine, right: TextLine): boolean {
+  const [leftFont, rightFont] = [estimateFontMetrics(left), estimateFontMetrics(right)];
+  const fontSize = Math.max(leftFont.size, rightFont.size);
+  return (
+    measureHorizontalGap(left.frame, right.frame) < 1.15 * fontSize &&
+    Math.min(leftFont.size, rightFont.size) > 0.7 * fontSize &&
+    Math.abs(leftFont.baseline - rightFont.baseline) < 0.25 * fontSize
+  );
+}
+
+/** Joins the pieces of a phrase that the recognizer split between words, as it does in a monospaced font. */
 function joinAdjacentLines(lines: readonly TextLine[]): TextLine[] {
   const phrases: TextLine[] = [];
   for (const line of lines) {
-    const previous = phrases[phrases.length - 1];
-    const fontSize =
-      previous && Math.max(...[previous, line].map((part) => estimateFontMetrics(part).sizeFromHeight));
+    const [beforePrevious, previous] = [phrases[phrases.length - 2], phrases[phrases.length - 1]];
+    // A row's first small number is its quantity, and a lone character is an icon.
     const startsPhrase =
-      previous &&
-      (/\p{L}{2}|\d["./]|^[$£€₹#]/u.test(previous.text) ||
-        /^\d+ ?[x×]?$/.test(phrases[phrases.length - 2]?.text ?? ''));
-    if (
-      previous &&
-      fontSize &&
-      startsPhrase &&
-      line.frame.left - getRight(previous.frame) < fontSize &&
-      Math.max(previous.frame.height, line.frame.height) <
-        1.7 * Math.min(previous.frame.height, line.frame.height) &&
-      !/^[-+]?[$£€₹]/.test(line.text)
-    ) {
+      /\p{L}{2}|\d["./]|\d{3}|^[$£€₹#]|[A-Z]\d/u.test(previous?.text ?? '') ||
+      /^\d+ ?[x×]?$/.test(beforePrevious?.text ?? '');
+    const isSeparateCell = /^[-+]?[$£€₹]/.test(line.text) || CONTROL_PATTERN.test(line.text.toLowerCase());
+    if (previous && startsPhrase && !isSeparateCell && areAdjacentWords(previous, line)) {
       phrases[phrases.length - 1] = {
         text: `${previous.text} ${line.text}`,
         frame: mergeFrames(previous.frame, line.frame),

@@ -17,8 +17,14 @@ function selectLabelCell(cells: readonly Cell[]): Cell | undefined {
   const textCells = cells.filter(
     (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}]{2}|\d\W\d|\(\d\)/u.test(cell.text),
   );
+  if (textCells.length < 2) return textCells[0];
+  const isLogoText = (cell: Cell, next?: Cell) =>
+    next &&
+    next.text.length > cell.text.length &&
+    estimateFontMetrics(cell).size < 0.7 * estimateFontMetrics(next).size;
   const nameCells = textCells.filter(
-    (cell) => textCells.length === 1 || !CONTROL_PATTERN.test(normalizeText(cell.text)),
+    (cell, index) =>
+      !CONTROL_PATTERN.test(normalizeText(cell.text)) && !isLogoText(cell, textCells[index + 1]),
   );
   const maxLetterCount = Math.max(...nameCells.map((cell) => countLetters(cell.text)));
   const isWord = (cell: Cell) => /^\p{Lu}\p{Ll}{3}|^(?:tax|tip|for)\b/u.test(cell.text);

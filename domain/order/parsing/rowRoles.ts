@@ -1,7 +1,6 @@
+import { sumCents } from '../../money';
 import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
-import { RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
-import { PERSON_MENTION_PATTERN, PERSONAL_LABEL_PATTERN } from '../vocabulary/personal';
 import {
   DATE_PATTERN,
   INTERFACE_WORDS,
@@ -9,8 +8,8 @@ import {
   UPSELL_HEADING_PATTERN,
 } from '../vocabulary/screen';
 import { BANNER_PATTERN, PAYMENT_PATTERN } from '../vocabulary/summary';
-import { measureLinePitch, type OrderRow, type RowRole } from './orderRow';
-import { hasContactDetail, isPersonName } from './personalData';
+import { isPriced, measureLinePitch, type OrderRow, type RowRole } from './orderRow';
+import { hasContactDetail, markPersonalNeighbors, mentionsPerson } from './personalData';
 import { classifySummaryLabel } from './summaryLabels';
 
 /** Returns whether `text` is a title, status, date, button or message. */
@@ -24,15 +23,6 @@ export function isInterfaceText(text: string): boolean {
         .every((word) => INTERFACE_WORDS.has(word) || /^(?:\d+[a-z]?|[a-z]|\d+items?)$/.test(word))) ||
     DATE_PATTERN.test(normalizedText) ||
     SENTENCE_PATTERN.test(normalizedText)
-  );
-}
-
-function mentionsPerson({ label, normalizedLabel, price, quantity }: OrderRow): boolean {
-  if (/^(?:name|guest|contact|phone|tel|attn) ?:/i.test(label)) return true;
-  if (PERSON_MENTION_PATTERN.test(normalizedLabel))
-    return !RESTAURANT_WORD_PATTERN.test(normalizedLabel) || /:|\bto\b/i.test(label);
-  return (
-    quantity === null && (isPersonName(label) || (!price && PERSONAL_LABEL_PATTERN.test(normalizedLabel)))
   );
 }
 
@@ -112,29 +102,26 @@ function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
   );
 }
 
-/** Assigns each row its role, from its own text and from the label above it. */
+/** A row such as "Cart total", which sums the prices above it and precedes the charges, is the subtotal. */
+function markImpliedSubtotal(rows: readonly OrderRow[]): OrderRow[] {
+  const pricedRows = rows.filter(isPriced);
+  const index = pricedRows.findIndex(
+    (row, rowIndex) =>
+      / (?:total|amount|cost|value)$/.test(row.normalizedLabel) &&
+      pricedRows[rowIndex + 1]?.role === 'charge',
+  );
+  const itemRows = pricedRows.slice(0, index).filter((row) => row.role === 'content');
+  const isSubtotal =
+    !rows.some((row) => row.role === 'subtotal') &&
+    sumCents(itemRows.map((row) => row.price.readings[0])) === pricedRows[index]?.price.readings[0];
+  return rows.map((row) => (isSubtotal && row === pricedRows[index] ? { ...row, role: 'subtotal' } : row));
+}
+
+/** Assigns each row its role, from its own text and then from its neighbors. */
 export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
   const classifiedRows = markColumnPrices(joinStackedPrices(rows)).map((row) => ({
     ...row,
     role: classifyRow(row),
   }));
-  return classifiedRows.map((row, index) => {
-    if (row.role !== 'content' || row.price || row.quantity) return row;
-    // A button beside a two-line text forms a row between its lines.
-    const findNeighbor = (step: number) =>
-      [classifiedRows[index + step], classifiedRows[index + 2 * step]].find(
-        (other) => other && other.frame.left < getRight(row.frame) && getRight(other.frame) > row.frame.left,
-      );
-    const [previous, next] = [findNeighbor(-1), findNeighbor(1)];
-    const followsLabel =
-      previous?.role === 'personal' &&
-      PERSONAL_LABEL_PATTERN.test(previous.normalizedLabel) &&
-      measureLinePitch(previous, row) < 2.6 &&
-      previous.text.length < previous.label.length + 9;
-    const precedesCaption =
-      next?.role === 'personal' &&
-      /^(?:is |was )?your /.test(next.normalizedLabel) &&
-      measureLinePitch(row, next) < 1.7;
-    return followsLabel || precedesCaption ? { ...row, role: 'personal' } : row;
-  });
+  return markPersonalNeighbors(markImpliedSubtotal(classifiedRows));
 }

@@ -15,7 +15,7 @@ function correctSpelling(word: string): string {
 
 /** Reduces "Subtota1 (3 items) ⓘ" to "subtotal": no notes, numbers, icon debris or misspellings. */
 function normalizeSummaryLabel(label: string): string {
-  return normalizeText(label.replace(/\([^)]*\)?/g, ' '))
+  return normalizeText(label.replace(/\([^)]*\)?|(?:for )?\d+ ?items?\b/gi, ' '))
     .split(' ')
     .filter((word) => /[a-z].*[a-z]/.test(word) && !/^(?:km|kms|mi|[oi]{2})$/.test(word))
     .map(correctSpelling)

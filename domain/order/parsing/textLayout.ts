@@ -26,7 +26,12 @@ interface TextRow {
 function splitTextRows(text: string): TextRow[] {
   const rows: TextRow[] = [];
   let followsBlankLine = false;
-  for (const rawLine of text.split(/\r\n|[\n\r\u0085\u2028\u2029]/)) {
+  // A message can list several priced entries on one line: "Pad Thai $18.40, Total $24.10".
+  const separatedText = text.replace(
+    /([$£€₹]\d{1,5}(?:\.\d\d)?)[,;.] (?=[^\n$£€₹()]{2,60}[$£€₹]\d)/g,
+    '$1\n',
+  );
+  for (const rawLine of separatedText.split(/\r\n|[\n\r\u0085\u2028\u2029]/)) {
     const line = normalizeLineText(rawLine.replace(/\|/g, ' '));
     if (!/[\p{L}\p{N}]/u.test(line)) {
       followsBlankLine = true;

@@ -53,6 +53,9 @@ const GLYPH_REPAIRS: readonly (readonly [RegExp, string])[] = [
 export const repairGlyphs = (name: string): string =>
   GLYPH_REPAIRS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), name);
 
+/** Matches a list separator, including what a middle dot is misread as. */
+export const SEPARATOR_PATTERN = /[,;](?: |$)| ?[·•] ?| [-+*|»«=®¢] /;
+
 /** Matches what a bullet or an icon before a text is read as. */
 export const LEADING_DEBRIS_PATTERN = /^(?:[^\p{L}\p{N}#$£€₹("\s]+ ?|[("#]\S?\)? )+/u;
 

@@ -82,7 +82,7 @@ export const VENUE_PATTERN = createSearchPattern(VENUE);
 /** Words that are common in restaurant names and rare in people's. */
 export const BRAND_WORD_PATTERN =
   createSearchPattern(`the, and, of, n, el, la, le, los, las, casa, chez, \\d+, golden, lucky, royal,
-  little, big, happy, new, old, blue, red, green, urban, fresh, spice, spicy, taste, bites?, eats, foods?, bowls?, table,
+  little, big, happy, new, old, blue, red, ^green, urban, fresh, spice, spicy, taste, bites?, eats, foods?, bowls?, table,
   corner, street, town, city, village, spot, place, station, oven, dragon, panda, lotus, bamboo, orchid, saffron, basil,
   china, chinese, india, indian, asia, asian, mexican, italian, greek, tokyo, bangkok, siam, saigon, seoul, bombay, delhi,
   mama, papa, nonna, mr, uncle, halal, vegan, salads?, sandwich(?:es)?, burritos?, dumplings?, kebab, seafood, steak, juice`);

@@ -1,9 +1,13 @@
 /** Labels of an order's summary. Every pattern applies to the output of `normalizeText`. */
-import { createExactPattern, createSearchPattern, createWordSet } from './terms';
+import { createExactPattern, createSearchPattern, createWordSet, joinTerms } from './terms';
 
-export const SUBTOTAL_PATTERN = createExactPattern(`(?:\\w+ ){0,3}sub ?total(?: items?| before \\w+)?,
-  (?:items?|bag|food|menu|products?|merchandise|food and (?:bev|beverage|drink)s?) (?:total|bill|cost|amount),
-  food and (?:bev|beverage|drink)s?, (?:total )?items?, food`);
+const GOODS = joinTerms(
+  'items?, bag, food, bev, beverages?, drinks?, menu, meals?, dish(?:es)?, products?, merchandise',
+);
+const GOODS_LIST = `${GOODS}(?: and)?(?: ${GOODS})?`;
+
+export const SUBTOTAL_PATTERN = createExactPattern(`(?:\\w+ ){0,3}sub ?total(?: \\w+){0,3},
+  ${GOODS_LIST} (?:total|bill|cost|amount), total (?:for |of )?${GOODS_LIST}, items, food(?: and ${GOODS})?`);
 
 /** From the label that is surest to name the amount charged to the least sure. */
 export const TOTAL_PATTERNS = [

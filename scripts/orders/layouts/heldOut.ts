@@ -11,173 +11,175 @@ import {
 
 /** Layouts that measure generalization. Do not change the parser in response to their individual failures. */
 export const HELD_OUT_LAYOUTS: Record<string, Layout> = {
-  'quantity-below': {
+  'rating-receipt': {
     renderSections: ({ order, person, ...parts }) => [
-      renderText('Order confirmed!', 'title center') +
-        renderText(`We sent a receipt to ${person.name.split(' ')[0]}@example.com`, 'muted small center'),
+      renderTitleBar('Order 7F3K2', 'Get help') + parts.renderThumbnail(110),
+      renderText(order.restaurant, 'title') +
+        renderText(`Order completed • ${parts.dateText}`, 'muted small'),
       renderText(
-        renderText(order.restaurant, 'bold') + renderText('77 Mill Road · (415) 555-0119', 'muted small'),
-        'card',
+        renderText('How was everything?', 'bold') + renderText('☆ ☆ ☆ ☆ ☆', 'heading muted'),
+        'card center',
+      ),
+      renderRow(
+        [renderText('Your order', 'heading'), '<span class="pill small">Rate store</span>'],
+        'middle',
       ),
       parts.renderItems((item, price) =>
         renderRow(
           [
-            parts.renderThumbnail(52),
-            renderText(item.name, 'bold') +
-              renderModifierList(item, ', ') +
-              renderText(`Qty: ${item.quantity}`, 'muted small'),
-            price,
+            `<span class="box">${item.quantity}</span>`,
+            renderText(item.name, 'bold') + renderModifierList(item, ' • ') + renderText(price, 'muted'),
           ],
           'spaced',
           1,
         ),
       ),
-      RULE + parts.renderCharges() + RULE + parts.renderTotal('Amount paid'),
+      RULE +
+        parts.renderCharges() +
+        parts.renderTotal() +
+        renderText(`Your delivery by ${person.courier}`, 'card'),
     ],
   },
-  'invoice-table': {
-    desktopWidth: 720,
-    renderSections: ({ order, person, ...parts }) => {
-      const renderColumns = (texts: string[]) => texts.map((text) => renderText(text, 'right', 'width:84px'));
-      return [
-        renderRow([
-          renderText(order.restaurant, 'title'),
-          renderText(`Invoice 20418<br>${parts.dateText}`, 'muted small right'),
-        ]),
-        renderText('Bill to', 'muted small') + renderText(`${person.name}<br>${person.street}`) + RULE,
-        renderRow(['Item', ...renderColumns(['Qty', 'Price', 'Amount'])], 'bold'),
-        parts.renderItems((item, price) =>
-          renderRow(
-            [
-              item.name + renderModifierList(item, ', '),
-              ...renderColumns([
-                `${item.quantity}`,
-                parts.formatAmount(item.lineTotalCents / item.quantity),
-                price,
-              ]),
-            ],
-            'spaced',
-          ),
-        ),
-        RULE + renderText(parts.renderCharges() + parts.renderTotal('Grand Total'), '', 'margin-left:52%'),
-      ];
-    },
-  },
-  'card-cart': {
-    renderSections: ({ order, ...parts }) => [
-      renderTitleBar('My Bag', 'Clear') +
-        renderText(order.restaurant, 'heading') +
-        renderText('Delivery in 30–45 min', 'muted small'),
+  'route-summary': {
+    renderSections: ({ order, person, ...parts }) => [
+      renderTitleBar(parts.dateText) + renderRow(['Booking ID', 'A-5GH27QW'], 'muted small'),
+      renderText(
+        renderRow([renderText('●', 'accent'), renderText(order.restaurant, 'bold')], '', 1) +
+          renderRow([renderText('●', 'positive'), renderText(person.street, 'bold')], '', 1),
+        'card',
+      ),
+      renderRow([renderText('Order Summary', 'bold'), renderText('Reorder', 'accent')]),
       parts.renderItems((item, price) =>
-        renderText(
-          renderText(item.name, 'bold') +
-            renderModifierLines(item) +
-            renderRow([renderStepper(item.quantity), renderText(price, 'bold')], 'middle'),
-          'card',
+        renderRow(
+          [
+            `<span class="box outlined accent small">&nbsp;${item.quantity}x&nbsp;</span>`,
+            item.name + renderModifierLines(item),
+            price.slice(1),
+          ],
+          'spaced',
+          1,
         ),
       ),
-      renderRow(['Have a promo code?', renderText('Apply', 'accent')], 'spaced') +
-        parts.renderCharges() +
-        parts.renderTotal('Estimated total'),
-      renderText(`Checkout · ${parts.totalText}`, 'button center'),
+      RULE + parts.renderCharges() + RULE + parts.renderTotal('Total (incl. fees and tax)'),
     ],
   },
-  'pizza-chain': {
-    omits: ['restaurant'],
-    renderSections: ({ person, ...parts }) => [
-      renderText('REVIEW ORDER', 'button center', 'border-radius:0;margin:0 -18px') +
-        renderText('DELIVERING TO', 'heading') +
-        renderText(`${person.street}<br>${person.city}`, 'small') +
+  'category-sections': {
+    renderSections: ({ order, ...parts }) => [
+      renderText(order.restaurant.toUpperCase(), 'heading center accent', 'letter-spacing:1px') +
+        renderText('Online ordering', 'muted small center') +
         RULE,
       parts.renderItems(
-        (item, price) =>
+        (item, price, index) =>
+          renderText(['Mains', '', 'Extras'][index] ?? '', 'muted small bold', 'margin-top:12px') +
           renderRow([
-            renderText(`(${item.quantity}) ${item.name}`, 'accent bold') +
-              renderModifierList(item, ', ') +
-              renderText('<u>Edit</u> &ensp; <u>Remove</u>', 'small'),
+            renderText(`${item.quantity}x ${item.name}`, 'bold') + renderModifierList(item, '; '),
             price,
-          ]) + RULE,
+          ]),
       ),
-      parts.renderCharges('Food & Bev Total:') +
-        parts.renderTotal('Order Total:') +
-        parts.renderCarousel('You might also like'),
+      RULE +
+        parts.renderCharges('Food subtotal') +
+        parts.renderTotal('Balance due') +
+        renderText('Earn 120 points with this order', 'card small'),
     ],
   },
-  'mail-client': {
-    renderSections: ({ order, person, ...parts }) => [
-      renderTitleBar('Inbox') + renderText(`Your order from ${order.restaurant} is confirmed`, 'heading'),
-      renderRow(
-        [
-          parts.renderThumbnail(36),
-          renderText('Orderly', 'bold') + renderText('to me', 'muted small'),
-          renderText('6:12 PM', 'muted small'),
-        ],
-        'spaced',
-        1,
+  'hero-total': {
+    renderSections: ({ order, ...parts }) => [
+      renderText(
+        renderText(order.restaurant, 'bold spaced') +
+          renderText('Let us know how your experience was', 'muted small'),
+        'card center',
       ),
-      renderText(`Hi ${person.name.split(' ')[0]},`, 'spaced') +
-        renderText('Your food will be ready in about 25 minutes.') +
-        RULE,
+      renderText(parts.totalText, 'center bold', 'font-size:2.6em') + RULE,
       parts.renderItems((item, price) =>
         renderRow([
-          `${item.quantity} x ${item.name}${renderModifierLines(item, '– ', 'margin-left:22px')}`,
+          renderText(item.quantity > 1 ? `${item.name} × ${item.quantity}` : item.name, 'bold') +
+            renderModifierLines(item),
           price,
         ]),
       ),
-      RULE + parts.renderCharges('Sub-total') + parts.renderTotal() + parts.renderPayment(),
+      RULE +
+        parts.renderCharges('Purchase Subtotal') +
+        RULE +
+        parts.renderTotal() +
+        renderText('640 Pine Street<br>Seattle, WA 98101', 'muted small center spaced'),
     ],
   },
-  'thermal-paper': {
-    renderSections: ({ order, person, ...parts }) => [
-      `<div style="font-family:'Liberation Mono',monospace;font-size:.9em;text-transform:uppercase">`,
-      renderText(`<b>${order.restaurant}</b><br>1500 Lake Ave<br>Tel 216-555-0133`, 'center spaced') +
-        renderText(`Order 0042<br>Customer: ${person.name}<br>${parts.dateText}`),
-      '<hr style="border-top:1px dashed">',
-      parts.renderItems((item, price) =>
-        renderRow([`${item.quantity}`, item.name + renderModifierLines(item, '* '), price], '', 1),
-      ),
-      `<hr style="border-top:1px dashed">${parts.renderCharges()}${parts.renderTotal()}${parts.renderPayment()}</div>`,
-    ],
-  },
-  'right-thumbnail-cart': {
-    omits: ['total'],
+  'stepper-below': {
     renderSections: ({ order, ...parts }) => [
-      renderText('✕', 'spaced') + renderText(order.restaurant, 'title'),
+      renderTitleBar(`Cart (${order.items.length})`) +
+        renderRow(['<span class="pill bold">Delivery</span> <span class="pill">Pickup</span>', '35 min']),
+      renderText(`Ordering from <b>${order.restaurant}</b>`, 'spaced') + RULE,
+      parts.renderItems(
+        (item, price) =>
+          renderRow([
+            renderText(item.name, 'bold') + renderModifierList(item, ', '),
+            renderText(price, 'bold'),
+          ]) +
+          renderRow([renderStepper(item.quantity), renderText('Remove', 'accent small')], 'middle') +
+          RULE,
+      ),
+      parts.renderCharges() + parts.renderTotal() + renderText('Check out', 'button center'),
+    ],
+  },
+  'timeline-details': {
+    renderSections: ({ order, person, ...parts }) => [
+      renderTitleBar('Order status'),
+      ...[
+        ['Order placed', '6:02 PM'],
+        ['Being cooked', '6:05 PM'],
+        ['Out for delivery', '6:24 PM'],
+      ].map((cells) => renderRow(['✓', ...cells], 'small', 1)),
+      RULE + renderRow([renderText(order.restaurant, 'heading'), renderText('Call', 'accent')], 'middle'),
+      parts.renderItems((item, price) =>
+        renderRow([`${item.quantity}`, item.name + renderModifierLines(item, '- '), price], '', 1),
+      ),
+      RULE + renderText(parts.renderCharges('Food/Beverage Total'), 'muted') + parts.renderTotal(),
+      renderText('Drop-off', 'heading') + renderText(`${person.name}<br>${person.street}`),
+    ],
+  },
+  'left-column-confirmation': {
+    desktopWidth: 1100,
+    renderSections: ({ order, person, ...parts }) => [
+      renderText(`Thanks, ${person.name.split(' ')[0]}!`, 'title') +
+        renderText(`Your order from ${order.restaurant} is on its way.`, 'spaced'),
+      '<div class="row" style="gap:80px"><div style="width:560px">',
       parts.renderItems((item, price) =>
         renderRow(
           [
-            `<span class="pill small">${item.quantity} ⌄</span>`,
-            renderText(item.name, 'bold') +
-              renderModifierLines(item) +
-              renderText(price, '', 'margin-top:4px'),
-            parts.renderThumbnail(60),
+            parts.renderThumbnail(48),
+            renderText(item.name, 'bold') + renderModifierList(item, ', '),
+            `x${item.quantity}`,
+            renderText(price, 'right', 'width:90px'),
           ],
-          'spaced',
+          'middle spaced',
           1,
         ),
       ),
-      renderText('<span class="pill small">+ Add items</span>', 'spaced') +
-        RULE +
-        renderRow(['Send as a gift', '›'], 'spaced') +
-        renderRow(['Request utensils, etc.', '☐'], 'spaced'),
-      RULE + parts.renderCharges() + renderText('Go to checkout', 'button center'),
+      `${RULE}${parts.renderCharges()}${parts.renderTotal()}</div><div class="grow card">`,
+      renderText('Delivery address', 'bold') +
+        renderText(`${person.name}<br>${person.street}<br>${person.city}`),
+      `${renderText('Payment method', 'heading')}Visa ending in 4242</div></div>`,
     ],
   },
-  'summary-first': {
-    renderSections: ({ order, person, ...parts }) => [
-      renderTitleBar(order.restaurant, 'Help') +
-        renderText(`Delivered by ${person.courier}`, 'muted small center'),
-      renderText(
-        renderText('Payment summary', 'bold') + parts.renderCharges() + parts.renderTotal('Total paid'),
-        'card',
-      ) + renderText('Your items', 'heading'),
-      parts.renderItems((item, price) =>
-        renderRow(
-          [item.name + renderModifierList(item, ' / '), renderText(`×${item.quantity}`, 'muted'), price],
-          'spaced',
-        ),
+  'loyalty-bag': {
+    omits: ['restaurant', 'total'],
+    renderSections: (parts) => [
+      renderText('Review order', 'title') + renderText('Prep time 4–9 min', 'muted small'),
+      parts.renderItems(
+        (item, price) =>
+          renderRow(
+            [
+              parts.renderThumbnail(70),
+              renderRow([renderText(item.name, 'bold'), price]) +
+                renderText('540 Cal.', 'muted small') +
+                renderModifierLines(item) +
+                renderText(`Quantity: ${item.quantity}`, 'small'),
+            ],
+            'spaced',
+            1,
+          ) + RULE,
       ),
-      renderText('Order again', 'button center'),
+      parts.renderCarousel('You may also like') + RULE + parts.renderCharges(),
     ],
   },
 };
