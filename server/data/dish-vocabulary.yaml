@@ -11,7 +11,7 @@ neutralWords: >-
   entree, appetizer, starter, side, order, meal, combo, plate, platter, basket, box, tray, dish, deal, pack,
   bucket, cup, pint, quart, family, party, kid, junior, personal, individual, single, small, medium, large,
   jumbo, mini, big, giant, half, full, size, piece, dozen, one, two, three, four, five, six, eight, ten,
-  twelve, recipe, takeout, restaurant, mild
+  twelve, recipe, takeout, restaurant, mild, sidefries
 
 # Each phrase on the right is rewritten to its key. The longest phrase wins.
 synonyms:
@@ -32,6 +32,7 @@ synonyms:
   # Side dishes. "siderice" is implied for each dish that lists rice.
   siderice: with rice, w rice, and rice, over rice, on rice, with steamed rice, with white rice, over steamed rice, over white rice, with jasmine rice
   sidefriedrice: with fried rice, w fried rice, and fried rice, over fried rice
+  sidefries: with fries, w fries, and fries, with french fries, w french fries, and french fries
   # Proteins and vegetables
   chicken: chkn, chix, chk, pollo, murgh
   shrimp: prawn, camaron, camarones
@@ -101,11 +102,13 @@ synonyms:
 # Dishes that have the words of a different catalog dish. In this word order they never match.
 excludedNames: >-
   chicken salad, tuna salad, egg salad, chicken fried chicken, chicken fried steak, chili chicken, steak
-  fries, chicken fries, pizza burger, taco pizza, burrito salad, rice noodles, cheese curry, vegetable chips
+  fries, chicken fries, pizza burger, taco pizza, burrito salad, rice noodles, cheese curry, vegetable chips,
+  curry goat
 
 # A query that has "with", "and", "on" or "over" between these words names two foods and never matches.
 compounds: >-
-  fried rice, dirty rice, egg roll, sweet potato, potato salad, taco salad, noodle soup, tortilla soup
+  fried rice, dirty rice, egg roll, sweet potato, potato salad, taco salad, noodle soup, tortilla soup,
+  fried chicken dumpling
 
 # Real words that are never corrected as typos, in addition to every word of the catalog and the ingredient table.
 protectedWords: >-

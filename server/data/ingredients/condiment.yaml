@@ -264,3 +264,8 @@ ingredients:
     allergens: [wheat, soy]
     grams: { cup: 190, each: 4 }
     package: { size: 7.9 oz, price: 2.31, source: shelf, date: 2026-09 }
+  ya-cai:
+    name: preserved mustard greens
+    aliases: [ya cai, sui mi ya cai]
+    grams: { cup: 150 }
+    package: { size: 3.5 oz, price: 1.79, source: estimate, date: 2026-11 }

@@ -222,3 +222,8 @@ ingredients:
     aliases: [urad dal, black gram, black urad dal]
     grams: { cup: 200 }
     package: { size: 2 lb, price: 5.49, source: estimate, date: 2026-11 }
+  korean-rice-cakes:
+    name: Korean rice cakes
+    aliases: [tteok, garaetteok, rice cake sticks]
+    grams: { cup: 160 }
+    package: { size: 1.5 lb, price: 4.99, source: estimate, date: 2026-11 }

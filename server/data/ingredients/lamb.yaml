@@ -22,3 +22,9 @@ ingredients:
     safeTemperatureF: 145
     grams: { each: 115 }
     package: { size: 1 lb, price: 14.99, source: estimate, date: 2026-11 }
+  goat-meat:
+    name: bone-in goat stew meat
+    aliases: [goat meat, goat]
+    safeTemperatureF: 145
+    grams: { cup: 225 }
+    package: { size: 1 lb, price: 9.49, source: estimate, date: 2026-11 }

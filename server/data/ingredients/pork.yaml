@@ -69,3 +69,14 @@ ingredients:
     safeTemperatureF: 160
     grams: { each: 100, cup: 225 }
     package: { size: 9 oz, price: 2.49, source: estimate, date: 2026-11 }
+  pork-neck-bones:
+    aliases: [pork bones, pork soup bones]
+    safeTemperatureF: 145
+    grams: { each: 120 }
+    package: { size: 2 lb, price: 4.98, source: estimate, date: 2026-11 }
+  pork-feet:
+    name: pork trotter
+    aliases: [pig foot, pork foot]
+    safeTemperatureF: 145
+    grams: { each: 400 }
+    package: { size: 2 lb, price: 4.98, source: estimate, date: 2026-11 }

@@ -212,7 +212,8 @@ ingredients:
     grams: { cup: 115, each: 12 }
     package: { size: 12 oz, price: 4.55, source: usda, date: '2023' }
   corn-on-the-cob:
-    aliases: [ear corn, fresh corn, corn cob]
+    name: ear of corn
+    aliases: [corn on the cob, fresh corn]
     grams: { each: 250, cup: 400 }
     package: { size: 1 each, price: 0.7, source: estimate, date: 2026-11 }
   mushrooms:

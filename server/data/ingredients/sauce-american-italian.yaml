@@ -225,3 +225,9 @@ ingredients:
     replaces: reducing the vinegar
     grams: { cup: 300 }
     package: { size: 8.5 fl oz, price: 4.49, source: estimate, date: 2026-11 }
+  jerk-paste:
+    name: jarred jerk paste
+    aliases: [Jamaican jerk paste]
+    replaces: blending the jerk marinade
+    grams: { cup: 260 }
+    package: { size: 10 oz, price: 5.49, source: estimate, date: 2026-11 }

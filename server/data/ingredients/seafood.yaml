@@ -100,3 +100,9 @@ ingredients:
     allergens: [shellfish]
     grams: { each: 115 }
     package: { size: 1 each, price: 8.99, source: estimate, date: 2026-11 }
+  korean-fish-cakes:
+    name: Korean fish cakes
+    aliases: [eomuk, odeng, fish cake sheets]
+    allergens: [egg, fish, wheat, soy]
+    grams: { sheet: 50, each: 50 }
+    package: { size: 14 oz, price: 4.99, source: estimate, date: 2026-11 }

@@ -19,6 +19,11 @@ const SUGGESTION_COUNT = 4;
 /** Bilingual menus repeat the name in a second script: "Kung Pao Chicken 宫保鸡丁". */
 const NON_LATIN_TEXT_PATTERN = /(?:(?!\p{Script=Latin})\p{L}\p{M}*)+/gu;
 
+/** Menus omit the noun after a size: 18" Chicken Teriyaki is a pizza. */
+const INCH_SIZE_PATTERN = /\d[\s-]*(?:["”″]|''|inch)/i;
+const SOLD_BY_INCH_PATTERN =
+  /\b(?:pizza|calzone|sub|sandwich|cheesesteak|po' boy|banh mi|blt|dip|dog|wrap|burrito|quesadilla|tacos)\b/i;
+
 const splitQueryWords = (dishName: string) =>
   splitWords(cleanDishName(dishName.normalize('NFKC').replace(NON_LATIN_TEXT_PATTERN, ' ')));
 
@@ -63,8 +68,7 @@ export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
       .sort(compareBySpecificity)[0]?.variant;
   }
 
-  function findVariant(dishName: string): CatalogVariant | undefined {
-    const words = splitQueryWords(dishName);
+  function findWithCorrections(words: string[]): CatalogVariant | undefined {
     const exactMatch = findByWords(words);
     if (exactMatch) return exactMatch;
     // A typo that could stand for two dishes matches neither.
@@ -72,6 +76,13 @@ export function createDishMatcher(dishes: readonly CatalogDish[]): DishMatcher {
       listCorrections(words).flatMap((spelling) => findByWords(spelling) ?? []),
     );
     return otherMatches.length === 0 ? correctedMatch : undefined;
+  }
+
+  function findVariant(dishName: string): CatalogVariant | undefined {
+    const variant = findWithCorrections(splitQueryWords(dishName));
+    const isUnnamedPizzaOrSub =
+      INCH_SIZE_PATTERN.test(dishName) && !SOLD_BY_INCH_PATTERN.test(variant?.title ?? '');
+    return isUnnamedPizzaOrSub ? undefined : variant;
   }
 
   function suggestDishNames(dishName: string): string[] {

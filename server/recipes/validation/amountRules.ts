@@ -53,7 +53,7 @@ const SALT_RATIOS: [pattern: RegExp, ratio: number][] = [
   [/\bsalt$/i, 1],
   [/\bfish sauce\b/i, 0.2],
   [/\b(?:soy sauce|tamari)\b/i, 0.14],
-  [/\b(?:miso|oyster sauce)\b/i, 0.08],
+  [/\b(?:miso(?: paste)?|oyster sauce)$/i, 0.08],
 ];
 /** Most of the salt in boiling water or a brine is poured away. */
 const DISCARDED_SALT_PATTERN = /\bbrine\b|\b(?:pot|saucepan) of\b[^.]*\bwater\b|\bwater\b.*\bdrain\b/i;

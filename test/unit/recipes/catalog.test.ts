@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { recipeResponseSchema } from '@/domain/api/recipeApi';
 import { calculateHomeCostCents } from '@/domain/recipe/costs';
 import { POPULAR_DISHES } from '@/domain/recipe/popularDishes';
@@ -17,6 +18,40 @@ test('every dish passes the validator in every variant and style', () => {
 
 test('every title and alias belongs to one variant and resolves to it', () => {
   expect(checkDishNames(dishes, matcher)).toEqual([]);
+});
+
+test.each(
+  Object.entries({
+    american: 15,
+    chinese: 15,
+    mexican: 15,
+    italian: 10,
+    thai: 8,
+    indian: 8,
+    japanese: 8,
+    vietnamese: 4,
+    korean: 4,
+    mediterranean: 4,
+    dishes: 110,
+  }),
+)('the directory %s has at least %i dishes', (directoryName, minCount) => {
+  expect(
+    dishes.filter(({ filePath }) => filePath.split(path.sep).includes(directoryName)).length,
+  ).toBeGreaterThanOrEqual(minCount);
+});
+
+test.each([
+  ['18" Chicken Teriyaki', undefined],
+  ['14-inch Elote', undefined],
+  ['14" Pepperoni Pizza', 'Pepperoni Pizza'],
+  ['12 inch Meatball Sub', 'Meatball Sub'],
+  ['Cheeseburger and Fries', 'Cheeseburger'],
+  ['Carne Asada Fries', 'Carne Asada Fries'],
+  ['Carne Asada with Fries', 'Carne Asada'],
+  ['Fried Chicken and Dumplings', undefined],
+  ['Bean Burrito with Vegetables', 'Veggie Burrito'],
+])('%s resolves to %s', (dishName, expectedTitle) => {
+  expect(matcher.findVariant(dishName)?.title).toBe(expectedTitle);
 });
 
 test('every popular dish resolves', () => {

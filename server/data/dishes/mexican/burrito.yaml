@@ -67,7 +67,7 @@ variants:
   bean-and-cheese:
     title: Bean and Cheese Burrito
     keywords: [bean]
-    impliedWords: [refried, pinto, vegetarian]
+    impliedWords: [refried, pinto]
     easy: { totalMinutes: 15, activeMinutes: 15 }
     scratch: { totalMinutes: 40, activeMinutes: 30 }
     fragments:
