@@ -5,10 +5,12 @@ import type { Recipe } from '@/domain/recipe/savedRecipe';
 import { renderStepSegments } from '@/domain/recipe/stepTemplate';
 import { AppText, MutedText } from '../shared/AppText';
 import { Card } from '../shared/Card';
+import { Footnote } from '../shared/Footnote';
 import { Pill } from '../shared/Pill';
 import { SectionHeading } from '../shared/SectionHeading';
 import { formatDuration } from './recipeLabels';
 
+const MAX_SINGLE_BATCH_SERVINGS = 4;
 /** Keeps a number on the same line as its unit. */
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -59,6 +61,7 @@ export function StepList({
             </View>
           </Fragment>
         ))}
+        {servings > MAX_SINGLE_BATCH_SERVINGS && <Footnote icon="clock" text={t('recipe.largeBatch')} />}
       </Card>
     </>
   );

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { MOTION_DURATION_MS } from '@/lib/theme/tokens';
@@ -25,6 +25,8 @@ export interface BottomSheetProps extends SheetControlProps {
 /** `children` render in the root portal, outside the navigator, and mount anew each time the sheet opens. */
 export function BottomSheet(props: BottomSheetProps) {
   const { isOpen, onClose } = props;
+  // The portal host renders all sheets as siblings, so their keys must differ.
+  const sheetId = useId();
   // The last open props stay on screen during the closing animation.
   const [displayedProps, setDisplayedProps] = useState<BottomSheetProps | null>(null);
   const [opening, setOpening] = useState({ isOpen, count: 0 });
@@ -45,7 +47,7 @@ export function BottomSheet(props: BottomSheetProps) {
   if (!displayedProps) return null;
   return (
     <Portal>
-      <SheetPanel key={opening.count} {...displayedProps} isOpen={isOpen} />
+      <SheetPanel key={`${sheetId}${opening.count}`} {...displayedProps} isOpen={isOpen} />
     </Portal>
   );
 }

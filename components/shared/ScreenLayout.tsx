@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/lib/theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** The root of a screen. It shrinks above the keyboard, so that the action bar stays reachable. */
 export const ScreenLayout = ({ children }: PropsWithChildren) => (
@@ -37,6 +38,7 @@ export function ActionBar({ children, isFlat = false }: PropsWithChildren<{ isFl
       style={[!isFlat && SHADOWS.actionBar, { paddingBottom: Math.max(bottom, 16) }]}
     >
       {children}
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function TextField({
   suffix,
   ...inputProps
 }: TextFieldProps) {
-  const palette = usePalette();
+  const { foreground } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const borderClassName = error ? 'border-error' : isFocused ? 'border-primary-text' : 'border-border';
   return (
@@ -38,11 +38,11 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={palette.placeholder}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-12 min-w-0 flex-1 pr-2 font-body text-[16px] text-foreground web:outline-none"
+          className="min-h-12 min-w-0 flex-1 pr-2 font-body text-[16px] placeholder:text-placeholder web:outline-none"
+          style={{ color: foreground }}
           {...inputProps}
         />
         {suffix}

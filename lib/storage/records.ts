@@ -66,7 +66,14 @@ export async function readAllRecords() {
     entitlement: parseRecords('entitlement').at(-1) ?? null,
     badges: parseRecords('badges').flat(),
     recipes: parseRecords('recipe'),
-    cookEvents: parseRecords('cookEvents').flat(),
+    // A month and its successor overlap when their merge was interrupted.
+    cookEvents: [
+      ...new Map(
+        parseRecords('cookEvents')
+          .flat()
+          .map((event) => [event.id, event]),
+      ).values(),
+    ],
     unreadableRecordCount: [...readabilityByKey.values()].filter((isReadable) => !isReadable).length,
   };
 }
