@@ -1,6 +1,9 @@
 import type { TextFrame } from '@/domain/order/types';
 import type { GrayImage } from './grayImage';
 
+// Bound once: inside Jest's sandbox, a lookup of the global `Math` per pixel takes seconds per image.
+const { abs, max, min } = Math;
+
 /** Above JPEG ringing and most card borders, below the contrast of text behind a dialog's scrim. */
 const MIN_EDGE_CONTRAST = 22;
 /** An edge this many times weaker than the strongest one in its tile is a compression artifact. */
@@ -21,10 +24,7 @@ function detectEdges({ pixels, width, height }: GrayImage): Uint8Array {
   for (let y = 1; y < height - 1; y++) {
     for (let x = 1, index = y * width + 1; x < width - 1; x++, index++) {
       const value = pixels[index]!;
-      const contrast = Math.max(
-        Math.abs(value - pixels[index + 1]!),
-        Math.abs(value - pixels[index + width]!),
-      );
+      const contrast = max(abs(value - pixels[index + 1]!), abs(value - pixels[index + width]!));
       if (contrast < MIN_EDGE_CONTRAST) continue;
       edges[index] = contrast;
       const tileIndex = getTileIndex(x, y);
@@ -45,12 +45,12 @@ function describeComponent(pixelIndexes: readonly number[], imageWidth: number):
   for (const index of pixelIndexes) {
     const x = index % imageWidth;
     const y = (index - x) / imageWidth;
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
+    left = min(left, x);
+    right = max(right, x);
+    top = min(top, y);
+    bottom = max(bottom, y);
   }
-  const inset = 0.25 * Math.min(right - left, bottom - top);
+  const inset = 0.25 * min(right - left, bottom - top);
   const isHollow = !pixelIndexes.some((index) => {
     const x = index % imageWidth;
     const y = (index - x) / imageWidth;

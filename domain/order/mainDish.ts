@@ -2,7 +2,14 @@ import { MAX_DISH_NAME_LENGTH } from '../inputRules';
 import { cleanDishName } from '../recipe/dishName';
 import { capitalizeFirstLetter, normalizeText } from '../text';
 import type { ParsedItem } from './types';
-import { COURSE_PATTERNS, PROTEIN_CHOICE_PATTERN, PROTEIN_PATTERN, type Course } from './vocabulary/food';
+import {
+  COURSE_PATTERNS,
+  MAIN_WITH_SIDE_PATTERN,
+  PROTEIN_CHOICE_PATTERN,
+  PROTEIN_PATTERN,
+  type Course,
+} from './vocabulary/food';
+import { NOTE_PATTERN } from './vocabulary/screen';
 
 const COURSE_RANKS: Record<Course, number> = { main: 4, side: 3, dessert: 2, drink: 1, extra: 0 };
 
@@ -13,9 +20,7 @@ function classifyCourse(printedName: string): Course {
   if (/^side\b|\bside$/.test(name)) return 'side';
   const headPhrase = name.split(/ (?:with|w|in|over|on|con|de) /)[0] ?? name;
   const course = COURSE_PATTERNS.find(([, pattern]) => pattern.test(headPhrase))?.[0] ?? 'main';
-  // "Fish and Chips" and "Shrimp Garlic Sauce" end like a side or a sauce.
-  const isProteinDish = PROTEIN_PATTERN.test(headPhrase) && (course === 'extra' || / and /.test(headPhrase));
-  return isProteinDish ? 'main' : course;
+  return course === 'side' && MAIN_WITH_SIDE_PATTERN.test(headPhrase) ? 'main' : course;
 }
 
 /** Returns the index of the item to preselect: the best course, then the highest unit price. -1 without items. */
@@ -32,7 +37,11 @@ export function selectMainItemIndex(items: readonly ParsedItem[]): number {
 
 function findProteinChoice(modifiers: readonly string[]): string | undefined {
   return modifiers
-    .filter((modifier) => !/^["“]|^(?:special |item )?(?:note|instruction|request)/i.test(modifier))
+    .filter(
+      (modifier) =>
+        !NOTE_PATTERN.test(modifier) &&
+        !/^(?:allerg|remov|no\b|without|exclu|hold|side|extra|add)/i.test(modifier),
+    )
     .flatMap((modifier) => modifier.split(/[,·•]/))
     .map((modifier) => normalizeText(modifier.replace(/^.*:|\(.*\)|[+$£€]+ ?[\d.]+/g, '')))
     .map((modifier) => PROTEIN_CHOICE_PATTERN.exec(modifier)?.[1])

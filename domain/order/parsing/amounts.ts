@@ -22,8 +22,7 @@ const DIGIT = String.raw`[\dOoIlSB]`;
 const TRAILING_AMOUNT_PATTERN = new RegExp(
   String.raw`(^|[ :]|[a-z)](?=[$£€₹]))(\()?([-+] ?)?(?:(${SYMBOL}) ?|(${MISREAD_SYMBOL}))?(-)?` +
     String.raw`(\d{1,3}(?:[,.]\d{3})+(?:[.,]\d\d)?|${DIGIT}{1,6}(?: ?[.,] ?${DIGIT}{1,2})?|\.\d\d)` +
-    String.raw`( ?(?:[$£€]|USD|CAD|AUD|GBP|EUR))?(-)?\)?[.*]?(?: [^\p{L}\p{N}\s%]{1,2}| [vV])?$`,
-  'u',
+    String.raw`( ?(?:[$£€]|USD|CAD|AUD|GBP|EUR))?(-)?\)?[.*]?(?: [^\w\s%]{1,2}| [vVTF])?$`,
 );
 const DIGIT_REPAIRS: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
 

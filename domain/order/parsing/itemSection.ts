@@ -42,7 +42,7 @@ export function selectItemSection(allRows: readonly OrderRow[]): OrderRow[] {
       ITEMS_HEADING_PATTERN.test(row.normalizedLabel) ||
       (row.role === 'content' && row.hasLeadingQuantity));
   const startIndex = rows.findIndex(startsItems);
-  if (startIndex < 0) return [];
+  if (startIndex < 0) return rows.slice(0, subtotalIndex);
   const section = rows.slice(startIndex);
   const firstItemIndex = section.findIndex((row) => isItemCandidate(row));
   const endIndex = section.findIndex((row, index) => index > firstItemIndex && row.role === 'total');

@@ -58,8 +58,10 @@ function matchConsecutiveDrafts(drafts: readonly ItemDraft[], subtotalCents: num
     const startIndex = startIndexesBySum.get(runningCents - subtotalCents);
     if (startIndex !== undefined) {
       const droppedDrafts = [...drafts.slice(0, startIndex), ...drafts.slice(index + 1)];
-      if (droppedDrafts.some((draft) => draft.nameRow.hasLeadingQuantity)) return null;
-      return matchAllDrafts(drafts.slice(startIndex, index + 1), subtotalCents);
+      // A row with a quantity is dropped only from above, where the screen behind a sheet shows.
+      if (index === drafts.length - 1 || !droppedDrafts.some((draft) => draft.nameRow.hasLeadingQuantity)) {
+        return matchAllDrafts(drafts.slice(startIndex, index + 1), subtotalCents);
+      }
     }
     startIndexesBySum.set(runningCents, index + 1);
   }

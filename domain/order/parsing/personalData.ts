@@ -31,7 +31,7 @@ export function hasContactDetail(text: string): boolean {
 }
 
 /** Returns whether `text` is one to three words, none of which suggests food or a business. */
-function hasNameShape(text: string): boolean {
+export function hasNameShape(text: string): boolean {
   if (!/^\p{L}+(?: (?:\p{L}')?[\p{L}-]+\.?){0,2}$/u.test(text)) return false;
   const normalizedText = normalizeText(text);
   return ![...FOOD_PATTERNS, BRAND_WORD_PATTERN].some((pattern) => pattern.test(normalizedText));
@@ -47,7 +47,8 @@ export function isPersonName(text: string): boolean {
 /** Returns whether the row's own text names a person, or labels a person or an address. */
 export function mentionsPerson({ text, label, normalizedLabel, price, quantity }: OrderRow): boolean {
   if (/^(?:name|guest|contact|phone|tel|attn) ?:|^(?:name|customer|recipient) /i.test(text)) return true;
-  if (PERSON_MENTION_PATTERN.test(normalizedLabel)) {
+  const isGreeting = /^(?:hi|hey|hello|dear|enjoy|welcome(?: back)?),? \p{L}+[,!.]?$/iu.test(label);
+  if ((isGreeting && !price) || PERSON_MENTION_PATTERN.test(normalizedLabel)) {
     return !RESTAURANT_WORD_PATTERN.test(normalizedLabel) || /:|\bto\b/i.test(label);
   }
   // A priced row with one given name is more often a pizza than a person.
@@ -89,6 +90,7 @@ function isPersonalByPosition(
 /** Marks rows that are personal by position: under "Deliver to", above an address, or heading a participant's items. */
 export function markPersonalNeighbors(rows: readonly OrderRow[]): OrderRow[] {
   const groupIndex = rows.findIndex((row) => /\b(?:group order|participants)\b/i.test(row.text));
+  const itemsLeft = rows.find((row) => row.hasLeadingQuantity && row.price)?.left ?? -Infinity;
   return rows.map((row, index) => {
     if (row.role !== 'content' || row.quantity) return row;
     // A button beside a two-line text forms a row between its lines.
@@ -98,7 +100,9 @@ export function markPersonalNeighbors(rows: readonly OrderRow[]): OrderRow[] {
       );
     const [previous, next] = [findNeighbor(-1), findNeighbor(1)];
     const headsItems = next && /^\d/.test(next.text) && row.left < next.left + 0.5 * row.font.size;
-    const isParticipant = groupIndex >= 0 && index > groupIndex && headsItems && hasNameShape(row.label);
+    const showsShare = row.price !== null && row.left < itemsLeft + 0.5 * row.font.size;
+    const isParticipant =
+      groupIndex >= 0 && index > groupIndex && (headsItems || showsShare) && hasNameShape(row.label);
     return isParticipant || (!row.price && isPersonalByPosition(row, previous, next))
       ? { ...row, role: 'personal' }
       : row;

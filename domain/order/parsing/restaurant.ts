@@ -22,9 +22,8 @@ const INTRODUCTION_PATTERNS = [
   /\b(?:(?:^(?:your )?|for your )order (?:at|with)|your receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
   /^(?:restaurant|store|merchant|vendor|sold by)(?: name)?(?:: ?(.*)|$)/i,
   /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,
+  /^(?:from|receipt for)\b:? ?(.*)/i,
 ];
-/** Like the above, but these phrases also introduce people. */
-const AMBIGUOUS_INTRODUCTION_PATTERN = /^(?:from|receipt for)\b:? ?(.*)/i;
 
 interface RestaurantMatch {
   name: string;
@@ -51,10 +50,16 @@ function readLabelValue(rows: readonly OrderRow[], index: number): string | null
   );
 }
 
+/** Some phrases introduce a customer, a sender or a courier as readily as a restaurant. */
+function introducesPerson(phrase: string, name: string): boolean {
+  if (/^receipt for (?!.* from\b)/i.test(phrase)) return hasNameShape(name);
+  return /^(?:from|deliver|your receipt for)/i.test(phrase) && isPersonName(name);
+}
+
 function findIntroducedName(rows: readonly OrderRow[]): string | null {
   for (const [index, row] of rows.entries()) {
     if (row.role === 'upsellHeading' || row.price || BANNER_PATTERN.test(row.normalizedLabel)) continue;
-    for (const pattern of [...INTRODUCTION_PATTERNS, AMBIGUOUS_INTRODUCTION_PATTERN]) {
+    for (const pattern of INTRODUCTION_PATTERNS) {
       // A sentence can wrap before its phrase is complete. After the phrase, only the name continues.
       const paragraph = readParagraph(
         rows,
@@ -68,7 +73,7 @@ function findIntroducedName(rows: readonly OrderRow[]): string | null {
         ? match[1]?.replace(/, \p{L}+(?: \p{L}+)?[.!]?$/u, '')
         : match[1];
       const name = value ? extractRestaurantName(value) : readLabelValue(rows, index);
-      if (name && !(pattern === AMBIGUOUS_INTRODUCTION_PATTERN && isPersonName(name))) return name;
+      if (name && !introducesPerson(match[0], name)) return name;
     }
   }
   return null;

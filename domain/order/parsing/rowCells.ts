@@ -21,6 +21,7 @@ const QUANTITY_PATTERNS = [
   /^([Il|T]) ?[x×](?: |$)/,
   /^(?:[x×] ?|[([])([1-9]\d?)(?:[)\]] | |$)/,
   /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?)\)?(?: ?[-·•*+|«»] ?| |$)/i,
+  / ([1-9]\d?) ?[@×](?= ?[$£€₹]?\d+\.)/,
   /(?:^| )[-=~] ?([1-9]\d?) ?\+(?: |$)/,
   / \(?[x×=*] ?([1-9]\d?)\)?(?=$| [$£€₹])/i,
 ];
@@ -45,7 +46,7 @@ function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
   // One frame can span a name and a distant price. Each then takes its natural width at its own end.
   const { sizeFromWidth, sizeFromHeight } = estimateFontMetrics(line);
   const pixelsPerEm =
-    sizeFromWidth > 1.35 * sizeFromHeight ? sizeFromHeight : line.frame.width / estimateTextWidth(line.text);
+    sizeFromWidth > 1.12 * sizeFromHeight ? sizeFromHeight : line.frame.width / estimateTextWidth(line.text);
   let text = line.text;
   while (cells.length < MAX_AMOUNTS_PER_LINE) {
     const match = findTrailingAmount(text, format);

@@ -31,7 +31,8 @@ function classifyRow(row: OrderRow): RowRole {
   if (row.isPriceList) return 'interface';
   if (label === '') return price?.sign === '-' ? 'charge' : 'content';
   const summaryRole = price && classifySummaryLabel(label);
-  if (summaryRole === 'subtotal' || summaryRole === 'total') return summaryRole;
+  if (summaryRole === 'total' || (summaryRole === 'subtotal' && !BANNER_PATTERN.test(normalizedLabel)))
+    return summaryRole;
   if (PAYMENT_PATTERN.test(normalizedLabel) && !row.hasLeadingQuantity && !summaryRole) {
     return price?.sign === '-' ? 'charge' : 'payment';
   }

@@ -14,6 +14,7 @@ const LINE_PITCH = 1.8;
 const BLANK_LINE_PITCH = 0.7;
 const INDENT = 3;
 const PRICE_COLUMN_RIGHT = 300;
+const QUANTITY_COLUMN_PATTERN = /([\p{L})])(?:\t| {2,40}| \| )([1-9]\d?)(?:\t| {2}| \|)/u;
 const LITERAL_FORMAT = { hasSymbol: false, hasDecimals: false };
 
 interface TextRow {
@@ -32,7 +33,7 @@ function splitTextRows(text: string): TextRow[] {
     '$1\n',
   );
   for (const rawLine of separatedText.split(/\r\n|[\n\r\u0085\u2028\u2029]/)) {
-    const line = normalizeLineText(rawLine.replace(/\|/g, ' '));
+    const line = normalizeLineText(rawLine.replace(QUANTITY_COLUMN_PATTERN, '$1 ×$2 ').replace(/\|/g, ' '));
     if (!/[\p{L}\p{N}]/u.test(line)) {
       followsBlankLine = true;
       continue;

@@ -49,7 +49,15 @@ const PROTEIN =
   salmon, tuna, crab, lobster, squid, scallops?, seafood, paneer, tempeh, falafel, brisket, carnitas, barbacoa,
   carne asada, al pastor, chorizo, sofritas, vegetables?, veggies?, vegetarian, vegan`);
 
-export const PROTEIN_PATTERN = new RegExp(`\\b${PROTEIN}\\b`);
+/** A name that already says what its protein is. */
+export const PROTEIN_PATTERN = createSearchPattern(
+  `${PROTEIN}, pepperoni, sausage, bacon, ham, meatballs?, ribs, wings, blt`,
+);
+
+/** "Fish and Chips" and "Burger and Fries" end like a side. */
+export const MAIN_WITH_SIDE_PATTERN = createSearchPattern(
+  `(?:${PROTEIN}|\\w*burger|sandwich|wings|ribs|tenders|nuggets|curry|gyro|red beans) (?:and|n) (?:\\w+ fries|\\w+)$`,
+);
 
 /** A whole modifier that selects the dish's protein, which is group 1. */
 export const PROTEIN_CHOICE_PATTERN = new RegExp(

@@ -10,7 +10,7 @@ export const ADDRESS_PATTERN = createSearchPattern(`
   ${createStreetPattern('\\d{1,6}', 'st, street, ave, avenue, blvd, boulevard, rd, ln, lane, pkwy, parkway, hwy, highway, terrace, crescent, drive, court, mews')},
   ${createStreetPattern('\\d{2,6}', 'road, way, dr, pl, place, close, circle, cir, square, sq, trail, loop, plaza, gardens, row')},
   ^\\d{3,6} (?:\\w+ ){1,4}(?:st|street|ave|avenue|blvd|rd|road|dr|drive|ln|lane|way|ct), ^\\d (?!rocky)\\w+ (?:road|close|place|gardens)$, ^(?:home|work|office) \\d+ \\w+,
-  ^\\d{3,6} (?:[nsew]|north|south|east|west|broadway|el camino|calle|via|rue), ${UNIT} [a-z]?\\d+[a-z]?, po box`);
+  ^\\d{3,6} (?:[nsew]|north|south|east|west|broadway|(?:el )?camino|avenida|avenue|highway|calle|via|rue), ${UNIT} [a-z]?\\d+[a-z]?, po box`);
 
 /** Applies to printed text: a state and ZIP code, postcode, phone number, email address or masked card number. */
 export const CONTACT_DETAIL_PATTERN =
@@ -29,8 +29,7 @@ export const PERSONAL_LABEL_PATTERN = createExactPattern(
 
 /** A row that names a person. */
 export const PERSON_MENTION_PATTERN =
-  createSearchPattern(`^${PERSON_LABEL} \\w+, ^(?:for|to) (?!go\\b)\\w+, ^(?:dear|hey) \\w+$,
-  ^(?:hi|hello) \\w+$, your ${COURIER}, \\w+s (?:items|order|cart)$, ^\\w+(?: \\w+)? (?:you|host|organi[sz]er)$,
+  createSearchPattern(`^${PERSON_LABEL} \\w+, ^(?:for|to) (?!go\\b)\\w+,  your ${COURIER}, \\w+s (?:items|order|cart)$, ^\\w+(?: \\w+)? (?:you|host|organi[sz]er)$,
   ^(?:rate|tip|call|message|text|thank) \\w+$, (?:delivered|dropped off|picked up) your`);
 
 /** Common given names, without those that begin many dish or restaurant names, such as Tom and Caesar. */

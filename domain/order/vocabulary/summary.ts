@@ -43,8 +43,9 @@ export const DISCOUNT_PATTERN =
   savings, refund, rewards?, membership benefit`);
 
 export const PAYMENT_PATTERN = createSearchPattern(`visa, master ?card, amex, american express, ^discover,
-  (?:apple|google|samsung|g) ?pay, paypal, venmo, ^cash, uber cash, (?:credit|debit|gift) card, ^card, ^debit, ending in,
-  ^(?:paid|pay|paying|charged) (?:with|by|via|to|using), ^payments?, ^upi`);
+  (?:apple|google|samsung|g) ?pay, paypal, venmo, ^cash(?: app| on delivery| tendered|$), uber cash, (?:credit|debit|gift) card, ^card, ^debit, ending in,
+  ^(?:paid|pay|paying|charged) (?:with|by|via|to|using), ^payments?, ^upi,
+  (?:chase|citi|capital one|wells fargo|bank|checking|card)(?: \\w+){0,3} \\d{4}`);
 
 /** A sentence that mentions an amount without being an item or a charge. */
 export const BANNER_PATTERN =
