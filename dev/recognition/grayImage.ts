@@ -1,3 +1,5 @@
+import type { TextFrame } from '@/domain/order/types';
+
 export interface RgbaImage {
   data: Uint8Array | Uint8ClampedArray;
   width: number;

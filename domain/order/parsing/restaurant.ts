@@ -11,7 +11,7 @@ import {
 import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
 import { measureLinePitch, type OrderRow } from './orderRow';
-import { isPersonName } from './personalData';
+import { hasNameShape, isPersonName } from './personalData';
 import { extractRestaurantName, readParagraph } from './restaurantName';
 
 const MIN_CERTAIN_SCORE = 1.5;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseOrder, parseOrderText } from '@/domain/order/parseOrder';
 import { CART_LINES, RECEIPT_LINES } from './screenFixtures';
 
