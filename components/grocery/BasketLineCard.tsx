@@ -5,6 +5,7 @@ import type { BasketLine } from '@/domain/grocery/basket';
 import type { CartChoice } from '@/domain/grocery/cartDraft';
 import { formatMoney } from '@/domain/money';
 import { formatAmountWithName } from '@/domain/recipe/amounts';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { AppText, MutedText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
@@ -20,6 +21,7 @@ interface BasketLineCardProps {
 
 export function BasketLineCard({ line, onChange, onSwap }: BasketLineCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { ingredient, product, candidates, quantity, isSkipped, totalCents } = line;
   const { name } = ingredient;
   return (
@@ -56,11 +58,11 @@ export function BasketLineCard({ line, onChange, onSwap }: BasketLineCardProps) 
         />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between">
-          <View className="flex-row gap-3">
+          <View className="flex-row gap-5">
             {candidates.length > 1 && (
               <Button
                 variant="text"
-                icon="repeat"
+                icon={isNarrow ? undefined : 'repeat'}
                 label={t('cart.swap')}
                 accessibilityLabel={t('cart.swapLabel', { name })}
                 onPress={onSwap}
@@ -68,7 +70,7 @@ export function BasketLineCard({ line, onChange, onSwap }: BasketLineCardProps) 
             )}
             <Button
               variant="text"
-              icon="x"
+              icon={isNarrow ? undefined : 'x'}
               label={t('cart.skip')}
               accessibilityLabel={t('cart.skipLabel', { name })}
               onPress={() => onChange({ isSkipped: true })}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { formatMoney } from '@/domain/money';
 import { calculateComparison } from '@/domain/recipe/comparison';
 import type { Recipe, SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/lib/i18n';
 import { describeStyleAndTime } from '../recipe/recipeLabels';
@@ -19,6 +20,7 @@ interface RecipeRowProps {
 
 export function RecipeRow({ saved, cookCount, onDelete }: RecipeRowProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const navigation = useStackNavigation();
   const { recipe, orderImport } = saved;
   const { savingCents } = calculateComparison(saved);
@@ -34,7 +36,7 @@ export function RecipeRow({ saved, cookCount, onDelete }: RecipeRowProps) {
         onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5 active:opacity-60"
       >
-        <DishThumbnail category={recipe.dishCategory} size={80} />
+        <DishThumbnail category={recipe.dishCategory} size={isNarrow ? 56 : 80} />
         <View className="flex-1">
           <AppText variant="bodyStrong" numberOfLines={2}>
             {recipe.title}

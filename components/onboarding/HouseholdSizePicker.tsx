@@ -15,7 +15,7 @@ export function HouseholdSizePicker({
 }) {
   const { t } = useTranslation();
   return (
-    <View className="gap-3 rounded-card border-2 border-border p-3">
+    <View className="flex-col-reverse gap-3 rounded-card border-2 border-border p-3">
       <View className="h-36 items-center rounded-control bg-primary-subtle">
         <View className="w-60 flex-1 flex-row flex-wrap content-center justify-center gap-0.5">
           {Array.from({ length: value }, (_, index) => (

@@ -35,11 +35,13 @@ function CookedMealRow({ event, onRemove }: { event: CookEvent; onRemove(event: 
           <AppText variant="smallStrong" numberOfLines={2}>
             {event.recipeTitle}
           </AppText>
-          <MutedText variant="caption">{date}</MutedText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <MutedText variant="caption">{date}</MutedText>
+            <AppText variant="smallStrong" color="primary-text">
+              {formatSavings(toCents(event.saved))}
+            </AppText>
+          </View>
         </View>
-        <AppText variant="smallStrong" color="primary-text">
-          {formatSavings(toCents(event.saved))}
-        </AppText>
       </View>
       <IconButton
         variant="plain"

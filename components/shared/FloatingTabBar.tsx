@@ -46,7 +46,11 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
         colors={[`${background}00`, background, background]}
         style={[styles.fade, { bottom: -bottom }]}
       />
-      <View role="tablist" className="h-16 flex-row rounded-sheet bg-surface px-1" style={SHADOWS.floating}>
+      <View
+        role="tablist"
+        className="h-16 flex-row rounded-sheet border border-border bg-surface px-1"
+        style={SHADOWS.floating}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const isSelected = index === state.index;

@@ -37,7 +37,7 @@ function DetailedStyleOption({ cookingStyle, ...optionProps }: StyleOptionProps)
 function CompactStyleOption({ cookingStyle, ...optionProps }: StyleOptionProps) {
   const { t } = useTranslation();
   return (
-    <OptionCard {...optionProps} className="flex-1 gap-0.5 px-3 py-2.5">
+    <OptionCard {...optionProps} className="flex-1 gap-0.5 py-2.5 pl-3 pr-1">
       <StyleLabel cookingStyle={cookingStyle} />
       <MutedText variant="caption">{t(`styles.${cookingStyle}.description`)}</MutedText>
     </OptionCard>
