@@ -26,14 +26,16 @@ const TRAILING_AMOUNT_PATTERN = new RegExp(
 );
 const DIGIT_REPAIRS: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
 
-function listReadings(digits: string, hasSymbol: boolean, format: AmountFormat): number[] {
+function listReadings(digits: string, symbol: string | undefined, format: AmountFormat): number[] {
   const readings = [parseTypedAmountCents(digits)];
   const addReading = (text: string, isLikelier: boolean) =>
     readings[isLikelier ? 'unshift' : 'push'](parseTypedAmountCents(text));
   // A lost decimal point: "$939".
   if (/^\d{3,}$/.test(digits)) addReading(digits.replace(/\d\d$/, '.$&'), format.hasDecimals);
   // A currency symbol read as a digit: "518.40".
-  if (!hasSymbol && /^[235789]\d/.test(digits)) addReading(digits.slice(1), format.hasSymbol);
+  if (!symbol && /^[235789]\d/.test(digits)) addReading(digits.slice(1), format.hasSymbol);
+  // A dollar sign read twice: "$8121.53". A real amount of that size has a thousands separator.
+  if (symbol === '$' && /^[58]\d+\./.test(digits)) addReading(digits.slice(1), /^\d{4}/.test(digits));
   // Two narrow ones read as one: "$1.49" for "$11.49".
   if (digits.includes('1')) addReading(digits.replace(/1(?=\.|$)/, '11'), false);
   return readings.filter((cents) => cents !== null);
@@ -63,7 +65,7 @@ export function findTrailingAmount(
   if (!/\d/.test(number) || !(hasSymbol || /\d[.,]\d\d$/.test(digits))) return null;
   if (!hasSymbol && number.includes(' ')) return null;
 
-  const [cents, ...otherReadings] = listReadings(digits, hasSymbol || Boolean(misreadSymbol), format);
+  const [cents, ...otherReadings] = listReadings(digits, symbol ?? suffix ?? misreadSymbol, format);
   if (cents === undefined) return null;
   // In "Pad Thai - $18.40" the dash is a separator.
   const isSeparator = sign === '- ' && match.index > 0;

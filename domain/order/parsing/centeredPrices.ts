@@ -21,7 +21,11 @@ function describeBlock(block: readonly OrderRow[]) {
   const textRows = block.filter((row) => row.label !== '');
   const [first, second] = textRows;
   const last = textRows[textRows.length - 1];
-  const [pricedRow, otherPricedRow] = block.filter(isPriced).filter((row) => !row.price.isInline);
+  const [pricedRow, otherPricedRow] = block
+    .filter(isPriced)
+    .filter(
+      (row) => !row.price.isInline && row.price.frame.left > (first?.frame.left ?? 0) + 5 * row.font.size,
+    );
   if (!first || !second || !last || !pricedRow || otherPricedRow) return null;
   const { price } = pricedRow;
   if (price.frame.left < getRight(first.frame)) return null;

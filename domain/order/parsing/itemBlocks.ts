@@ -30,7 +30,7 @@ function listRowsAbove(rows: readonly OrderRow[], priceIndex: number, minIndex: 
       continue;
     // A stepper or a button row beside the price adds space above it.
     if (measureLinePitch(row, lowerRow) > MAX_ITEM_PITCH + (indexes.length === 0 ? 1.5 : 0)) break;
-    if (row.role === 'content') indexes.push(index);
+    if (row.role === 'content' && !NOTE_PATTERN.test(row.label)) indexes.push(index);
     else if (row.price || row.role === 'upsellHeading') break;
     lowerRow = row;
   }

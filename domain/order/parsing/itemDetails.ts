@@ -4,7 +4,7 @@ import { normalizeText } from '../../text';
 import { CONTROL_PATTERN, MENU_CATEGORY_PATTERN, NOTE_PATTERN } from '../vocabulary/screen';
 import { MAX_ITEM_PITCH, type ItemBlock } from './itemBlocks';
 import { isModifierText, isWrappedLine } from './lineWrapping';
-import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
+import { hasMultiplier, measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
 import { SEPARATOR_PATTERN } from './textRepair';
 
@@ -37,7 +37,10 @@ function selectNameRows({ nameRow, followingRows, price }: ItemBlock, pageRight:
   );
   let upperRow = nameRow;
   for (const row of nearbyRows) {
-    if (row.price && row.price !== price && (row.price.isInline || row.price.sign || row.label === '')) break;
+    // A base price in parentheses can end a name, but any other inline price marks a modifier.
+    const isModifierPrice =
+      row.price && (row.price.sign || (row.price.isInline && !row.price.isParenthesized));
+    if (row.price && row.price !== price && (isModifierPrice || row.label === '')) break;
     if (row.label === '' || row.frame.left + row.frame.width < nameRow.left) continue;
     const isText =
       row.role === 'content' || (row.role === 'interface' && !CONTROL_PATTERN.test(row.normalizedLabel));
@@ -144,6 +147,7 @@ function removeMenuCategories(drafts: readonly ItemDraft[]): ItemDraft[] {
   const suffixes = drafts.flatMap((draft) => suffixPattern.exec(draft.name)?.[0] ?? []);
   const hasCategories =
     suffixes.length === drafts.length &&
+    (drafts.length > 1 || drafts.every((draft) => hasMultiplier(draft.nameRow))) &&
     suffixes.some((suffix) => MENU_CATEGORY_PATTERN.test(normalizeText(suffix)));
   return drafts.map((draft) =>
     hasCategories ? { ...draft, name: draft.name.replace(suffixPattern, '') } : draft,
@@ -153,5 +157,7 @@ function removeMenuCategories(drafts: readonly ItemDraft[]): ItemDraft[] {
 /** Reads the name, quantity and modifiers of each block. `pageRight` is the right edge of the screen's text. */
 export function buildItemDrafts(blocks: readonly ItemBlock[], pageRight: number): ItemDraft[] {
   const drafts = blocks.map((block) => buildItemDraft(block, pageRight));
-  return removeMenuCategories(splitBareQuantities(drafts)).filter((draft) => /\p{L}{2}/u.test(draft.name));
+  return removeMenuCategories(splitBareQuantities(drafts)).filter((draft) =>
+    /\p{L}\S?\p{L}/u.test(draft.name),
+  );
 }

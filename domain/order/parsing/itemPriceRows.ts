@@ -8,6 +8,8 @@ import { isPriced, measureIndent, measureLinePitch, type OrderRow, type PricedRo
 
 /** More columns of prices than this are a grid of recommendations. */
 const MAX_COLUMN_COUNT = 3;
+/** Above this price, "Chef's Choice" is a dish although it is worded like a modifier. */
+const MAX_MODIFIER_CENTS = 600;
 
 const hasQuantity = (row: OrderRow) => row.quantity !== null || LEADING_COUNT_PATTERN.test(row.label);
 
@@ -23,7 +25,11 @@ function isSubordinate(row: PricedRow, itemRow: PricedRow | undefined): boolean 
   );
   const lacksQuantity = hasQuantity(itemRow) && !hasQuantity(row);
   const isFree = row.price.readings[0] === 0;
-  return isFree || sizeRatio < (lacksQuantity ? 0.93 : 0.88) || (lacksQuantity && isModifierText(row));
+  return (
+    isFree ||
+    sizeRatio < (lacksQuantity ? 0.93 : 0.88) ||
+    (lacksQuantity && isModifierText(row) && row.price.readings[0] <= MAX_MODIFIER_CENTS)
+  );
 }
 
 function removeSubordinateRows(rows: readonly PricedRow[]): PricedRow[] {
@@ -117,8 +123,10 @@ export function listItemPriceRowSets(
     ...columns,
     pricedRows,
   ];
-  const isInstruction = (row: OrderRow) =>
-    row.quantity === null && INSTRUCTION_PATTERN.test(row.normalizedLabel);
+  const isInstruction = (row: PricedRow) =>
+    row.quantity === null &&
+    row.price.readings[0] <= MAX_MODIFIER_CENTS &&
+    INSTRUCTION_PATTERN.test(row.normalizedLabel);
   return [
     ...rowSets
       .map(removeSubordinateRows)

@@ -1,11 +1,12 @@
 import { getRight } from '../geometry';
 import type { ParsedItem } from '../types';
+import { ORDER_PAGE_PATTERN } from '../vocabulary/screen';
 import { moveCenteredPricesToNames } from './centeredPrices';
 import { splitIntoItemBlocks } from './itemBlocks';
 import { buildItemDrafts, type ItemDraft } from './itemDetails';
 import { listItemPriceRowSets, mergeStackedPrices } from './itemPriceRows';
 import { selectItemSection } from './itemSection';
-import { ORDER_PAGE_PATTERN } from '../vocabulary/screen';
+import { isModifierText } from './lineWrapping';
 import { hasMultiplier, type OrderRow } from './orderRow';
 import { findReadingsWithSum } from './readingSearch';
 import type { OrderSummary } from './summary';
@@ -28,12 +29,16 @@ const LINE_TOTAL_RULES: readonly ((cents: number, draft: ItemDraft) => number)[]
 ];
 
 function createItemList(drafts: readonly ItemDraft[], confirmedTotalsCents?: readonly number[]): ItemList {
-  const items = drafts.map(({ name, quantity, price, modifiers }, index) => ({
+  const items = drafts.map(({ nameRow, name, quantity, price, modifiers }, index) => ({
     name: repairGlyphs(name),
     quantity: quantity ?? 1,
     lineTotalCents: confirmedTotalsCents?.[index] ?? price?.readings[0] ?? null,
     modifiers: modifiers.map(repairGlyphs),
-    isUncertain: !confirmedTotalsCents && (Boolean(price?.isRepaired) || repairGlyphs(name) !== name),
+    isUncertain:
+      !confirmedTotalsCents &&
+      (Boolean(price?.isRepaired) ||
+        repairGlyphs(name) !== name ||
+        isModifierText({ ...nameRow, isBulleted: false })),
   }));
   return { items, top: drafts[0]?.nameRow.frame.top ?? Infinity };
 }

@@ -32,7 +32,7 @@ function scoreWording(upper: OrderRow, lower: OrderRow): number {
     ? 1.5
     : 0;
   if (NOTE_PATTERN.test(lower.label)) score -= 1.5;
-  if (INSTRUCTION_PATTERN.test(lower.normalizedLabel) && !/^with /.test(lower.normalizedLabel)) score -= 2;
+  if (INSTRUCTION_PATTERN.test(normalizeText(lower.label.replace(/^with |\(.*/gi, '')))) score -= 2;
   if (OPTION_PATTERN.test(normalizeText(lower.label.split(',')[0] ?? ''))) score -= 0.6;
   if (/^(?:small|medium|large|regular|mild)\b|^\d+ ?k?cal/.test(lower.normalizedLabel)) score -= 1;
   if (upper.label.endsWith(')')) score -= 1;

@@ -10,7 +10,7 @@ import {
 } from '../vocabulary/screen';
 import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
-import { measureLinePitch, type OrderRow } from './orderRow';
+import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
 import { hasNameShape, isPersonName } from './personalData';
 import { extractRestaurantName, readParagraph } from './restaurantName';
 
@@ -108,16 +108,28 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
     [previous?.role === 'payment' && next?.role === 'total', 3],
 
     [
-      isModifierText({ ...row, label: name, normalizedLabel: normalizedName, isBulleted: false }) &&
-        sizeRatio < 1.1,
+      isModifierText({
+        ...row,
+        label: name.replace(/\(.*/, ''),
+        normalizedLabel: normalizedName,
+        isBulleted: false,
+      }) && sizeRatio < 1.1,
       -2.5,
     ],
     [/^\p{Ll}/u.test(name) && (sizeRatio < 0.98 || name.includes(' ')), -1],
     // What a crop leaves of the item above, or a section's heading.
-    [sizeRatio < 0.93 && !hasBrandWord && Boolean(next?.price), -0.6],
+    [sizeRatio < 0.93 && !hasRestaurantWord, -0.6],
+    [
+      sizeRatio < 1.1 &&
+        rows
+          .slice(index + 1, index + 4)
+          .some((item) => item.hasLeadingQuantity && Math.abs(measureIndent(row, item)) < 0.3),
+      -1.5,
+    ],
+    [Boolean(next?.isPriceList), -4],
     [MENU_CATEGORY_PATTERN.exec(normalizedName)?.[0] === normalizedName || /^[A-Z]\d+\.? /.test(name), -3],
     // Sentence case.
-    [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name), -2.5],
+    [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name) && !hasRestaurantWord, -2.5],
     [/ \p{Ll}{4}/u.test(name), -1],
     // Icon debris.
     [!/\p{L}{3}/u.test(name), -4],
@@ -139,7 +151,7 @@ function readCandidateName(rows: readonly OrderRow[], index: number, bodySize: n
     / [^\p{L}\p{N}&] | \(/u.test(row.label);
   if (row.role !== 'content' && !mayStartWithName) return null;
   const mayWrap =
-    row.font.size > 1.08 * bodySize || row.label.length > 20 || /(?:[&-]|\([^)]*)$/.test(row.text);
+    row.font.size > 1.08 * bodySize || row.label.length > 15 || /(?:[&-]|\([^)]*)$/.test(row.text);
   const name = extractRestaurantName(mayWrap ? readParagraph(rows, index, isNameLine) : row.label);
   return name && !isPersonName(name.replace(/ \(.*/, '')) ? name : null;
 }

@@ -1,3 +1,5 @@
+import { getRight } from '../geometry';
+import { CONTROL_PATTERN } from '../vocabulary/screen';
 import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
 import { hasContactDetail } from './personalData';
 import { isInterfaceText } from './rowRoles';
@@ -45,9 +47,11 @@ export function readParagraph(
   if (!firstRow) return '';
   let [text, upperRow] = [firstRow.label, firstRow];
   for (const row of followingRows) {
-    if (!canJoin(row) || !continuesParagraph(text, upperRow, row)) break;
+    if (CONTROL_PATTERN.test(row.normalizedLabel) || row.frame.left > getRight(upperRow.frame)) continue;
+    const isInParentheses = /\([^)]*$/.test(text) || /^\(\d+ \p{L}/u.test(row.label);
+    if (!(isInParentheses || canJoin(row)) || !continuesParagraph(text, upperRow, row)) break;
     const separator = / [·•|*«»]$/.test(upperRow.text) ? ' · ' : ' ';
-    text += separator + (/^[&(·•\d]/.test(row.text) ? row.text : row.label);
+    text += separator + (/^[&·•\d]/.test(row.text) ? row.text : row.label);
     upperRow = row;
   }
   return text;

@@ -7,6 +7,8 @@ import { estimateFontMetrics, estimateTextWidth, sliceLine } from './fontMetrics
 /** A part of a row: an amount, a quantity, or text when it has neither. */
 export interface Cell extends TextLine {
   amount?: Amount;
+  /** True for an amount that directly follows the text of its line. */
+  isInline?: boolean;
   quantity?: number;
 }
 
@@ -60,6 +62,8 @@ function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
       text: amountText,
       frame: amountText === line.text ? line.frame : frame,
       amount: match.amount,
+      isInline:
+        /^[^$£€₹]*\p{L}/u.test(text.slice(0, match.startIndex)) && sizeFromWidth < 1.35 * sizeFromHeight,
     });
     text = text.slice(0, match.startIndex).trimEnd();
   }

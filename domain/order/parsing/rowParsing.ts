@@ -15,7 +15,7 @@ const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
 /** Returns the first text cell that is neither a button nor the debris of a thumbnail. */
 function selectLabelCell(cells: readonly Cell[]): Cell | undefined {
   const textCells = cells.filter(
-    (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}]{2}|\d\W\d|\(\d\)/u.test(cell.text),
+    (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}][^\s]?[\p{L}\p{N}]|\(\w\)/u.test(cell.text),
   );
   if (textCells.length < 2) return textCells[0];
   const isLogoText = (cell: Cell, next?: Cell) =>
@@ -54,7 +54,9 @@ function selectPrice(amountCells: readonly AmountCell[], label: TextLine | undef
     readings: [...amount.readings, ...amountCells.map((cell) => cell.amount.readings[0])],
     frame: { ...last.frame, left: first.frame.left, width: getRight(last.frame) - first.frame.left },
     fontSize,
-    isInline: label !== undefined && Math.abs(last.frame.left - getRight(label.frame)) < 0.5 * fontSize,
+    isInline:
+      label !== undefined &&
+      (Boolean(last.isInline) || Math.abs(last.frame.left - getRight(label.frame)) < 0.5 * fontSize),
   };
 }
 

@@ -14,7 +14,8 @@ import { classifySummaryLabel } from './summaryLabels';
 
 /** Returns whether `text` is a title, status, date, button or message. */
 export function isInterfaceText(text: string): boolean {
-  const normalizedText = normalizeText(text);
+  // Initials such as "B.L.T." form one word.
+  const normalizedText = normalizeText(text.replace(/\b([A-Z])\.(?=[A-Z]\b)/g, '$1'));
   const hasPossessive = /\b(?!here|it|what|today)\w+'s\b/i.test(text);
   return (
     (!hasPossessive &&

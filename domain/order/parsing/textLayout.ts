@@ -2,6 +2,7 @@
 import { normalizeText } from '../../text';
 import type { TextLine } from '../types';
 import { INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
+import { BANNER_PATTERN } from '../vocabulary/summary';
 import { findTrailingAmount } from './amounts';
 import { estimateTextExtent, estimateTextWidth } from './fontMetrics';
 import { isInterfaceText } from './rowRoles';
@@ -24,6 +25,12 @@ interface TextRow {
   followsBlankLine: boolean;
 }
 
+/** Shortens "Total $24.10 (incl. tax)" to its label and amount. A banner or a subtitle stays whole. */
+function removeRemarkAfterAmount(line: string): string {
+  const entry = /^[^$£€₹]+ [$£€₹][\d,]+\.\d\d(?= (?!each|ea\b)[(\p{L}][^$£€₹]*$)/u.exec(line)?.[0];
+  return entry && !BANNER_PATTERN.test(normalizeText(line)) ? entry : line;
+}
+
 function splitTextRows(text: string): TextRow[] {
   const rows: TextRow[] = [];
   let followsBlankLine = false;
@@ -33,7 +40,9 @@ function splitTextRows(text: string): TextRow[] {
     '$1\n',
   );
   for (const rawLine of separatedText.split(/\r\n|[\n\r\u0085\u2028\u2029]/)) {
-    const line = normalizeLineText(rawLine.replace(QUANTITY_COLUMN_PATTERN, '$1 ×$2 ').replace(/\|/g, ' '));
+    const line = removeRemarkAfterAmount(
+      normalizeLineText(rawLine.replace(QUANTITY_COLUMN_PATTERN, '$1 ×$2 ').replace(/\|/g, ' ')),
+    );
     if (!/[\p{L}\p{N}]/u.test(line)) {
       followsBlankLine = true;
       continue;

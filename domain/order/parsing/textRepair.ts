@@ -41,13 +41,15 @@ const GLYPH_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/^([A-Z])O(\d)\b/, '$10$2'],
   [/^([A-Z])[lI](\d?\.) /, '$11$2 '],
   [/\bMc (?=[A-Z])/g, 'Mc'],
+  [/ [lI]{3}$/, ' III'],
+  [/ [lI]{2}$/, ' II'],
   [/ wi\//g, ' w/'],
   [/([a-z])0(?=[a-z])/g, '$1o'],
   [/([A-Za-z][a-z])[1|](?=[a-z])/g, '$1l'],
   [/([a-z]{2})\|/g, '$1l'],
   [/\b(Bow|Rol|Gril|Smal|Mea|Specia)[!\]I]/g, '$1l'],
   [/(^|[ /(])[l|[](?=(?:ce|tal|nd|sl|mp|ri|dl)[a-z]*\b)/g, '$1I'],
-  [/([a-z]{3})l(ced?|talian)\b/g, '$1 I$2'],
+  [/([a-z]{2}[a-tv-z])l(ced?|talian)\b/g, '$1 I$2'],
 ];
 
 export const repairGlyphs = (name: string): string =>
@@ -57,8 +59,8 @@ export const repairGlyphs = (name: string): string =>
 export const SEPARATOR_PATTERN = /[,;](?: |$)| ?[·•] ?| [-+*|»«=®¢] /;
 
 /** Matches what a bullet or an icon before a text is read as. */
-export const LEADING_DEBRIS_PATTERN = /^(?:[^\p{L}\p{N}#$£€₹("\s]+ ?|[("#]\S?\)? )+/u;
+export const LEADING_DEBRIS_PATTERN = /^(?:[^\p{L}\p{N}#$£€₹("\s]+ ?|[("#][^\d\s]?\)? )+/u;
 
 /** Removes what a chevron or an icon after a text is read as, and a separator that led to its price. */
 export const removeTrailingDebris = (text: string): string =>
-  text.replace(/(?: (?:[^\p{L}\p{N}\s&)+]{1,3}|\([i1?]?\)?))+$|[:>›]$/u, '');
+  text.replace(/(?: (?:[^\p{L}\p{N}\s&)+]{1,3}|\([i?]?\)?))+$|[:>›]$/u, '');

@@ -24,7 +24,7 @@ export const COURSE_PATTERNS: readonly (readonly [Course, RegExp])[] = [
   ],
   [
     'dessert',
-    createHeadNounPattern(`\\w*(?:cheese|cup|short)cake, cake, cookie, brownie, pie, (?:cake|pie) slice, ice cream,
+    createHeadNounPattern(`\\w*(?:cheese|cup|short)cake, cake, cookie, brownie, pie, \\w*(?:cake|pie) slice, soft serve, ice cream,
       gelato, sorbet, sundae, mcflurry, frosty, blizzard, pudding, custard, flan, churro, tiramisu, cannoli, baklava,
       mochi, do(?:ugh)?nut, cobbler, tart, mousse, brulee, gulab jamun, kheer, ras ?malai, tres leche, sopapilla,
       mango sticky rice, cinnamon (?:roll|twist), muffin, macaron, dessert`),
@@ -38,7 +38,7 @@ export const COURSE_PATTERNS: readonly (readonly [Course, RegExp])[] = [
     'side',
     createHeadNounPattern(`fries, chip, tot, wedge, onion ring, hash ?brown, rice, bean, naan, roti, paratha,
       papp?add?[ou]m, poppadom, pita, tortilla, \\w*bread, breadstick, toast, biscuit, knot, \\w*slaw, guac(?:amole)?,
-      queso, hummus, edamame, kimchi, pickle, corn, elote, potato, (?:egg|spring|summer) ?roll, rangoon, samosa,
+      queso, hummus, edamame, grits, greens, cabbage, yam, mac (?:and|n) cheese, fruit (?:cup|salad), kimchi, pickle, corn, elote, potato, (?:egg|spring|summer) ?roll, rangoon, samosa,
       pakora, bhaji, gyoza, pot ?sticker, (?:mozzarella|cheese) stick, hush ?pupp(?:y|ie),
       (?:miso|egg drop|sour|wonton) soup, (?:house|garden|green|seaweed|potato|cucumber|^caesar) salad`),
   ],
@@ -76,7 +76,7 @@ export const OPTION_PATTERN = new RegExp(`^(?:${OPTION_WORD}(?: |$)){1,4}$`);
 /** Text that can only be an instruction about a dish. */
 export const INSTRUCTION_PATTERN =
   createSearchPattern(`^no(?! \\d| bake), ^add, ^extra(?! large| crispy), ^without, ^with,
-  ^sub(?! sandwich| combo), ^substitute, ^less, ^easy, ^hold, ^make it, ^choice, ^choose, ^select, ^notes?,
+  ^sub(?! sandwich| combo|$), ^substitute, ^less, ^easy, ^hold, ^make it, ^choice, ^choose, ^select, ^notes?,
   ^special (?:instructions?|requests?), on (?:the )?side, please, (?:choice|mods|options?|level)$`);
 
 const VENUE =

@@ -10,7 +10,7 @@ export const INTERFACE_WORDS =
   customer customise customize cutlery date delete deliver delivered delivering delivery description detail details dine
   directions done door download drop dropoff duplicate each edit email empty enjoy enjoyed est estimated eta faq fee fees
   final food for forward free from get gift go group guest guests has help here heres history home how id in inbox
-  include info information instructions invite invoice is it item items its just km leave list lte me meal meet menu
+  include info information instructions invite invoice is it item items its just km leave list location lte proceed me meal meet menu
   message method mi miles min mins minutes modify more my n name napkins new next no not note notes now number of off
   offers ok on online open option options or order ordered ordering orders out overview paid participants past pay
   payment pdf people pick picked pickup place placed pm prepared preparing price print priority profile progress promo
@@ -66,13 +66,13 @@ export const DATE_PATTERN =
 
 /** Words of a message to the customer, which a name seldom has. */
 export const SENTENCE_PATTERN =
-  createSearchPattern(`your(?! own| way), you(?! pick), youre, youve, youll, we, weve, thanks?,
+  createSearchPattern(`(?<!build |create |make )your(?! own| way), you(?! pick), youre, youve, youll, we, weve, thanks?,
   please, ^this (?:is|order|email|receipt|item|store), (?:is|are|was|will be|has been) \\w+, ^e ?g, terms, policy, www, https?, ^tap, ^how (?:was|did), powered by,
   ^(?:order|check|ticket|invoice|receipt|confirmation|ref) (?:id|no|number|code|\\w*\\d\\w*)`);
 
 /** Applies to printed text: a customer's note, which can hold anything and is never stored. */
 export const NOTE_PATTERN =
-  /^"|^(?:(?:special|item|cooking|kitchen) )?(?:notes?|instructions?|requests?|comments?)\b/i;
+  /^"(?![^"]+" \w)|^(?:(?:special|item|cooking|kitchen) )?(?:notes?|instructions?|requests?|comments?)\b/i;
 
 /** A menu section, which some receipts print in parentheses after each name. */
 export const MENU_CATEGORY_PATTERN =

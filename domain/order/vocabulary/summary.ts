@@ -50,5 +50,5 @@ export const PAYMENT_PATTERN = createSearchPattern(`visa, master ?card, amex, am
 /** A sentence that mentions an amount without being an item or a charge. */
 export const BANNER_PATTERN =
   createSearchPattern(`sav(?:e|ed|ing), (?:total|your) savings, away from, earn(?:ed)?, unlock(?:ed)?, members? get,
-  spend, more (?:to|for), on orders?, orders? (?:over|above|of), cash ?back, remaining, balance, minimum, free trial,
+  spend, more (?:to|for), on orders?, orders? (?:over|above), orders of, cash ?back, remaining, balance, minimum, free trial,
   (?:per|a) month, sign up, join, eligible, total before, \\d off`);

@@ -7,6 +7,7 @@ test.each([
   ['all labels before all amounts', 'Pad Thai\nSubtotal\nTax\nTotal\n$18.40\n$18.40\n$5.70\n$24.10'],
   ['the total first', 'Total\t$24.10\nYou saved $3.00 with your membership\n\nPad Thai\t$18.40\nTax\t$5.70'],
   ['one line', 'Pad Thai $18.40, Total $24.10'],
+  ['remarks after the amounts', 'Pad Thai $18.40 (no peanuts)\nTotal $24.10 incl. tax'],
   ['dash separators', '- Pad Thai - $18.40\nTotal - $24.10'],
   ['dot leaders and no symbols', 'Pad Thai ........ 18.40\nTOTAL ........... 24.10'],
   ['a BOM, CRLF and no-break spaces', '\ufeffPad\u00a0Thai\u00a0$18.40\r\n\r\nTotal: $ 24.10\r\n'],
@@ -48,6 +49,11 @@ test.each([
   'Pick 2 Combo',
   '24 Oz Dr Pepper',
   '4x4 Burger',
+  '#2 Half Chicken',
+  'B.L.T.',
+  'Order of Toast',
+  'Egg Roll (1)',
+  'Pollo Agridulce',
 ])('parseOrderText keeps %j as a dish', (name) => {
   const order = parseOrderText(`Tip Top Diner\n${name} $12.00\nSubtotal $12.00\nTip $2.00\nTotal $14.00`);
   expect([order.restaurant, summarizeItems(order)]).toEqual(['Tip Top Diner', [[1, name, 1200]]]);
