@@ -1,4 +1,5 @@
 import { VENUE_PATTERN } from '../vocabulary/food';
+import { NOTE_PATTERN } from '../vocabulary/screen';
 import { isModifierText } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 
