@@ -9,8 +9,8 @@ const {
 } = require('expo/config-plugins');
 
 const DATABASE_SIZE_MB = 200;
-/** AsyncStorage is a database. Tokens are in shared preferences, which an include list leaves out. */
-const INCLUDE_RULE = '<include domain="database" path="." />';
+/** RKStorage is AsyncStorage's database. An include list leaves out tokens and ML Kit's queued diagnostics. */
+const INCLUDE_RULE = '<include domain="database" path="RKStorage" />';
 const BACKUP_RESOURCES = [
   {
     attribute: 'android:fullBackupContent',
