@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readOrder } from '@/lib/import/readOrder';
 import { CACHE_PATH, listFilePaths, SHARE_PATH, writeFile } from './support/fileSystemModule';
 import { bridgeModules, createPermission, expoModules } from './support/nativeModules';

@@ -11,6 +11,7 @@ import {
   renderApp,
   storeReturningUser,
 } from './support/renderApp';
+import { createRecognitionResult } from './support/orderScreenshot';
 import { createImagePayload, deliverWarmShare, storeLaunchShare } from './support/shareIntentModule';
 import { storedValues } from './support/storageModules';
 
@@ -53,7 +54,7 @@ test('a cold-start share is kept through Onboarding and becomes a recipe and a s
   await pressControl('Settings', 'tab');
   expect(screen.getByText('Free plan')).toBeVisible();
   expect([...storedValues.values()].join()).not.toMatch(/file:|\.png/);
-}, 120_000);
+});
 
 test('a warm share closes the open sheet and opens Import Review once', async () => {
   storeReturningUser();
@@ -70,6 +71,23 @@ test('a warm share closes the open sheet and opens Import Review once', async ()
   await pressControl('Back');
   expect(screen.getByTestId('total-saved')).toBeVisible();
   expect(queryHeading('Add a dish')).toBeNull();
+});
+
+test('the reading and generating animations show until their requests finish', async () => {
+  const resolveAfterDelay = (value) => new Promise((resolve) => setTimeout(resolve, 2000, value));
+  bridgeModules.TextRecognition.recognize.mockImplementationOnce(() =>
+    resolveAfterDelay(createRecognitionResult()),
+  );
+  storeReturningUser();
+  storeLaunchShare(createImagePayload());
+  await renderApp({ '/recipes': (request) => resolveAfterDelay(createFixedRecipeResponse(request)) });
+  expect(queryHeading('Reading your order')).toBeVisible();
+  await advanceTime(2000);
+  await pressControl('Get my recipe');
+  await pressControl('Generate again');
+  expect(queryHeading('Cooking up your recipe')).toBeVisible();
+  await advanceTime(2000);
+  expect(screen.getByTestId('saving')).toHaveTextContent('$16.10');
 });
 
 test('denied photo access shows a sheet that opens the system settings', async () => {
@@ -103,6 +121,19 @@ if (Platform.OS === 'android') {
     expect(screen.getByTestId('home-cost')).toBeVisible();
     await pressHardwareBack();
     expect(screen.getByTestId('total-saved')).toBeVisible();
+  });
+
+  test('the back button asks before it discards a correction', async () => {
+    storeReturningUser();
+    storeLaunchShare(createImagePayload());
+    await renderApp();
+    await pressControl('Total: $24.10. Edit');
+    fireEvent.changeText(screen.getByLabelText('Amount'), '25.10');
+    await pressControl('Save');
+    await pressHardwareBack();
+    expect(queryHeading('Discard your changes?')).toBeVisible();
+    await pressHardwareBack();
+    expect(screen.getByRole('button', { name: 'Total: $25.10. Edit' })).toBeVisible();
   });
 
   test('the back button returns to the previous Onboarding step', async () => {

@@ -14,7 +14,7 @@ const listHostStyles = () => listHostProps().map(({ style }) => StyleSheet.flatt
 beforeEach(async () => {
   storeReturningUser();
   await renderApp();
-}, 120_000);
+});
 
 test('font, size and color classes resolve to native styles', async () => {
   expect(screen.getByTestId('total-saved')).toHaveStyle({
@@ -85,4 +85,4 @@ test('no screen uses a class that React Native cannot apply', async () => {
   }
   const warnings = [...getWarnings().values()].flat();
   expect(warnings.filter(({ property }) => !/^-(webkit|moz)-/.test(property))).toEqual([]);
-}, 120_000);
+});

@@ -22,11 +22,11 @@ beforeEach(() => {
 export const advanceTime = (durationMs = 300) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Stores a finished Onboarding and one saved Pad Thai. */
-export function storeReturningUser(profileOverrides = {}) {
+export function storeReturningUser() {
   const profile = createProfile({ cookingStyle: 'easy', defaultServings: 2, zip: '43215' }, new Date());
   const saved = createFixedSavedRecipe();
   storedValues.set(createKey('version'), String(STORAGE_VERSION));
-  storedValues.set(createKey('profile'), JSON.stringify({ ...profile, ...profileOverrides }));
+  storedValues.set(createKey('profile'), JSON.stringify(profile));
   storedValues.set(createKey('recipe', saved.recipe.id), JSON.stringify(saved));
 }
 

@@ -5,6 +5,8 @@ import { installNativeModules, resetNativeModules } from './nativeModules';
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'])
   delete Intl[name];
 
+// React Native loads its components lazily, so with a cold cache the first test also transforms them.
+jest.setTimeout(120_000);
 installNativeModules();
 
 // NativeWind reports a remounted component through console.log.
