@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import type { TabParamList } from '@/lib/navigation';
@@ -16,6 +16,8 @@ const ICON_BY_TAB: Record<keyof TabParamList, IconName> = {
   History: 'book-open',
   Settings: 'settings',
 };
+/** iOS has no tab trait; its own tab bars use selected buttons. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 /** Includes the raised part of the center button. */
 const TAB_BAR_HEIGHT = 84;
 
@@ -58,7 +60,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               className={`flex-1 items-center justify-center gap-0.5 active:opacity-60 ${index === 2 ? 'ml-14' : ''}`}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DishCategory } from '@/domain/recipe/dishCategories';
 import { usePalette } from '@/hooks/usePalette';
@@ -31,10 +31,25 @@ export function GradientLayout({
     Math.min(200, useSafeAreaFrame().height - top - bottom - RESERVED_HEIGHT),
   );
   const plateSize = Math.max(150, pictureHeight * 1.15);
+
+  // Scrolls the pictures away so that a focused field stays above the keyboard.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollTo({ y: plateSize }),
+    );
+    return () => subscription.remove();
+  }, [plateSize]);
+
   return (
     <ScreenLayout>
       <View className="bg-gradient-start" style={{ height: top }} />
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        ref={scrollRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <LinearGradient colors={[palette['gradient-start'], palette['gradient-end']]}>
           <View className="min-h-16 flex-row items-center justify-between px-5">{header}</View>
           <View className="flex-row justify-center overflow-hidden" style={{ height: pictureHeight }}>

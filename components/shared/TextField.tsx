@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText, MutedText } from './AppText';
 
@@ -23,6 +24,7 @@ export function TextField({
 }: TextFieldProps) {
   const { foreground } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const borderClassName = error ? 'border-error' : isFocused ? 'border-primary-text' : 'border-border';
   return (
     <View className="gap-1.5">
@@ -48,7 +50,7 @@ export function TextField({
         {suffix}
       </View>
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="small" color="error">
+        <AppText role="alert" variant="small" color="error">
           {error}
         </AppText>
       ) : (

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MOTION_DURATION_MS, SHADOWS } from '@/lib/theme/tokens';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import { AppText } from './AppText';
@@ -18,9 +19,9 @@ export function ToastView() {
   const toast = useToastStore((state) => state.toast);
   const { top } = useSafeAreaInsets();
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timer);
   }, [toast]);

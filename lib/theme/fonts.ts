@@ -3,6 +3,7 @@ import { BeVietnamPro_600SemiBold } from '@expo-google-fonts/be-vietnam-pro/600S
 import { Epilogue_700Bold } from '@expo-google-fonts/epilogue/700Bold';
 import { Epilogue_800ExtraBold } from '@expo-google-fonts/epilogue/800ExtraBold';
 import Feather from '@expo/vector-icons/Feather';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { FONT_FAMILIES } from './tokens';
 
 export const FONT_SOURCES = {
@@ -11,4 +12,5 @@ export const FONT_SOURCES = {
   [FONT_FAMILIES.body]: BeVietnamPro_400Regular,
   [FONT_FAMILIES.strong]: BeVietnamPro_600SemiBold,
   ...Feather.font,
+  ...MaterialCommunityIcons.font,
 };

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/shared/FloatingTabBar';
 import { Linking, Platform } from 'react-native';
 import { createFixedRecipeResponse } from '@/test/support/fixedRecipe';
 import { listFilePaths } from './support/fileSystemModule';
@@ -47,11 +48,11 @@ test('a cold-start share is kept through Onboarding and becomes a recipe and a s
   expect(screen.getByTestId('total-saved')).toHaveTextContent('$16.10');
   expect(screen.getByText('1 free recipe left')).toBeVisible();
 
-  await pressControl('Progress', 'tab');
+  await pressControl('Progress', TAB_ROLE);
   expect(screen.getByTestId('selected-month')).toHaveTextContent('This month$16.10');
-  await pressControl('History', 'tab');
+  await pressControl('History', TAB_ROLE);
   expect(screen.getByTestId('history-row')).toHaveTextContent(/Pad Thai.*Cooked once/);
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   expect(screen.getByText('Free plan')).toBeVisible();
   expect([...storedValues.values()].join()).not.toMatch(/file:|\.png/);
 });

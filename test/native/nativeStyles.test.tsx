@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/components/shared/FloatingTabBar';
 import { StyleSheet } from 'react-native';
 import { getWarnings } from 'react-native-css-interop/test';
 import { COLORS_BY_SCHEME, FONT_FAMILIES, SHADOWS } from '@/lib/theme/tokens';
@@ -53,7 +54,7 @@ test('an active: class applies only during a press', () => {
 });
 
 test('the Dark appearance recolors mounted screens and sheets', async () => {
-  await pressControl('Settings', 'tab');
+  await pressControl('Settings', TAB_ROLE);
   await pressControl('Dark', 'radio');
   await pressControl('Add a dish');
   const backgroundColors = listHostStyles().map(({ backgroundColor }) => backgroundColor);
@@ -71,9 +72,9 @@ test('no screen uses a class that React Native cannot apply', async () => {
     ['Close'],
     ['2 free recipes left'],
     ['Close'],
-    ['Progress', 'tab'],
-    ['History', 'tab'],
-    ['Settings', 'tab'],
+    ['Progress', TAB_ROLE],
+    ['History', TAB_ROLE],
+    ['Settings', TAB_ROLE],
     [/What leaves this phone/],
     ['Back'],
     [/About and credits/],
