@@ -1,29 +1,92 @@
 import type { DishCategory } from '@/domain/recipe/dishCategories';
 import { drawBibimbap, drawBurritoBowl, drawPokeBowl, drawRiceBowl } from './dishes/bowls';
-import { drawEggs, drawPancakes, drawWaffle } from './dishes/breakfasts';
-import { drawBreakfastSandwich, drawBurger, drawChickenSandwich } from './dishes/burgers';
-import { drawBiryani, drawCurry, drawGreenCurry, drawNaan, drawSamosa } from './dishes/curries';
+import { drawCalzone, drawGarlicBread } from './dishes/breads';
+import { drawFrenchToast, drawPancakes, drawWaffle } from './dishes/breakfasts';
+import { drawBreakfastSandwich, drawBurger, drawChickenSandwich, drawVegetablePatty } from './dishes/burgers';
+import {
+  drawBiryani,
+  drawCurry,
+  drawDal,
+  drawGreenCurry,
+  drawNaan,
+  drawPaneerCurry,
+  drawSaag,
+  drawVegetableCurry,
+} from './dishes/curries';
 import { drawFalafel, drawGuacamoleDish, drawHummus, drawNachos, drawQueso } from './dishes/dips';
+import { drawEggs, drawHuevosRancheros, drawOmelet } from './dishes/eggDishes';
 import {
   drawCutlet,
   drawFishAndChips,
   drawFriedChicken,
   drawFriedShrimp,
+  drawParmesanCutlet,
   drawWings,
 } from './dishes/friedDishes';
-import { drawFriedBites, drawFries, drawOnionRings } from './dishes/friedSides';
-import { drawGrilledPlate, drawKebab, drawRibs, drawSalmon } from './dishes/grilledDishes';
+import { drawCalamari, drawFriedBites, drawFries, drawHashBrowns, drawOnionRings } from './dishes/friedSides';
+import { drawGrilledChicken, drawGrilledPlate, drawRibs, drawSalmon } from './dishes/grilledDishes';
+import { drawKebab } from './dishes/kebab';
 import { drawOtherDish } from './dishes/neutralPlate';
 import { drawPho, drawRamen } from './dishes/noodleSoups';
-import { drawCreamPasta, drawLasagna, drawTomatoPasta } from './dishes/pastas';
-import { drawCheesePizza, drawGarlicBread, drawPepperoniPizza } from './dishes/pizzas';
-import { drawDumplings, drawEggRolls, drawSummerRolls, drawSushiRoll } from './dishes/rolls';
-import { drawHotDog, drawSandwich, drawSub } from './dishes/sandwiches';
-import { drawBeans, drawMacAndCheese, drawMashedPotatoes, drawSalad, drawSlaw } from './dishes/sides';
-import { drawClearSoup, drawRedSoup } from './dishes/soups';
-import { drawEnchiladas, drawFajitas, drawQuesadilla, drawTacos } from './dishes/tortillaDishes';
-import { drawFriedRice, drawGlazedChicken, drawLoMein, drawPadThai, drawStirFry } from './dishes/wokDishes';
+import {
+  drawChickenTopping,
+  drawCreamPasta,
+  drawLasagna,
+  drawPenne,
+  drawPestoPasta,
+  drawShrimpTopping,
+  drawTomatoPasta,
+} from './dishes/pastas';
+import {
+  drawCheesePizza,
+  drawChickenPizza,
+  drawHawaiianPizza,
+  drawMargheritaPizza,
+  drawPepperoniPizza,
+  drawSupremePizza,
+  drawVegetablePizza,
+} from './dishes/pizzas';
+import {
+  drawDumplings,
+  drawEggRolls,
+  drawSummerRolls,
+  drawSushiRoll,
+  drawVegetableFilling,
+} from './dishes/rolls';
+import { drawSamosa } from './dishes/samosa';
+import {
+  drawBanhMiFilling,
+  drawHotDog,
+  drawMeltedCheeseLayers,
+  drawSandwich,
+  drawSub,
+} from './dishes/sandwiches';
+import {
+  drawBeans,
+  drawElote,
+  drawMacAndCheese,
+  drawMashedPotatoes,
+  drawPotatoSalad,
+  drawSalad,
+  drawSlaw,
+} from './dishes/sides';
+import { drawClearSoup, drawEggDropSoup, drawRedSoup, drawTofuSoup } from './dishes/soups';
+import { drawTacos, EGG_TACO_LAYERS, FISH_TACO_LAYERS } from './dishes/tacos';
+import { drawEnchiladas, drawFajitas, drawQuesadilla, SALSA_VERDE } from './dishes/tortillaDishes';
+import {
+  drawFriedRice,
+  drawGlazedChicken,
+  drawLoMein,
+  drawMixedVegetable,
+  drawPadThai,
+  drawStirFry,
+  drawWideNoodles,
+} from './dishes/wokDishes';
 import { drawBurrito, drawWrap } from './dishes/wraps';
+import { drawChickenPiece, drawFriedTofuCube, drawGrilledPaneerCube } from './ingredients/proteinPieces';
+import { drawBeefStrip, drawShrimp } from './ingredients/proteins';
+import { drawBellPepperStrip } from './ingredients/saladVegetables';
+import { drawBroccoli } from './ingredients/vegetables';
 import type { Shape } from './primitives';
 
 export const DISH_DRAWINGS: Record<DishCategory, () => Shape> = {
@@ -54,7 +117,7 @@ export const DISH_DRAWINGS: Record<DishCategory, () => Shape> = {
   'pepperoni-pizza': drawPepperoniPizza,
   'cheese-pizza': drawCheesePizza,
   'tomato-pasta': drawTomatoPasta,
-  'cream-pasta': drawCreamPasta,
+  'cream-pasta': () => drawCreamPasta(drawChickenTopping),
   lasagna: drawLasagna,
   cutlet: drawCutlet,
   'garlic-bread': drawGarlicBread,
@@ -69,15 +132,15 @@ export const DISH_DRAWINGS: Record<DishCategory, () => Shape> = {
   queso: drawQueso,
   beans: drawBeans,
   'fried-rice': drawFriedRice,
-  'lo-mein': drawLoMein,
+  'lo-mein': () => drawLoMein(() => drawBeefStrip('#8f4420')),
   'glazed-chicken': drawGlazedChicken,
-  'stir-fry': drawStirFry,
+  'stir-fry': () => drawStirFry(drawBeefStrip),
   dumplings: drawDumplings,
   'egg-rolls': drawEggRolls,
-  'summer-rolls': drawSummerRolls,
+  'summer-rolls': () => drawSummerRolls(drawShrimp),
   'clear-soup': drawClearSoup,
   'red-soup': drawRedSoup,
-  'pad-thai': drawPadThai,
+  'pad-thai': () => drawPadThai(drawShrimp, 5),
   'green-curry': drawGreenCurry,
   curry: drawCurry,
   biryani: drawBiryani,
@@ -92,5 +155,60 @@ export const DISH_DRAWINGS: Record<DishCategory, () => Shape> = {
   falafel: drawFalafel,
   kebab: drawKebab,
   hummus: drawHummus,
+  'chicken-pad-thai': () => drawPadThai(() => drawChickenPiece('#e0922f'), 8),
+  'tofu-pad-thai': () => drawPadThai(drawFriedTofuCube, 8),
+  'chicken-stir-fry': () => drawStirFry(drawChickenPiece),
+  'shrimp-stir-fry': () => drawStirFry(drawShrimp),
+  'tofu-stir-fry': () => drawStirFry(drawFriedTofuCube),
+  'vegetable-stir-fry': () => drawStirFry(drawMixedVegetable),
+  'chicken-lo-mein': () => drawLoMein(drawChickenPiece),
+  'shrimp-lo-mein': () => drawLoMein(drawShrimp),
+  'vegetable-lo-mein': () => drawLoMein(drawBroccoli),
+  'wide-noodles': drawWideNoodles,
+  'egg-fried-rice': () => drawFriedRice({ hasMeat: false }),
+  'plain-alfredo': drawCreamPasta,
+  'shrimp-pasta': () => drawCreamPasta(drawShrimpTopping),
+  'pesto-pasta': drawPestoPasta,
+  'marinara-pasta': () => drawTomatoPasta({ hasMeat: false }),
+  penne: drawPenne,
+  'margherita-pizza': drawMargheritaPizza,
+  'vegetable-pizza': drawVegetablePizza,
+  'supreme-pizza': drawSupremePizza,
+  'hawaiian-pizza': drawHawaiianPizza,
+  'chicken-pizza': drawChickenPizza,
+  calzone: drawCalzone,
+  'paneer-curry': drawPaneerCurry,
+  'vegetable-curry': drawVegetableCurry,
+  'tofu-green-curry': () => drawGreenCurry(drawFriedTofuCube),
+  saag: drawSaag,
+  dal: drawDal,
+  'veggie-burger': () => drawBurger(drawVegetablePatty),
+  'egg-sandwich': () => drawBreakfastSandwich({ hasMeat: false }),
+  'grilled-cheese': () => drawSandwich(drawMeltedCheeseLayers),
+  'banh-mi': () => drawSub(drawBanhMiFilling),
+  'bean-burrito': () => drawBurrito({ hasMeat: false }),
+  'vegetable-burrito-bowl': () => drawBurritoBowl(drawBellPepperStrip, 44),
+  'cheese-nachos': () => drawNachos({ hasMeat: false }),
+  'vegetable-fajitas': () => drawFajitas({ hasMeat: false }),
+  'egg-tacos': () => drawTacos(EGG_TACO_LAYERS),
+  'enchiladas-verdes': () => drawEnchiladas(SALSA_VERDE),
+  'vegetable-sushi-roll': () => drawSushiRoll(drawVegetableFilling),
+  'vegetable-ramen': () => drawRamen({ hasMeat: false }),
+  'tofu-bibimbap': () => drawBibimbap(drawFriedTofuCube),
+  'tofu-summer-rolls': () => drawSummerRolls(drawFriedTofuCube),
+  'french-toast': drawFrenchToast,
+  omelet: drawOmelet,
+  'huevos-rancheros': drawHuevosRancheros,
+  'hash-browns': drawHashBrowns,
+  calamari: drawCalamari,
+  'potato-salad': drawPotatoSalad,
+  elote: drawElote,
+  'grilled-chicken': drawGrilledChicken,
+  'paneer-kebab': () => drawKebab(drawGrilledPaneerCube),
+  'parmesan-cutlet': drawParmesanCutlet,
+  'tofu-soup': drawTofuSoup,
+  'egg-drop-soup': drawEggDropSoup,
+  'beef-pad-thai': () => drawPadThai(() => drawBeefStrip('#8f4420'), 8),
+  'fish-tacos': () => drawTacos(FISH_TACO_LAYERS),
   other: drawOtherDish,
 };

@@ -59,7 +59,7 @@ export const drawPokeBowl = () =>
     scatterScallions(11, [0, 10, 135]),
   ]);
 
-export const drawBurritoBowl = () =>
+export const drawBurritoBowl = (drawTopping: () => Shape = drawGrilledChunk, toppingCount = 22) =>
   drawBowl(RIM_COLORS.terracotta, [
     drawRice([0, 0, 392]),
     scatterHerbs(110, [0, 0, 380]),
@@ -68,7 +68,7 @@ export const drawBurritoBowl = () =>
     scatterShapes(135, [-240, -125, 120, 130], drawCornKernel),
     scatterPicoDeGallo(80, [250, -105, 115, 135]),
     positionShape(230, 155, drawGuacamole(128)),
-    scatterShapes(22, [0, -190, 140, 165], drawGrilledChunk),
+    scatterShapes(toppingCount, [0, -190, 140, 165], drawTopping),
     positionShape(-10, 75, drawDollop(88)),
     positionShape(105, 0, drawCitrusWedge(LIME), -50),
     positionShape(-75, -5, drawCilantroSprig(), -30, 1.1),
@@ -105,10 +105,10 @@ export const drawRiceBowl = () =>
     LIGHT_BLUE_COLOR,
   );
 
-export function drawBibimbap(): Shape {
+export function drawBibimbap(drawProtein: () => Shape = () => drawBeefStrip('#a2562a')): Shape {
   const area: Area = [0, 0, 92, 105];
   const toppings = [
-    scatterShapes(24, area, () => positionShape(0, 0, drawBeefStrip('#a2562a'), 0, 0.8)),
+    scatterShapes(24, area, () => positionShape(0, 0, drawProtein(), 0, 0.8)),
     scatterShapes(90, area, () => drawShred(105, 11, ['#f67d1f', '#ff9a38']), 40),
     scatterShapes(26, area, () => drawBasilLeaf('#2f7d2c')),
     scatterShapes(16, area, drawMushroomSlice),

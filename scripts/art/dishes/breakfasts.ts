@@ -1,11 +1,8 @@
-import { drawFriedEgg } from '../ingredients/eggs';
-import { scatterFlakes, scatterHerbs } from '../ingredients/garnishes';
-import { drawBaconStrip } from '../ingredients/proteins';
-import { drawTomatoSlice } from '../ingredients/saladVegetables';
+import { scatterFlakes } from '../ingredients/garnishes';
 import { createDisc } from '../ingredients/sandwichLayers';
 import { drawDollop } from '../ingredients/sauces';
-import { BREAD_CRUST, drawButterPat } from '../ingredients/starches';
-import { CELADON_COLOR, drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { BREAD_CRUST, drawButterPat, drawToast } from '../ingredients/starches';
+import { drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import {
   arrangeAtPoses,
   arrangeInRing,
@@ -14,6 +11,7 @@ import {
   createBlob,
   createBox,
   createEllipse,
+  createLobedCircle,
   drawSolid,
   fillBlurredPath,
   fillPath,
@@ -159,40 +157,24 @@ export const drawWaffle = (): Shape => [
   ),
 ];
 
-const drawToast = () =>
-  drawSolid(
-    'M-115 125 L-112 -40 C-170 -150 170 -150 112 -40 L115 125Z',
-    { color: '#b96a24', bevel: 7, elevation: 10, texture: [11, 0.35, 3] },
-    [
-      fillPath('M-101 111 L-98 -44 C-146 -130 146 -130 98 -44 L101 111Z', '#f8dc9c'),
-      fillBlurredPath(createBlob(74, 84), '#dd9638', 16, 0.9),
-    ],
-  );
+const drawFrenchToastSlice = (): Shape => [
+  positionShape(6, 16, drawToast()),
+  drawToast(
+    positionShape(0, 0, [
+      fillBlurredPath(createBox(196, 216, 40), '#f8c64e', 6, 0.85),
+      scatterShapes(34, [0, 0, 92, 104], () => fillBlurredPath(createBlob(20, 11, 0.5), '#a85614', 4, 0.65)),
+    ]),
+  ),
+];
 
-export const drawEggs = (): Shape => [
-  drawPlate(RIM_COLORS.teal, CELADON_COLOR),
-  arrangeAtPoses(
-    [
-      [-225, 135, -30],
-      [-130, 215, -8],
-    ],
-    drawToast,
-  ),
-  positionShape(-130, 220, drawButterPat(), 15, 0.8),
-  arrangeInRow(3, [150, 110, -24, 0.95], [180, 255, -36], drawBaconStrip),
-  arrangeAtPoses(
-    [
-      [-150, -140, 0, 1.28],
-      [135, -150, 10, 1.28],
-    ],
-    drawFriedEgg,
-  ),
-  arrangeAtPoses(
-    [
-      [-10, 55, 0],
-      [345, -20, 30],
-    ],
-    () => drawTomatoSlice(),
-  ),
-  scatterHerbs(30, [0, -140, 280, 140]),
+export const drawFrenchToast = (): Shape => [
+  drawPlate(RIM_COLORS.blue),
+  positionShape(30, 150, drawSolid(createBlob(270, 175, 0.1, 12), SYRUP)),
+  arrangeInRow(3, [-150, -95, -28, 1.5], [125, 35, 14], drawFrenchToastSlice),
+  positionShape(120, 40, drawSolid(createLobedCircle(104, 0.22), SYRUP)),
+  scatterFlakes(520, [-10, -70, 290, 180], ['#ffffff'], 2.2),
+  positionShape(120, 25, drawButterPat(), 30, 1.1),
+  arrangeInRow(2, [-255, 190, -35, 1.15], [-135, 250, 15], drawStrawberry),
+  scatterShapes(5, [-10, 300, 70, 45], drawBlueberry),
+  scatterShapes(3, [170, -255, 55], drawBlueberry),
 ];

@@ -1,4 +1,5 @@
-import { BATTER } from '../ingredients/friedFoods';
+import { COOKED_EGG } from '../ingredients/eggs';
+import { BATTER, BREADING } from '../ingredients/friedFoods';
 import { scatterFlakes, scatterSesame } from '../ingredients/garnishes';
 import { drawBaconStrip } from '../ingredients/proteins';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../ingredients/sandwichLayers';
 import { drawSauce } from '../ingredients/sauces';
 import { CELADON_COLOR, drawCheckeredNapkin, drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { drawCube } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   createBlob,
@@ -21,16 +23,24 @@ import {
   fillBlurredPath,
   positionShape,
   scaleShape,
+  scatterShapes,
   type Shape,
 } from '../primitives';
 
-export const drawBurger = (): Shape => [
+export const drawVegetablePatty = (): Shape =>
+  drawSolid(
+    createDisc(290, 88, 3),
+    { ...BREADING, color: '#c4983c', mottle: ['#6f8f2c', 22, 0.55] },
+    scatterShapes(70, [0, 85, 300, 65], () => drawCube(21, ['#6db83a', '#ffd43b', '#f5761c', '#3a242b'])),
+  );
+
+export const drawBurger = (drawFilling: () => Shape = () => drawPatty(88)): Shape => [
   drawPlate(RIM_COLORS.red),
   drawCheckeredNapkin('#dc4536', 14),
   stackLayers([
     [165, drawBottomBun()],
     [135, drawSliceLayer(4, '#6f9428', 18)],
-    [45, drawPatty(88)],
+    [45, drawFilling()],
     [28, drawCheeseLayer()],
     [-22, drawSliceLayer(2, '#e2301e', 36)],
     [-48, drawSliceLayer(3, '#963a78', 16, '#f6e2ec')],
@@ -63,14 +73,19 @@ const drawMuffinHalf = () =>
     ],
   );
 
-export const drawBreakfastSandwich = (): Shape => [
+export const drawBreakfastSandwich = ({ hasMeat = true } = {}): Shape => [
   drawPlate(RIM_COLORS.teal, CELADON_COLOR),
   scaleShape(
     1.1,
     1.1,
     stackLayers([
       [130, drawMuffinHalf()],
-      [105, drawPatty(62)],
+      [
+        105,
+        hasMeat
+          ? drawPatty(62)
+          : drawSolid(createDisc(295, 62, 9), { ...COOKED_EGG, color: '#ffe680', bevel: 12 }),
+      ],
       [88, drawCheeseLayer()],
       [
         20,
@@ -91,13 +106,15 @@ export const drawBreakfastSandwich = (): Shape => [
       ],
       [
         -20,
-        arrangeAtPoses(
-          [
-            [-115, 8, 10],
-            [120, 6, -12],
-          ],
-          drawBaconStrip,
-        ),
+        hasMeat
+          ? arrangeAtPoses(
+              [
+                [-115, 8, 10],
+                [120, 6, -12],
+              ],
+              drawBaconStrip,
+            )
+          : scaleShape(0.95, 0.6, drawCheeseLayer()),
       ],
       [-180, drawMuffinHalf()],
     ]),

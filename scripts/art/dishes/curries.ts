@@ -9,21 +9,28 @@ import {
   scatterFlakes,
   scatterHerbs,
 } from '../ingredients/garnishes';
-import { drawSimmeredChunk } from '../ingredients/proteins';
-import { drawBellPepperStrip, drawSnowPea } from '../ingredients/saladVegetables';
+import { drawSimmeredPaneerCube } from '../ingredients/proteinPieces';
+import { drawSimmeredChunk, SPICED_CHICKEN } from '../ingredients/proteins';
+import { drawBellPepperStrip, drawCarrotSlice, drawSnowPea } from '../ingredients/saladVegetables';
 import { drawRice, FLATBREAD, scatterCharSpots } from '../ingredients/starches';
-import { drawBowl, drawDipCup, drawPlate, RIM_COLORS, SLATE_COLOR } from '../ingredients/tableware';
-import { drawCube, drawPea } from '../ingredients/vegetables';
+import { drawBowl, drawPlate, RIM_COLORS, SLATE_COLOR } from '../ingredients/tableware';
+import {
+  drawBroccoli,
+  drawCauliflower,
+  drawChickpea,
+  drawCube,
+  drawPea,
+  drawShred,
+} from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
-  arrangeInRow,
   createBlob,
   createSpiral,
   createWave,
   drawSolid,
   drawStrand,
-  fillBlurredPath,
   positionShape,
+  sampleItem,
   scatterShapes,
   strokeBlurredPath,
   type Shape,
@@ -59,17 +66,15 @@ const drawNaanPiece = (): Shape => [
 
 const drawRiceSide = () => positionShape(0, 0, drawRice([-258, 0, 130, 225]), -22);
 
-export const drawGreenCurry = () =>
+const drawCoconutCurry = (sauce: Shape, drawPiece: () => Shape) =>
   drawBowl(
     RIM_COLORS.terracotta,
     [
-      drawCurrySauce('#cdd374', '#a3b842'),
+      sauce,
       strokeBlurredPath(createSpiral(350, 2.2), '#f7f8dc', 16, 0.6),
       drawRiceSide(),
       scatterShapes(9, [95, -20, 220, 290], drawSnowPea),
-      scatterShapes(17, [95, -20, 225, 300], () =>
-        positionShape(0, 0, drawSimmeredChunk('#f6dfa0'), 0, 1.25),
-      ),
+      scatterShapes(17, [95, -20, 225, 300], () => positionShape(0, 0, drawPiece(), 0, 1.25)),
       scatterShapes(7, [80, -50, 240, 270], () => drawBellPepperStrip(['#e5341f'])),
       scatterShapes(16, [70, -40, 270, 310], drawPea),
       positionShape(55, -70, drawBasilCluster(), 15, 1.2),
@@ -85,19 +90,60 @@ export const drawGreenCurry = () =>
     '#5a4a40',
   );
 
-export const drawCurry = () =>
+export const drawGreenCurry = (drawPiece: () => Shape = () => drawSimmeredChunk('#f6dfa0')) =>
+  drawCoconutCurry(drawCurrySauce('#cdd374', '#a3b842'), drawPiece);
+
+export const drawVegetableCurry = () =>
+  drawCoconutCurry(drawCurrySauce('#eda428', '#d9741a'), () =>
+    sampleItem([
+      drawCarrotSlice,
+      drawBroccoli,
+      drawCauliflower,
+      drawCauliflower,
+      () => drawCube(62, ['#fbd968']),
+    ])(),
+  );
+
+const drawCurryWithNaan = (sauce: Shape, pieceCount: number, drawPiece: () => Shape) =>
   drawBowl(
     '#b9772f',
     [
-      drawCurrySauce('#df5c18', '#bd3a0c'),
+      sauce,
       drawRiceSide(),
-      scatterShapes(19, [70, -65, 255, 255], () => positionShape(0, 0, drawSimmeredChunk('#f08a30'), 0, 1.3)),
+      scatterShapes(pieceCount, [70, -65, 255, 255], () => positionShape(0, 0, drawPiece(), 0, 1.3)),
       positionShape(70, -70, drawStrand(createWave(330, 170, 9), '#fff3dc', 10), 35),
       scatterHerbs(50, [70, -40, 270]),
       positionShape(70, -75, drawCilantroSprig(), 15, 1.3),
       positionShape(75, 275, drawNaanPiece(), -20, 0.72),
     ],
     '#e0ac62',
+  );
+
+const drawMasalaSauce = () => drawCurrySauce('#df5c18', '#bd3a0c');
+
+export const drawCurry = () => drawCurryWithNaan(drawMasalaSauce(), 19, () => drawSimmeredChunk('#f08a30'));
+
+export const drawPaneerCurry = () =>
+  drawCurryWithNaan(drawMasalaSauce(), 12, () => drawSimmeredPaneerCube('#e8701c'));
+
+export const drawSaag = () =>
+  drawCurryWithNaan(
+    [
+      drawCurrySauce('#5c8f2c', '#3d7020'),
+      scatterFlakes(380, [0, 0, 365], ['#2c5c1a', '#78a83a', '#3a7022'], 9),
+    ],
+    11,
+    () => drawSimmeredPaneerCube('#5c8f2c'),
+  );
+
+export const drawDal = () =>
+  drawCurryWithNaan(
+    [
+      drawCurrySauce('#c4681e', '#9c4414'),
+      scatterShapes(620, [0, 0, 372], () => drawShred(7, 21, ['#e0a040', '#c9802c', '#8a4420', '#eab458'])),
+    ],
+    34,
+    drawChickpea,
   );
 
 export const drawBiryani = () =>
@@ -121,15 +167,7 @@ export const drawBiryani = () =>
           [-75, -150, -52, 0.95],
           [85, -55, -42, 1],
         ],
-        () =>
-          drawDrumstick({
-            color: '#dc6a22',
-            bevel: 22,
-            elevation: 13,
-            gloss: 0.45,
-            texture: [28, 0.5, 8],
-            mottle: ['#7a2a0c', 34, 0.42],
-          }),
+        () => drawDrumstick(SPICED_CHICKEN),
       ),
       arrangeAtPoses(
         [
@@ -156,49 +194,4 @@ export const drawNaan = (): Shape => [
     drawNaanPiece,
   ),
   positionShape(30, 70, drawCilantroSprig(), 0, 1.3),
-];
-
-const drawSamosaPiece = () =>
-  drawSolid(
-    'M-18 -160 Q0 -184 18 -160 Q110 -40 160 84 Q168 112 138 116 Q0 140 -138 116 Q-168 112 -160 84 Q-110 -40 -18 -160Z',
-    {
-      color: '#f0b552',
-      shadeColor: '#ac5c16',
-      bevel: 20,
-      elevation: 13,
-      gloss: 0.2,
-      texture: [15, 0.28, 3],
-      mottle: ['#d58528', 60, 0.5],
-    },
-    [
-      fillBlurredPath('M0 -175 L170 110 L10 30Z', '#b5651a', 6, 0.42),
-      fillBlurredPath('M-165 115 L10 30 L170 115 L0 150Z', '#c9771f', 6, 0.35),
-      strokeBlurredPath('M0 -165 L8 28 L-150 104', '#fde3a0', 10, 0.8),
-      arrangeInRow(13, [-130, 112, 10], [130, 112, -10], () =>
-        strokeBlurredPath('M0 -10 L0 20', '#9c5012', 5, 0.6),
-      ),
-      scatterFlakes(22, [0, 20, 100], ['#6b3a14'], 3),
-    ],
-  );
-
-export const drawSamosa = (): Shape => [
-  drawPlate(RIM_COLORS.teal),
-  arrangeAtPoses(
-    [
-      [-215, -5, -32],
-      [215, -5, 32],
-      [0, -215, 4],
-      [0, 50, -6],
-    ],
-    drawSamosaPiece,
-  ),
-  drawDipCup(-125, 280, 100, '#5fa534', scatterHerbs(14, [0, 0, 50])),
-  drawDipCup(125, 280, 100, '#86300f'),
-  arrangeAtPoses(
-    [
-      [-195, -235, -40, 1.4],
-      [195, -235, 40, 1.4],
-    ],
-    drawCilantroSprig,
-  ),
 ];

@@ -8,13 +8,14 @@ import {
   scatterFlakes,
   scatterHerbs,
   scatterSesame,
+  scatterShreddedCheese,
 } from '../ingredients/garnishes';
 import { scatterGroundBeef } from '../ingredients/proteins';
 import { drawLettuceLeaf, drawOliveSlice } from '../ingredients/saladVegetables';
 import { drawDollop, drawSauce } from '../ingredients/sauces';
 import { drawPitaWedge } from '../ingredients/starches';
 import { drawHerbDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
-import { drawCube, drawGuacamole, scatterPicoDeGallo } from '../ingredients/vegetables';
+import { drawChickpea, drawCube, drawGuacamole, scatterPicoDeGallo } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   arrangeInRing,
@@ -79,8 +80,6 @@ export const drawQueso = () =>
     positionShape(135, -125, drawTortillaChip(), 100),
   ]);
 
-const drawChickpea = () => drawSolid(createBlob(20, 18, 0.1), { color: '#e6b566', bevel: 7, gloss: 0.4 });
-
 export const drawHummus = () =>
   drawDipPlatter(RIM_COLORS.navy, drawPitaWedge, [
     drawSwirledDip('#f3d9a2', 0.2),
@@ -92,11 +91,11 @@ export const drawHummus = () =>
     positionShape(70, -75, drawCilantroSprig(), 40),
   ]);
 
-export const drawNachos = (): Shape => [
+export const drawNachos = ({ hasMeat = true } = {}): Shape => [
   drawPlate(RIM_COLORS.terracotta),
   scatterShapes(52, [0, 0, 318], drawTortillaChip),
   scatterShapes(11, [0, 0, 225], () => drawSauce(createBlob(78, 46, 0.4, 12), '#ffb31f')),
-  scatterGroundBeef(44, [0, 0, 245]),
+  hasMeat ? scatterGroundBeef(44, [0, 0, 245]) : scatterShreddedCheese(70, [0, 0, 245]),
   scatterShapes(11, [0, 0, 260], drawOliveSlice),
   scatterPicoDeGallo(36, [0, 0, 265]),
   scatterShapes(10, [0, 0, 275], () => positionShape(0, 0, drawChiliSlice(), 0, 1.25)),

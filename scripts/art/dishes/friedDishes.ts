@@ -1,8 +1,15 @@
 import { BATTER, BREADING, drawDrumstick, drawFry } from '../ingredients/friedFoods';
-import { drawCitrusWedge, LEMON, scatterHerbs } from '../ingredients/garnishes';
+import {
+  drawBasilCluster,
+  drawCitrusWedge,
+  LEMON,
+  scatterGratedCheese,
+  scatterHerbs,
+} from '../ingredients/garnishes';
 import { drawShrimpTail, drawSlicedFillet } from '../ingredients/proteins';
 import { drawLeafStrip, drawLettuceLeaf, drawTomatoSlice } from '../ingredients/saladVegetables';
-import { drawDrizzle } from '../ingredients/sauces';
+import { drawDrizzle, MARINARA, MELTED_CHEESE } from '../ingredients/sauces';
+import { drawNoodles, scatterCharSpots } from '../ingredients/starches';
 import {
   drawCheckeredNapkin,
   drawDipCup,
@@ -156,5 +163,27 @@ export const drawCutlet = (): Shape => [
       [160, 295, 30],
     ],
     () => drawTomatoSlice(50),
+  ),
+];
+
+export const drawParmesanCutlet = (): Shape => [
+  drawPlate(RIM_COLORS.sage),
+  drawNoodles([85, 190, 215, 165], ['#f6cb68', '#fad980', '#f2bb54'], 14),
+  positionShape(115, 225, [drawSolid(createBlob(95, 66), MARINARA), scatterGratedCheese(26, [0, 0, 65, 42])]),
+  positionShape(
+    -25,
+    -85,
+    [
+      drawSolid(createBlob(335, 215, 0.08, 14), { ...BREADING, elevation: 14 }),
+      drawSolid(createBlob(268, 160, 0.14, 18), MARINARA),
+      drawSolid(
+        createBlob(208, 112, 0.2, 18),
+        { ...MELTED_CHEESE, color: '#fff2c4' },
+        scatterCharSpots(16, [0, 0, 190, 100], 10),
+      ),
+      scatterHerbs(36, [0, 0, 270, 160]),
+      drawBasilCluster(),
+    ],
+    -18,
   ),
 ];

@@ -1,6 +1,14 @@
 import { BREADING, drawFry } from '../ingredients/friedFoods';
-import { scatterFlakes, scatterHerbs } from '../ingredients/garnishes';
 import {
+  drawCitrusWedge,
+  LEMON,
+  scatterFlakes,
+  scatterHerbs,
+  scatterScallions,
+} from '../ingredients/garnishes';
+import { drawLeafStrip } from '../ingredients/saladVegetables';
+import {
+  CELADON_COLOR,
   drawCheckeredNapkin,
   drawDipCup,
   drawKetchupCup,
@@ -12,14 +20,17 @@ import {
   applyMaterial,
   arrangeAtPoses,
   arrangeInRing,
+  arrangeInRow,
   createBlob,
   createBox,
   createEllipse,
   drawSolid,
   positionShape,
   sampleRange,
+  scaleShape,
   scatterShapes,
   strokePath,
+  type Material,
   type Shape,
 } from '../primitives';
 
@@ -33,14 +44,75 @@ export const drawFries = (): Shape => [
   drawKetchupCup(225, -205),
 ];
 
-function drawOnionRing(): Shape {
-  const radius = sampleRange(80, 104);
+function drawFriedRing(radius: number, material: Material): Shape {
   return applyMaterial(
-    strokePath(createBlob(radius, radius * 0.94, 0.04), BREADING.color, 50),
+    strokePath(createBlob(radius, radius * 0.94, 0.04), material.color, 50),
     createEllipse(radius + 32),
-    { ...BREADING, bevel: 11, elevation: 12 },
+    { ...material, bevel: 11, elevation: 12 },
   );
 }
+
+const drawOnionRing = () => drawFriedRing(sampleRange(80, 104), BREADING);
+
+const LIGHT_BREADING: Material = {
+  ...BREADING,
+  color: '#fbd070',
+  shadeColor: '#c07c2c',
+  mottle: ['#e2a040', 30, 0.5],
+};
+
+function drawFriedTentacles(): Shape {
+  const arms = arrangeInRow(5, [0, 40, -70], [0, 40, 70], (index) =>
+    scaleShape(
+      index < 2 ? -1 : 1,
+      1,
+      strokePath('M0 20 C6 -40 -22 -70 -6 -108 C6 -132 38 -122 30 -98', '#f4b85c', 19),
+    ),
+  );
+  return applyMaterial(arms, createEllipse(160), {
+    ...LIGHT_BREADING,
+    bevel: 6,
+    mottle: ['#b8582c', 26, 0.45],
+  });
+}
+
+export const drawCalamari = (): Shape => [
+  drawPlate(RIM_COLORS.navy, SLATE_COLOR),
+  [22, 14, 7].map((count) =>
+    scatterShapes(count, [0, 0, 170 + count * 6], () =>
+      positionShape(0, 0, drawFriedRing(sampleRange(62, 80), LIGHT_BREADING), 0, 0.75),
+    ),
+  ),
+  arrangeAtPoses(
+    [
+      [-225, -205, -45],
+      [-150, 275, -150],
+    ],
+    () => positionShape(0, 0, drawFriedTentacles(), 0, 0.9),
+  ),
+  scatterHerbs(60, [0, 0, 320]),
+  drawDipCup(205, -195, 122, '#cf3018'),
+  arrangeInRow(2, [290, 90, -70, 1.15], [195, 225, -35], () => drawCitrusWedge(LEMON)),
+];
+
+const drawHashBrownPatty = () =>
+  drawSolid(
+    createBox(390, 255, 105, 6),
+    { ...BREADING, bevel: 17, elevation: 13, texture: [16, 0.35, 12], mottle: ['#c9741c', 60, 0.42] },
+    scatterShapes(330, [0, 0, 210, 145], () =>
+      drawLeafStrip(44, 9, ['#f8cc5c', '#fbdc84', '#e8a438', '#d98a28']),
+    ),
+  );
+
+export const drawHashBrowns = (): Shape => [
+  drawPlate(RIM_COLORS.teal, CELADON_COLOR),
+  arrangeInRow(3, [-135, -165, -42], [65, 190, -16], (index) =>
+    positionShape(index === 1 ? -50 : 0, 0, drawHashBrownPatty()),
+  ),
+  scatterScallions(9, [-50, 20, 170, 230]),
+  scatterFlakes(70, [-50, 20, 190, 250], ['#ffffff'], 2.8),
+  drawKetchupCup(240, -150),
+];
 
 export const drawOnionRings = (): Shape => [
   drawPlate(RIM_COLORS.teal),

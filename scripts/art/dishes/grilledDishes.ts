@@ -1,3 +1,4 @@
+import { drawDrumstick } from '../ingredients/friedFoods';
 import {
   drawCitrusWedge,
   LEMON,
@@ -6,10 +7,16 @@ import {
   scatterPepper,
   scatterSesame,
 } from '../ingredients/garnishes';
-import { drawGrilledChunk, drawGrillMarks, drawSteakSlice } from '../ingredients/proteins';
-import { drawAsparagusSpear, drawCornCob, drawTomatoSlice } from '../ingredients/saladVegetables';
+import { drawGrillMarks, drawSteakSlice, SPICED_CHICKEN } from '../ingredients/proteins';
+import {
+  drawAsparagusSpear,
+  drawCornCob,
+  drawLettuceLeaf,
+  drawRedOnionSlice,
+  drawTomatoSlice,
+} from '../ingredients/saladVegetables';
 import { drawButterPat, drawRice } from '../ingredients/starches';
-import { drawDipCup, drawHerbDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
+import { drawDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import {
   arrangeAtPoses,
   arrangeInRow,
@@ -19,8 +26,6 @@ import {
   drawSolid,
   drawStrand,
   positionShape,
-  sampleItem,
-  sampleOffset,
   sampleRange,
   scatterShapes,
   strokeBlurredPath,
@@ -164,31 +169,25 @@ export const drawSalmon = (): Shape => [
   ),
 ];
 
-const drawSkewer = (): Shape => [
-  drawStrand('M-375 0 L375 0', '#dcb273', 12),
-  arrangeInRow(9, [-265, 0, 0], [265, 0, 0], (index) =>
-    index % 2
-      ? [-13, 13].map((x) =>
-          positionShape(
-            x,
-            0,
-            drawSolid(createBox(28, 104, 13, 5), {
-              color: sampleItem(x < 0 ? ['#e5341f', '#48a032'] : ['#a8488f', '#ffc226']),
-              bevel: 7,
-              gloss: 0.7,
-              mottle: ['#4a1f0a', 30, 0.15],
-            }),
-          ),
-        )
-      : positionShape(0, 0, drawGrilledChunk('#dc8434'), 90 + sampleOffset(10), 1.3),
+export const drawGrilledChicken = (): Shape => [
+  drawPlate(RIM_COLORS.mustard),
+  scatterShapes(20, [0, 0, 300], drawLettuceLeaf),
+  arrangeAtPoses(
+    [
+      [-205, -85, -78, 1.1],
+      [-10, -140, -62, 1.15],
+      [-85, 160, -38, 1.15],
+      [165, 75, -48, 1.15],
+    ],
+    () => [drawDrumstick(SPICED_CHICKEN), positionShape(-75, 0, drawGrillMarks(3, 44, 13))],
   ),
-];
-
-export const drawKebab = (): Shape => [
-  drawPlate(RIM_COLORS.navy),
-  drawRice([0, 0, 325], ['#fbe08a', '#fff6d8', '#fffbf0']),
-  arrangeInRow(3, [-75, -160, -26, 0.98], [55, 105, -26], drawSkewer),
-  scatterHerbs(50, [0, -20, 290]),
-  drawHerbDipCup(170, 255),
-  positionShape(-30, 305, drawCitrusWedge(LEMON), 5),
+  scatterShapes(5, [90, 290, 75, 35], drawRedOnionSlice),
+  scatterHerbs(44, [0, 0, 290]),
+  arrangeAtPoses(
+    [
+      [215, -215, -130],
+      [-295, 150, 65],
+    ],
+    () => drawCitrusWedge(LEMON),
+  ),
 ];

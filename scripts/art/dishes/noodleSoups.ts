@@ -1,13 +1,15 @@
 import { drawBoiledEggHalf } from '../ingredients/eggs';
 import {
   drawBasilCluster,
+  drawBasilLeaf,
   drawChiliSlice,
   drawCitrusWedge,
   LIME,
   scatterScallions,
   scatterSesame,
 } from '../ingredients/garnishes';
-import { drawRedOnionSlice } from '../ingredients/saladVegetables';
+import { drawFriedTofuCube } from '../ingredients/proteinPieces';
+import { drawMushroomSlice, drawRedOnionSlice } from '../ingredients/saladVegetables';
 import { drawSoupBowl } from '../ingredients/sauces';
 import { drawNoodles } from '../ingredients/starches';
 import { RIM_COLORS } from '../ingredients/tableware';
@@ -51,7 +53,7 @@ const drawFishCake = () =>
     strokePath(createSpiral(32, 2), '#f0609a', 8),
   );
 
-export const drawRamen = () =>
+export const drawRamen = ({ hasMeat = true } = {}) =>
   drawSoupBowl(
     RIM_COLORS.red,
     '#d9993f',
@@ -61,7 +63,12 @@ export const drawRamen = () =>
       arrangeInRow(2, [-50, -290, -12], [50, -285, 12], () =>
         drawSolid(createBox(150, 200, 5, 3), { color: '#24402a', bevel: 4, elevation: 7, texture: [9, 0.6] }),
       ),
-      arrangeInRow(3, [-235, 90, 0], [-165, -150, 70], drawChashuSlice),
+      hasMeat
+        ? arrangeInRow(3, [-235, 90, 0], [-165, -150, 70], drawChashuSlice)
+        : [
+            scatterShapes(12, [-225, 120, 70], drawBasilLeaf),
+            scatterShapes(7, [-205, -105, 90, 105], drawFriedTofuCube),
+          ],
       scatterShapes(40, [170, 215, 72], drawCornKernel),
       arrangeAtPoses(
         [
@@ -75,7 +82,7 @@ export const drawRamen = () =>
           [-60, 240, 0],
           [10, -135, 0],
         ],
-        drawFishCake,
+        hasMeat ? drawFishCake : () => scatterShapes(3, [0, 0, 50], drawMushroomSlice),
       ),
       scatterScallions(46, [20, 10, 72]),
       scatterSesame(40, [0, 40, 260]),

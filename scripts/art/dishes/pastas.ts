@@ -1,5 +1,13 @@
-import { drawBasilCluster, scatterGratedCheese, scatterHerbs, scatterPepper } from '../ingredients/garnishes';
-import { drawGrillMarks, drawSlicedFillet, GRILLED_CHICKEN } from '../ingredients/proteins';
+import {
+  drawBasilCluster,
+  scatterFlakes,
+  scatterGratedCheese,
+  scatterHerbs,
+  scatterPeanuts,
+  scatterPepper,
+} from '../ingredients/garnishes';
+import { drawGrillMarks, drawShrimp, drawSlicedFillet, GRILLED_CHICKEN } from '../ingredients/proteins';
+import { drawTomatoSlice } from '../ingredients/saladVegetables';
 import { drawSauce, MARINARA, MELTED_CHEESE } from '../ingredients/sauces';
 import { drawNoodles, scatterCharSpots } from '../ingredients/starches';
 import { drawPlate, LIGHT_BLUE_COLOR, RIM_COLORS } from '../ingredients/tableware';
@@ -9,13 +17,16 @@ import {
   arrangeInRing,
   createBlob,
   createBox,
+  createEllipse,
   createPolygon,
   createSeries,
   createSpline,
   drawRibbon,
   drawSolid,
   fillBlurredPath,
+  fillPath,
   positionShape,
+  sampleItem,
   sampleOffset,
   scaleShape,
   scatterShapes,
@@ -36,24 +47,60 @@ const drawMeatball = (): Shape => [
   positionShape(0, -16, drawSolid(createBlob(40, 30, 0.3), { ...MARINARA, bevel: 6, elevation: 2 })),
 ];
 
-export const drawTomatoPasta = (): Shape => [
+export const drawTomatoPasta = ({ hasMeat = true } = {}): Shape => [
   drawPlate(RIM_COLORS.navy),
   drawNoodles([0, 0, 350], ['#f6cb68', '#fad980', '#f2bb54'], 14),
   positionShape(0, -25, [
     drawSolid(createBlob(220, 210, 0.16, 20), MARINARA),
     scatterShapes(30, [0, 0, 210], () => drawCube(28, ['#e2452a', '#cc2f18'])),
-    arrangeInRing(5, 135, drawMeatball),
+    hasMeat ? arrangeInRing(5, 135, drawMeatball) : '',
     scatterGratedCheese(130, [0, 0, 180]),
     scatterHerbs(40, [0, 0, 290]),
     drawBasilCluster(),
   ]),
 ];
 
-export const drawCreamPasta = (): Shape => [
-  drawPlate(RIM_COLORS.navy, LIGHT_BLUE_COLOR),
-  drawSauce(createBlob(366, 366, 0.04, 18), '#fff3cf'),
-  drawNoodles([0, 0, 335], ['#fde096', '#ffedb8', '#fbd984'], 28, drawRibbon),
-  scatterShapes(12, [0, 0, 270], () => fillBlurredPath(createBlob(52, 34, 0.3), '#fff6da', 7, 0.8)),
+const drawPennePiece = () =>
+  drawSolid(
+    'M-50 -23 L76 -23 L50 23 L-76 23Z',
+    {
+      color: sampleItem(['#f59a48', '#f08538', '#f8ad58']),
+      shadeColor: '#c4481a',
+      bevel: 7,
+      elevation: 6,
+      gloss: 0.4,
+    },
+    [
+      [-13, -4, 5, 14].map((y) => strokePath(`M-80 ${y} L80 ${y}`, '#d4561e', 2.5, 0.55)),
+      positionShape(55, 0, fillPath(createEllipse(7, 20), '#a82c10'), 30),
+    ],
+  );
+
+export const drawPenne = (): Shape => [
+  drawPlate(RIM_COLORS.sage),
+  drawSauce(createBlob(352, 352, 0.04, 18), '#dc5424'),
+  scatterShapes(100, [0, 0, 310], () => positionShape(0, 0, drawPennePiece(), 0, 1.1)),
+  scatterGratedCheese(130, [0, -10, 190]),
+  scatterHerbs(40, [0, 0, 290]),
+  positionShape(0, -20, drawBasilCluster(), 20, 1.1),
+];
+
+export const drawPestoPasta = (): Shape => [
+  drawPlate(RIM_COLORS.terracotta),
+  drawNoodles([0, 0, 345], ['#b4c653', '#cdd46c', '#9cba45'], 17),
+  scatterFlakes(520, [0, 0, 335], ['#3f7d24', '#5a9a2e'], 4.5),
+  scatterShapes(7, [0, 0, 300], drawTomatoSlice),
+  positionShape(
+    0,
+    -10,
+    drawSolid(createBlob(115, 105), { ...MARINARA, color: '#6aa332', mottle: ['#356f20', 12, 0.5] }),
+  ),
+  scatterPeanuts(30, [0, 0, 270]),
+  scatterGratedCheese(90, [0, 0, 190]),
+  positionShape(0, -20, drawBasilCluster(), 50),
+];
+
+export const drawChickenTopping = () =>
   positionShape(
     0,
     -75,
@@ -61,7 +108,17 @@ export const drawCreamPasta = (): Shape => [
       positionShape(0, 0, drawGrillMarks(4, 54, 12, '#6b2e0e'), 90),
     ),
     -14,
-  ),
+  );
+
+export const drawShrimpTopping = () =>
+  arrangeInRing(6, 215, () => positionShape(0, 0, drawShrimp(), 90 + sampleOffset(40), 1.2));
+
+export const drawCreamPasta = (drawTopping: () => Shape = () => ''): Shape => [
+  drawPlate(RIM_COLORS.navy, LIGHT_BLUE_COLOR),
+  drawSauce(createBlob(366, 366, 0.04, 18), '#fff3cf'),
+  drawNoodles([0, 0, 335], ['#fde096', '#ffedb8', '#fbd984'], 28, drawRibbon),
+  scatterShapes(12, [0, 0, 270], () => fillBlurredPath(createBlob(52, 34, 0.3), '#fff6da', 7, 0.8)),
+  drawTopping(),
   scatterGratedCheese(70, [0, 40, 250]),
   scatterHerbs(70, [0, 0, 300]),
   scatterPepper(70, [0, 0, 300]),

@@ -1,28 +1,37 @@
 import {
   drawBasilCluster,
   drawBasilLeaf,
+  drawCilantroLeaf,
   scatterChiliFlakes,
   scatterFlakes,
-  scatterHerbs,
+  scatterGratedCheese,
 } from '../ingredients/garnishes';
-import { drawTomatoSlice } from '../ingredients/saladVegetables';
+import { drawGrilledChunk, scatterGroundBeef } from '../ingredients/proteins';
+import {
+  drawBellPepperStrip,
+  drawMushroomSlice,
+  drawOliveSlice,
+  drawRedOnionSlice,
+  drawTomatoSlice,
+} from '../ingredients/saladVegetables';
 import { MARINARA, MELTED_CHEESE } from '../ingredients/sauces';
 import { BREAD_CRUST, scatterCharSpots } from '../ingredients/starches';
-import { drawCheckeredNapkin, drawDipCup, drawPlate, RIM_COLORS } from '../ingredients/tableware';
-import { drawCube } from '../ingredients/vegetables';
+import { drawPlate, RIM_COLORS } from '../ingredients/tableware';
 import {
-  arrangeAtPoses,
   arrangeInRing,
-  arrangeInRow,
   createBlob,
+  createBox,
   createEllipse,
+  createSpiral,
   drawSolid,
+  drawStrand,
   fillBlurredPath,
   positionShape,
   sampleOffset,
   scatterShapes,
   strokeBlurredPath,
   strokePath,
+  type Area,
   type Shape,
 } from '../primitives';
 
@@ -61,15 +70,68 @@ const drawPepperoni = () =>
     ],
   );
 
+const scatterOregano = () => scatterFlakes(110, [0, 0, 310], ['#4c7a2a', '#3a6424'], 4);
+
 export const drawPepperoniPizza = () =>
   drawPizza(RIM_COLORS.charcoal, [
     arrangeInRing(12, 255, () => positionShape(sampleOffset(10), sampleOffset(16), drawPepperoni())),
     arrangeInRing(6, 130, () => positionShape(sampleOffset(10), sampleOffset(14), drawPepperoni())),
     drawPepperoni(),
-    scatterFlakes(110, [0, 0, 310], ['#4c7a2a', '#3a6424'], 4),
+    scatterOregano(),
   ]);
 
 export const drawCheesePizza = () =>
+  drawPizza(RIM_COLORS.red, [scatterGratedCheese(90, [0, 0, 290]), scatterOregano()]);
+
+const TOPPING_AREA: Area = [0, 0, 285];
+
+const scatterVegetableToppings = (): Shape => [
+  scatterShapes(10, TOPPING_AREA, () => positionShape(0, 0, drawMushroomSlice(), 0, 0.85)),
+  scatterShapes(12, TOPPING_AREA, () => positionShape(0, 0, drawBellPepperStrip(['#48a032']), 0, 0.7)),
+  scatterShapes(8, TOPPING_AREA, () => drawRedOnionSlice(36)),
+  scatterShapes(15, TOPPING_AREA, drawOliveSlice),
+];
+
+export const drawVegetablePizza = () =>
+  drawPizza(RIM_COLORS.sage, [scatterShapes(9, TOPPING_AREA, drawTomatoSlice), scatterVegetableToppings()]);
+
+export const drawSupremePizza = () =>
+  drawPizza(RIM_COLORS.navy, [
+    scatterShapes(12, TOPPING_AREA, drawPepperoni),
+    scatterVegetableToppings(),
+    scatterGroundBeef(26, TOPPING_AREA),
+  ]);
+
+export const drawHawaiianPizza = () =>
+  drawPizza(RIM_COLORS.teal, [
+    scatterShapes(20, TOPPING_AREA, () =>
+      drawSolid(createBox(78, 62, 8, 6), {
+        color: '#ee9088',
+        shadeColor: '#b4483c',
+        bevel: 5,
+        gloss: 0.3,
+        texture: [18, 0.25],
+      }),
+    ),
+    scatterShapes(19, TOPPING_AREA, () =>
+      drawSolid(
+        'M-36 -28 Q0 -42 36 -28 L18 32 L-18 32Z',
+        { color: '#ffd21f', shadeColor: '#d98a0c', bevel: 6, elevation: 7, gloss: 0.6 },
+        strokePath('M-20 -30 L-9 30 M0 -34 L0 30 M20 -30 L9 30', '#fff2a0', 4),
+      ),
+    ),
+    scatterOregano(),
+  ]);
+
+export const drawChickenPizza = () =>
+  drawPizza(RIM_COLORS.terracotta, [
+    scatterShapes(19, TOPPING_AREA, () => positionShape(0, 0, drawGrilledChunk('#e08a3a'), 0, 0.85)),
+    drawStrand(createSpiral(300, 3.2), '#a83812', 11),
+    scatterShapes(11, TOPPING_AREA, () => drawRedOnionSlice(38)),
+    scatterShapes(10, TOPPING_AREA, drawCilantroLeaf),
+  ]);
+
+export const drawMargheritaPizza = () =>
   drawPizza(RIM_COLORS.red, [
     positionShape(
       0,
@@ -88,41 +150,3 @@ export const drawCheesePizza = () =>
     positionShape(0, 0, drawBasilCluster(), 20, 0.8),
     scatterChiliFlakes(40, [0, 0, 300]),
   ]);
-
-const drawGarlicBreadSlice = (): Shape => [
-  positionShape(
-    5,
-    9,
-    drawSolid(createBlob(98, 168, 0.03, 14), { ...BREAD_CRUST, color: '#cf8230', bevel: 10, elevation: 12 }),
-  ),
-  drawSolid(
-    createBlob(86, 154, 0.04, 14),
-    {
-      color: '#fde7a8',
-      shadeColor: '#d48628',
-      bevel: 11,
-      elevation: 0,
-      texture: [17, 0.4, 4],
-      mottle: ['#e9a63c', 46, 0.42],
-    },
-    fillBlurredPath(createBlob(54, 112), '#ffd445', 14, 0.8),
-  ),
-  scatterShapes(10, [0, 0, 55, 115], () => drawCube(14, ['#fff6d6'])),
-  scatterHerbs(32, [0, 0, 58, 122]),
-];
-
-export const drawGarlicBread = (): Shape => [
-  drawPlate(RIM_COLORS.red),
-  drawCheckeredNapkin('#dc4536', 8),
-  arrangeInRow(3, [-190, 160, 40, 0.95], [70, 215, 50], drawGarlicBreadSlice),
-  arrangeAtPoses(
-    [
-      [-240, -95, -6],
-      [-90, -165, 8],
-      [70, -160, 20],
-      [215, -85, 34],
-    ],
-    drawGarlicBreadSlice,
-  ),
-  drawDipCup(245, 185, 108, '#cf3018', scatterHerbs(10, [0, 0, 55])),
-];

@@ -6,7 +6,7 @@ import {
   scatterScallions,
   scatterSesame,
 } from '../ingredients/garnishes';
-import { drawSalmonCube, drawShrimp, scatterGroundBeef } from '../ingredients/proteins';
+import { drawSalmonCube } from '../ingredients/proteins';
 import { drawLettuceLeaf } from '../ingredients/saladVegetables';
 import { drawDollop } from '../ingredients/sauces';
 import { drawRice } from '../ingredients/starches';
@@ -18,7 +18,7 @@ import {
   RIM_COLORS,
   SLATE_COLOR,
 } from '../ingredients/tableware';
-import { drawCube, drawShred } from '../ingredients/vegetables';
+import { drawCube, drawCucumberSlice, drawShred } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   arrangeInRing,
@@ -101,7 +101,6 @@ const drawEggRollHalf = (): Shape => [
       drawMound(60, [0, 0, 66], '#d9c880', () =>
         drawShred(48, 11, ['#e3eeb0', '#a9d066', '#f98a28', '#f6eecb']),
       ),
-      scatterGroundBeef(4, [0, 0, 48]),
       strokeBlurredPath(createEllipse(62, 68), '#6b3a12', 10, 0.6),
     ]),
   ]),
@@ -126,20 +125,20 @@ export const drawEggRolls = (): Shape => [
   drawChiliDipCup(185, 225),
 ];
 
-const drawSummerRoll = () =>
+const drawSummerRoll = (drawProtein: () => Shape) =>
   drawSolid(
     createBox(500, 152, 74, 4),
     { color: '#f6f3e2', shadeColor: '#c5c2a0', bevel: 17, elevation: 12, gloss: 0.7, texture: [60, 0.15, 4] },
     [
       arrangeInRow(4, [-165, 22, 0], [165, 22, 10], () => drawLettuceLeaf()),
       scatterShapes(14, [0, 48, 170, 14], () => drawShred(130, 9, ['#f67d1f', '#f67d1f', '#a3479f']), 8),
-      arrangeInRow(3, [-140, -12, 90, 0.88], [140, -12, 90], drawShrimp),
+      arrangeInRow(3, [-140, -12, 90, 0.88], [140, -12, 90], drawProtein),
       fillPath(createBox(520, 170, 0), '#fffdf2', 0.24),
       strokeBlurredPath(createBox(500, 156, 74), '#fffdf2', 34, 0.7),
     ],
   );
 
-export const drawSummerRolls = (): Shape => [
+export const drawSummerRolls = (drawProtein: () => Shape): Shape => [
   drawPlate(RIM_COLORS.sage, SLATE_COLOR),
   arrangeAtPoses(
     [
@@ -147,14 +146,19 @@ export const drawSummerRolls = (): Shape => [
       [-60, -45, -18, 1.14],
       [-85, 140, -18, 1.06],
     ],
-    drawSummerRoll,
+    () => drawSummerRoll(drawProtein),
   ),
   drawDipCup(215, 215, 118, '#bd7430', scatterPeanuts(16, [0, 0, 52])),
   positionShape(300, -30, drawBasilCluster(), 20, 0.95),
   positionShape(-20, 300, drawCitrusWedge(LIME), -10),
 ];
 
-const drawMakiPiece = (index: number): Shape => [
+const drawFishFilling = (index: number) => (index % 2 ? drawCube(62, ['#dc3545']) : drawSalmonCube());
+
+export const drawVegetableFilling = (index: number) =>
+  index % 2 ? drawCube(62, ['#a9cf4a']) : positionShape(0, 0, drawCucumberSlice(), 0, 0.66);
+
+const drawMakiPiece = (drawFilling: () => Shape): Shape => [
   positionShape(
     4,
     12,
@@ -165,18 +169,18 @@ const drawMakiPiece = (index: number): Shape => [
   fillPath(createBlob(47, 47, 0.06), '#3d5a2a'),
   positionShape(-22, 20, drawCube(42, ['#b5d456'])),
   positionShape(22, 22, drawCube(36, ['#6fb53e'])),
-  positionShape(0, -16, index % 2 ? drawCube(62, ['#dc3545']) : drawSalmonCube(), sampleOffset(15), 0.92),
+  positionShape(0, -16, drawFilling(), sampleOffset(15), 0.92),
 ];
 
-export const drawSushiRoll = (): Shape => [
+export const drawSushiRoll = (drawFilling = drawFishFilling): Shape => [
   drawPlate(RIM_COLORS.teal, CELADON_COLOR),
   positionShape(
     0,
     0,
     [
-      arrangeInRow(2, [-102, -275, 0], [102, -275, 0], drawMakiPiece),
-      arrangeInRow(3, [-205, -98, 0], [205, -98, 0], drawMakiPiece),
-      arrangeInRow(4, [-303, 80, 0], [303, 80, 0], drawMakiPiece),
+      arrangeInRow(2, [-102, -275, 0], [102, -275, 0], (index) => drawMakiPiece(() => drawFilling(index))),
+      arrangeInRow(3, [-205, -98, 0], [205, -98, 0], (index) => drawMakiPiece(() => drawFilling(index))),
+      arrangeInRow(4, [-303, 80, 0], [303, 80, 0], (index) => drawMakiPiece(() => drawFilling(index))),
     ],
     -8,
     0.96,

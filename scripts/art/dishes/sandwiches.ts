@@ -1,9 +1,11 @@
+import { drawChiliSlice, drawCilantroLeaf } from '../ingredients/garnishes';
+import { drawFriedTofuCube } from '../ingredients/proteinPieces';
 import { drawBeefStrip, drawGrillMarks } from '../ingredients/proteins';
 import { drawBellPepperStrip, drawTomatoSlice } from '../ingredients/saladVegetables';
-import { drawFillingEdge, stackLayers } from '../ingredients/sandwichLayers';
+import { drawFillingEdge, stackLayers, type Layer } from '../ingredients/sandwichLayers';
 import { BREAD_CRUST } from '../ingredients/starches';
 import { drawCheckeredNapkin, drawPlate, RIM_COLORS } from '../ingredients/tableware';
-import { drawCube, drawCucumberSlice } from '../ingredients/vegetables';
+import { drawCube, drawCucumberSlice, drawShred } from '../ingredients/vegetables';
 import {
   arrangeAtPoses,
   arrangeInRow,
@@ -21,7 +23,35 @@ import {
   type Shape,
 } from '../primitives';
 
-function drawSandwichHalf(): Shape {
+const drawDeliLayers = (): Layer[] => [
+  [152, drawFillingEdge(510, 26, '#f0a196', 11)],
+  [130, drawFillingEdge(510, 24, '#f8cdb6', 12)],
+  [108, drawFillingEdge(520, 20, '#ffc42b', 4)],
+  [
+    82,
+    arrangeInRow(3, [-170, 0, 0], [170, 0, 0], () =>
+      drawSolid(createBox(172, 32, 14), { color: '#e63a22', bevel: 6, gloss: 0.6 }),
+    ),
+  ],
+  [54, drawFillingEdge(530, 28, '#72bd3a', 17)],
+];
+
+export const drawMeltedCheeseLayers = (): Layer[] => [
+  [
+    150,
+    drawSolid(createBox(536, 70, 16, 2), { color: '#fcebc2', bevel: 4, elevation: 0, texture: [13, 0.3] }),
+  ],
+  [
+    30,
+    drawSolid(
+      `M-262 0 L262 0 Q286 60 256 96 Q206 84 196 110 C196 170 146 170 146 112 Q100 80 40 106 C44 200 -22 200 -20 110
+      Q-80 82 -140 104 C-138 156 -190 156 -190 104 Q-290 110 -262 0Z`,
+      { color: '#ffb81f', shadeColor: '#e8860c', bevel: 11, gloss: 0.7, mottle: ['#ffdc6a', 60, 0.5] },
+    ),
+  ],
+];
+
+function drawSandwichHalf(drawFillingLayers: () => Layer[]): Shape {
   const drawBreadEdge = () =>
     drawSolid(createBox(540, 46, 16, 2), {
       color: '#fcebc2',
@@ -32,20 +62,7 @@ function drawSandwichHalf(): Shape {
     });
   return [
     positionShape(0, 105, drawSolid(createBox(510, 190, 20), { color: '#b8703a', bevel: 6, elevation: 16 })),
-    stackLayers([
-      [190, drawBreadEdge()],
-      [152, drawFillingEdge(510, 26, '#f0a196', 11)],
-      [130, drawFillingEdge(510, 24, '#f8cdb6', 12)],
-      [108, drawFillingEdge(520, 20, '#ffc42b', 4)],
-      [
-        82,
-        arrangeInRow(3, [-170, 0, 0], [170, 0, 0], () =>
-          drawSolid(createBox(172, 32, 14), { color: '#e63a22', bevel: 6, gloss: 0.6 }),
-        ),
-      ],
-      [54, drawFillingEdge(530, 28, '#72bd3a', 17)],
-      [18, drawBreadEdge()],
-    ]),
+    stackLayers([[190, drawBreadEdge()], ...drawFillingLayers(), [18, drawBreadEdge()]]),
     drawSolid(
       createPolygon(
         [
@@ -71,7 +88,7 @@ function drawSandwichHalf(): Shape {
   ];
 }
 
-export const drawSandwich = (): Shape => [
+export const drawSandwich = (drawFillingLayers = drawDeliLayers): Shape => [
   drawPlate(RIM_COLORS.blue),
   scatterShapes(13, [-235, 170, 70, 90], () =>
     drawSolid(createBlob(62, 48, 0.1), {
@@ -86,7 +103,7 @@ export const drawSandwich = (): Shape => [
       [-62, -175, -20, 0.98],
       [62, 58, 12, 0.98],
     ],
-    drawSandwichHalf,
+    () => drawSandwichHalf(drawFillingLayers),
   ),
   arrangeInRow(3, [255, -215, 0, 0.85], [315, -105, 0], drawCucumberSlice),
 ];
@@ -115,28 +132,26 @@ const drawSubRoll = (filling: Shape): Shape => [
   ),
 ];
 
-export const drawSub = (): Shape => [
+const drawSteakFilling = (): Shape => [
+  positionShape(0, 78, drawFillingEdge(730, 34, '#72bd3a', 19)),
+  arrangeInRow(6, [-290, 26, 0], [290, 26, 90], () => drawTomatoSlice(58)),
+  [28, -8].map((y) => arrangeInRow(10, [-320, y, -20], [320, y, -30], () => drawBeefStrip('#a2562a'))),
+  positionShape(0, -14, drawFillingEdge(680, 38, '#ffd766', 14)),
+  arrangeInRow(5, [-280, 6, 170, 0.7], [280, 6, 200], () => drawBellPepperStrip(['#48a032', '#f7e6c0'])),
+];
+
+export const drawBanhMiFilling = (): Shape => [
+  arrangeInRow(7, [-300, 42, 0], [300, 42, 90], drawCucumberSlice),
+  arrangeInRow(8, [-315, 8, -8], [315, 8, 12], drawFriedTofuCube),
+  scatterShapes(46, [0, -12, 320, 18], () => drawShred(100, 11, ['#f67d1f', '#ff9a38', '#fffbea']), 35),
+  arrangeInRow(6, [-310, 0, 200, 1.3], [310, 0, 160], drawCilantroLeaf),
+  arrangeInRow(3, [-245, 22, 0], [245, 22, 0], () => drawChiliSlice('#e02d1b')),
+];
+
+export const drawSub = (drawFilling = drawSteakFilling): Shape => [
   drawPlate(RIM_COLORS.sage),
   drawCheckeredNapkin('#5c9e62', 20),
-  positionShape(
-    0,
-    -10,
-    scaleShape(
-      1,
-      1.18,
-      drawSubRoll([
-        positionShape(0, 78, drawFillingEdge(730, 34, '#72bd3a', 19)),
-        arrangeInRow(6, [-290, 26, 0], [290, 26, 90], () => drawTomatoSlice(58)),
-        [28, -8].map((y) => arrangeInRow(10, [-320, y, -20], [320, y, -30], () => drawBeefStrip('#a2562a'))),
-        positionShape(0, -14, drawFillingEdge(680, 38, '#ffd766', 14)),
-        arrangeInRow(5, [-280, 6, 170, 0.7], [280, 6, 200], () =>
-          drawBellPepperStrip(['#48a032', '#f7e6c0']),
-        ),
-      ]),
-    ),
-    -24,
-    1,
-  ),
+  positionShape(0, -10, scaleShape(1, 1.18, drawSubRoll(drawFilling())), -24, 1),
 ];
 
 const drawHotDogInBun = (): Shape => [

@@ -1,23 +1,34 @@
+import { drawBoiledEggHalf } from '../ingredients/eggs';
 import { BREADING } from '../ingredients/friedFoods';
 import {
   drawChiliSlice,
   drawCilantroSprig,
   drawCitrusWedge,
   LIME,
+  scatterChiliFlakes,
   scatterFlakes,
+  scatterGratedCheese,
   scatterHerbs,
   scatterPepper,
   scatterShreddedCheese,
 } from '../ingredients/garnishes';
 import {
+  drawCornCob,
   drawLeafStrip,
   drawLettuceLeaf,
   drawRedOnionSlice,
   drawTomatoSlice,
 } from '../ingredients/saladVegetables';
-import { drawSauce } from '../ingredients/sauces';
-import { drawButterPat } from '../ingredients/starches';
-import { CELADON_COLOR, drawBowl, LIGHT_BLUE_COLOR, RIM_COLORS } from '../ingredients/tableware';
+import { drawDrizzle, drawSauce } from '../ingredients/sauces';
+import { drawButterPat, scatterCharSpots } from '../ingredients/starches';
+import {
+  CELADON_COLOR,
+  drawBowl,
+  drawPlate,
+  LIGHT_BLUE_COLOR,
+  RIM_COLORS,
+  SLATE_COLOR,
+} from '../ingredients/tableware';
 import { drawBean, drawCube, drawCucumberSlice, scatterPicoDeGallo } from '../ingredients/vegetables';
 import {
   arrangeInRing,
@@ -29,13 +40,16 @@ import {
   createSeries,
   drawMound,
   drawSolid,
+  drawStrand,
   fillBlurredPath,
   fillPath,
   positionShape,
   sampleItem,
   sampleOffset,
+  scaleShape,
   scatterShapes,
   strokeBlurredPath,
+  type Shape,
 } from '../primitives';
 
 const drawCrouton = () =>
@@ -146,3 +160,50 @@ export const drawBeans = () =>
     positionShape(-80, -120, drawCilantroSprig(), 0, 1.5),
     positionShape(-260, -110, drawCitrusWedge(LIME), 110, 1.1),
   ]);
+
+const drawPotatoChunk = () =>
+  drawSolid(
+    createBox(104, 88, 26, 13),
+    {
+      color: sampleItem(['#fdeaa8', '#fff2c4', '#fbe294']),
+      shadeColor: '#dcb45c',
+      bevel: 11,
+      gloss: 0.3,
+      texture: [44, 0.2, 5],
+      mottle: ['#fffbe6', 40, 0.5],
+    },
+    sampleItem(['', strokeBlurredPath('M-60 34 Q0 42 60 28', '#bd4630', 32)]),
+  );
+
+export const drawPotatoSalad = () =>
+  drawBowl(
+    RIM_COLORS.navy,
+    [
+      drawSauce(createLobedCircle(365, 0.03), '#f6e4ac'),
+      scatterShapes(56, [0, 0, 325], drawPotatoChunk),
+      scatterShapes(46, [0, 0, 325], () => drawCube(25, ['#8cc84b', '#a9d665', '#a8488f'])),
+      arrangeInRow(3, [20, -230, 0], [225, -50, 75], drawBoiledEggHalf),
+      scatterFlakes(190, [0, -20, 240], ['#d4481c'], 2.6),
+      scatterHerbs(50, [0, 0, 310]),
+    ],
+    LIGHT_BLUE_COLOR,
+  );
+
+const drawEloteCob = (): Shape => [
+  drawStrand('M-345 0 L0 0', '#dcb273', 22),
+  positionShape(30, 0, [
+    scaleShape(1.7, 1.3, drawCornCob()),
+    scatterCharSpots(12, [0, 0, 220, 70], 9),
+    drawDrizzle(420, 85),
+    scatterGratedCheese(130, [0, 0, 215, 46]),
+    scatterChiliFlakes(56, [0, 0, 215, 52]),
+    scatterHerbs(24, [0, 0, 210, 55]),
+  ]),
+];
+
+export const drawElote = (): Shape => [
+  drawPlate(RIM_COLORS.terracotta, SLATE_COLOR),
+  arrangeInRow(3, [-90, -175, -32], [105, 145, -32], drawEloteCob),
+  positionShape(175, 290, drawCitrusWedge(LIME), -30, 0.9),
+  positionShape(-200, -255, drawCilantroSprig(), -50, 1.1),
+];

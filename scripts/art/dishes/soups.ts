@@ -1,13 +1,16 @@
+import { COOKED_EGG } from '../ingredients/eggs';
 import {
   drawChiliSlice,
   drawCilantroSprig,
   drawCitrusWedge,
   LIME,
   scatterHerbs,
+  scatterPepper,
   scatterScallions,
 } from '../ingredients/garnishes';
+import { drawPlainTofuCube } from '../ingredients/proteinPieces';
 import { drawSimmeredChunk } from '../ingredients/proteins';
-import { drawCarrotSlice, drawLettuceLeaf } from '../ingredients/saladVegetables';
+import { drawCarrotSlice, drawLettuceLeaf, drawMushroomSlice } from '../ingredients/saladVegetables';
 import { drawSoupBowl } from '../ingredients/sauces';
 import { RIM_COLORS } from '../ingredients/tableware';
 import { drawCornKernel, drawCube } from '../ingredients/vegetables';
@@ -18,6 +21,7 @@ import {
   createEllipse,
   drawSolid,
   positionShape,
+  sampleItem,
   sampleOffset,
   scaleShape,
   scatterShapes,
@@ -113,3 +117,41 @@ export const drawRedSoup = () =>
       positionShape(245, 10, drawSoupSpoon('#e2541e'), 10),
     ],
   );
+
+export const drawTofuSoup = () =>
+  drawSoupBowl(
+    RIM_COLORS.red,
+    '#d9a552',
+    scatterShapes(20, [0, 0, 350], drawPlainTofuCube),
+    [
+      scatterShapes(12, [0, 0, 325], () =>
+        positionShape(0, 0, drawLettuceLeaf(['#2c5c2a', '#38702f']), 0, 0.58),
+      ),
+      scatterShapes(6, [-20, 0, 320], drawMushroomSlice),
+      scatterShapes(12, [-40, 0, 265, 300], drawPlainTofuCube),
+      scatterScallions(36, [0, 0, 325]),
+      positionShape(245, 10, drawSoupSpoon('#e2b262'), 10),
+    ],
+    '#3a3331',
+  );
+
+const drawEggRibbon = () =>
+  drawSolid(`M-95 0 Q-30 ${sampleOffset(30) - 60} 95 0 Q-10 -8 -95 12Z`, {
+    ...COOKED_EGG,
+    color: sampleItem(['#fff6cf', '#ffe885']),
+    shadeColor: '#f2c040',
+    elevation: 2,
+    texture: [30, 0.2, 24],
+  });
+
+export const drawEggDropSoup = () =>
+  drawSoupBowl(RIM_COLORS.navy, '#f0b02c', scatterShapes(44, [0, 0, 350], drawEggRibbon), [
+    [300, 215, 130, 55].map((radius) =>
+      arrangeInRing(Math.round(radius / 26), radius, () =>
+        positionShape(0, sampleOffset(22), drawEggRibbon(), sampleOffset(22) + 12),
+      ),
+    ),
+    scatterScallions(30, [-20, 0, 220]),
+    scatterPepper(40, [0, 0, 280]),
+    positionShape(245, 10, drawSoupSpoon('#f6c242'), 10),
+  ]);

@@ -48,7 +48,7 @@ const drawFoil = (path: string) =>
     ),
   );
 
-const drawBurritoHalf = (): Shape => [
+const drawBurritoHalf = (hasMeat: boolean): Shape => [
   drawSolid(
     'M-150 -130 L150 -130 L146 200 C140 300 -140 300 -146 200Z',
     { ...FLATBREAD, bevel: 28, elevation: 14 },
@@ -64,7 +64,12 @@ const drawBurritoHalf = (): Shape => [
       drawRice([0, 0, 145, 125], ['#f6c77c', '#fbe2ae', '#f2b060']),
       positionShape(78, 52, drawGuacamole(56)),
       scatterShapes(13, [-72, 48, 48], () => drawBean(['#3a242b', '#4a2c31'])),
-      scatterGroundBeef(26, [-5, -35, 90, 42]),
+      hasMeat
+        ? scatterGroundBeef(26, [-5, -35, 90, 42])
+        : [
+            scatterShreddedCheese(30, [-5, -35, 90, 48]),
+            scatterShapes(9, [-5, -30, 80, 42], () => drawBean(['#3a242b', '#4a2c31'])),
+          ],
       scatterPicoDeGallo(9, [85, -48, 40]),
       scatterShapes(8, [0, 70, 26, 36], drawCornKernel),
       scatterShreddedCheese(10, [-75, -70, 40, 24]),
@@ -73,14 +78,14 @@ const drawBurritoHalf = (): Shape => [
   ]),
 ];
 
-export const drawBurrito = (): Shape => [
+export const drawBurrito = ({ hasMeat = true } = {}): Shape => [
   drawPlate(RIM_COLORS.teal, '#6fb5b4'),
   arrangeAtPoses(
     [
       [-155, -60, 6, 1.05],
       [125, 15, 30, 1.08],
     ],
-    drawBurritoHalf,
+    () => drawBurritoHalf(hasMeat),
   ),
   drawDipCup(215, 235, 98, '#d5361c', scatterPicoDeGallo(10, [0, 0, 44])),
   positionShape(185, -290, drawCitrusWedge(LIME), -150, 0.95),

@@ -8,17 +8,19 @@ import {
   positionShape,
   strokeBlurredPath,
   strokePath,
+  type Material,
   type Shape,
 } from '../primitives';
 import { scatterPepper } from './garnishes';
 
-export const drawScrambledEgg = () =>
-  drawSolid(createBlob(28, 20, 0.35), {
-    color: '#ffd84f',
-    bevel: 6,
-    texture: [20, 0.3, 6],
-    mottle: ['#fff3bd', 22, 0.45],
-  });
+export const COOKED_EGG: Material = {
+  color: '#ffd84f',
+  bevel: 6,
+  texture: [20, 0.3, 6],
+  mottle: ['#fff3bd', 22, 0.45],
+};
+
+export const drawScrambledEgg = () => drawSolid(createBlob(28, 20, 0.35), COOKED_EGG);
 
 const drawYolk = (radius: number) =>
   drawSolid(

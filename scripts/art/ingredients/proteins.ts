@@ -125,6 +125,15 @@ export const GRILLED_CHICKEN: Material = {
   mottle: ['#a85418', 30, 0.45],
 };
 
+export const SPICED_CHICKEN: Material = {
+  color: '#dc6a22',
+  bevel: 22,
+  elevation: 13,
+  gloss: 0.45,
+  texture: [28, 0.5, 8],
+  mottle: ['#7a2a0c', 34, 0.42],
+};
+
 /** Draws a tapered fillet cut crosswise, with the white meat showing beside each slice. */
 export function drawSlicedFillet(
   sliceCount: number,

@@ -107,9 +107,10 @@ export const drawPatty = (thickness: number) =>
     gloss: 0.25,
   });
 
+export type Layer = [y: number, shape: Shape];
+
 /** Paints `layers` in order, each at its own y coordinate. */
-export const stackLayers = (layers: [y: number, layer: Shape][]): Shape =>
-  layers.map(([y, layer]) => positionShape(0, y, layer));
+export const stackLayers = (layers: Layer[]): Shape => layers.map(([y, layer]) => positionShape(0, y, layer));
 
 /** Draws a rippled edge of filling that shows between two pieces of bread. */
 export function drawFillingEdge(width: number, thickness: number, color: string, amplitude: number): Shape {

@@ -112,3 +112,14 @@ export const drawButterPat = (): Shape => [
   fillBlurredPath(createBlob(72, 60), '#ffd95a', 4, 0.85),
   drawSolid(createBox(86, 74, 14, 4), { color: '#ffee9e', shadeColor: '#eebb3c', bevel: 8, gloss: 0.6 }),
 ];
+
+export const drawToast = (coating: Shape = '') =>
+  drawSolid(
+    'M-115 125 L-112 -40 C-170 -150 170 -150 112 -40 L115 125Z',
+    { color: '#b96a24', bevel: 7, elevation: 10, texture: [11, 0.35, 3] },
+    [
+      fillPath('M-101 111 L-98 -44 C-146 -130 146 -130 98 -44 L101 111Z', '#f8dc9c'),
+      fillBlurredPath(createBlob(74, 84), '#dd9638', 16, 0.9),
+      coating,
+    ],
+  );

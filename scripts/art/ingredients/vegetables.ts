@@ -42,6 +42,9 @@ export const drawBean = (colors: string[]) =>
     gloss: 0.6,
   });
 
+export const drawChickpea = () =>
+  drawSolid(createBlob(20, 18, 0.1), { color: '#e6b566', bevel: 7, gloss: 0.4 });
+
 export const drawCornKernel = () => drawCube(24, ['#ffd43b', '#fbc324', '#ffe066']);
 
 export const drawCucumberSlice = () =>
@@ -52,17 +55,21 @@ export const drawCucumberSlice = () =>
     arrangeInRing(9, 20, () => fillPath(createEllipse(2.8, 7), '#fbfdea')),
   ]);
 
-export const drawBroccoli = (): Shape => [
-  drawSolid('M-34 0 L34 0 Q12 40 16 78 L-16 78 Q-12 40 -34 0Z', { color: '#a3cf62', bevel: 7 }),
+const drawFloret = (stemColor: string, budColors: string[]): Shape => [
+  drawSolid('M-34 0 L34 0 Q12 40 16 78 L-16 78 Q-12 40 -34 0Z', { color: stemColor, bevel: 7 }),
   scatterShapes(7, [0, -8, 44, 26], () =>
     drawSolid(createBlob(28), {
-      color: sampleItem(['#3d8f2f', '#4c9f35']),
+      color: sampleItem(budColors),
       bevel: 9,
       elevation: 3,
       texture: [9, 0.9, 6],
     }),
   ),
 ];
+
+export const drawBroccoli = () => drawFloret('#a3cf62', ['#3d8f2f', '#4c9f35']);
+
+export const drawCauliflower = () => drawFloret('#f6e6ac', ['#fff3cc', '#fde9ac']);
 
 export const drawAvocadoFan = (sliceCount: number): Shape =>
   createSeries(sliceCount, (_, fraction) =>
