@@ -1,7 +1,8 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { DISH_CATEGORIES } from '@/domain/recipe/dishCategories';
+import { DISH_CATEGORIES, type DishCategory } from '@/domain/recipe/dishCategories';
+import { loadCatalog } from '@/server/recipes/catalog/loadCatalog';
 
 const PICTURE_DIRECTORY = path.join(__dirname, '../../assets/dishes');
 
@@ -48,3 +49,88 @@ test.each(DISH_CATEGORIES)(
     expect(Math.max(...borderAlphas.flat())).toBe(0);
   },
 );
+
+const MEAT_INGREDIENT_CATEGORIES = ['poultry', 'beef', 'pork', 'lamb', 'seafood', 'deli'];
+
+/** The categories whose picture shows meat or seafood. */
+const MEAT_DISH_CATEGORIES: DishCategory[] = [
+  'burger',
+  'chicken-sandwich',
+  'sandwich',
+  'sub',
+  'wrap',
+  'hot-dog',
+  'fried-chicken',
+  'wings',
+  'ribs',
+  'grilled-plate',
+  'salmon',
+  'fish-and-chips',
+  'fried-shrimp',
+  'eggs',
+  'breakfast-sandwich',
+  'pepperoni-pizza',
+  'tomato-pasta',
+  'cream-pasta',
+  'lasagna',
+  'cutlet',
+  'tacos',
+  'burrito',
+  'burrito-bowl',
+  'nachos',
+  'fajitas',
+  'fried-rice',
+  'lo-mein',
+  'glazed-chicken',
+  'stir-fry',
+  'summer-rolls',
+  'clear-soup',
+  'red-soup',
+  'pad-thai',
+  'green-curry',
+  'curry',
+  'biryani',
+  'sushi-roll',
+  'ramen',
+  'pho',
+  'poke-bowl',
+  'rice-bowl',
+  'bibimbap',
+  'kebab',
+  'chicken-pad-thai',
+  'beef-pad-thai',
+  'chicken-stir-fry',
+  'shrimp-stir-fry',
+  'chicken-lo-mein',
+  'shrimp-lo-mein',
+  'shrimp-pasta',
+  'supreme-pizza',
+  'hawaiian-pizza',
+  'chicken-pizza',
+  'calamari',
+  'grilled-chicken',
+  'fish-tacos',
+];
+
+const catalogVariants = loadCatalog()
+  .dishes.flatMap((dish) => dish.variants)
+  .map(({ id, recipes: { easy, scratch } }) => ({
+    id,
+    dishCategory: easy.dishCategory,
+    hasMeat: [...easy.ingredients, ...scratch.ingredients].some(({ row }) =>
+      MEAT_INGREDIENT_CATEGORIES.includes(row.category),
+    ),
+  }));
+
+test('no catalog variant has the dishCategory other', () => {
+  expect(catalogVariants).not.toHaveLength(0);
+  expect(catalogVariants.filter(({ dishCategory }) => dishCategory === 'other')).toEqual([]);
+});
+
+test('no catalog variant without meat or seafood has a picture that shows either', () => {
+  const meatlessVariants = catalogVariants.filter(({ hasMeat }) => !hasMeat);
+  expect(meatlessVariants).not.toHaveLength(0);
+  expect(meatlessVariants.filter(({ dishCategory }) => MEAT_DISH_CATEGORIES.includes(dishCategory))).toEqual(
+    [],
+  );
+});

@@ -38,6 +38,7 @@ variants:
         fold {4 slice deli-ham} in half and sear in a nonstick skillet over medium heat for 1 minute per side, until browned at the edges
   egg-and-cheese:
     title: Egg and Cheese Biscuit
+    dishCategory: egg-sandwich
     keywords: [egg and cheese]
     fragments: { meat: '' }
 

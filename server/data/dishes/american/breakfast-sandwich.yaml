@@ -40,6 +40,7 @@ variants:
         Sear the ham in a nonstick skillet over medium heat for 1–2 minutes per side, until glazed and browned at the edges. Move to a plate and wipe out the skillet.
   egg-and-cheese:
     title: Egg and Cheese Sandwich
+    dishCategory: egg-sandwich
     aliases: [Egg and Cheese Muffin]
     keywords: [egg and cheese]
     scratch: { totalMinutes: 15, activeMinutes: 15 }

@@ -16,6 +16,7 @@ variants:
       addProtein: Slice the chicken on a clean board and lay it on top.
   shrimp:
     title: Cajun Shrimp Pasta
+    dishCategory: shrimp-pasta
     aliases: [Blackened Shrimp Alfredo, Blackened Shrimp Pasta]
     fragments:
       protein: shrimp

@@ -1,7 +1,7 @@
 title: Chili
 aliases: [Chili con Carne, Bowl of Chili, Chili with Beans, Beef and Bean Chili, Ground Beef Chili]
 impliedWords: [hearty, bowl]
-dishCategory: red-soup
+dishCategory: beans
 servings: 4
 
 easy:

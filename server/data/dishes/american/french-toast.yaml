@@ -1,6 +1,6 @@
 title: French Toast
 impliedWords: [brioche, cinnamon, vanilla, thick, cut, slices, butter, maple, syrup]
-dishCategory: pancakes
+dishCategory: french-toast
 servings: 2
 
 easy:

@@ -1,7 +1,7 @@
 title: Grilled Cheese
 aliases: [Toasted Cheese Sandwich]
 impliedWords: [sandwich, cheddar, melt, sourdough, toasted]
-dishCategory: sandwich
+dishCategory: grilled-cheese
 servings: 2
 
 easy:

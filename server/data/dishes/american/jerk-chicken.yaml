@@ -1,6 +1,6 @@
 title: Jerk Chicken
 impliedWords: [Jamaican, Caribbean, island, spicy, grilled, roasted, thighs, legs, dark meat, rice, peas]
-dishCategory: grilled-plate
+dishCategory: grilled-chicken
 servings: 4
 
 easy:

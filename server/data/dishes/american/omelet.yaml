@@ -1,6 +1,6 @@
 title: Omelet
 impliedWords: [egg, cheese, cheddar, breakfast, hash browns, home fries, potatoes]
-dishCategory: eggs
+dishCategory: omelet
 servings: 2
 
 fragments:

@@ -1,7 +1,7 @@
 title: Veggie Burger
 aliases: [Garden Burger, Veggie Cheeseburger]
 impliedWords: [patty, cheese, lettuce, tomato, grilled]
-dishCategory: burger
+dishCategory: veggie-burger
 servings: 2
 
 variants:

@@ -14,6 +14,7 @@ variants:
       doneness: 1–2 minutes per side, until browned and at least 145°F
   chicken:
     title: Chicken and Broccoli
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       prepareProtein: Halve {12 oz chicken-breast} lengthwise and slice it crosswise ¼ inch thick.
@@ -21,6 +22,7 @@ variants:
       doneness: 2–3 minutes per side, until lightly browned and 165°F inside
   shrimp:
     title: Shrimp and Broccoli
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and pat them dry.
@@ -28,6 +30,7 @@ variants:
       doneness: 1–2 minutes per side, until pink and opaque
   pork:
     title: Pork and Broccoli
+    dishCategory: chicken-stir-fry
     fragments:
       protein: pork
       prepareProtein: Halve {12 oz pork-tenderloin} lengthwise and slice it crosswise ¼ inch thick.

@@ -17,6 +17,7 @@ variants:
       doneness: 1–2 minutes per side, until browned and 145°F inside
   chicken:
     title: Chicken with Snow Peas
+    dishCategory: chicken-stir-fry
     aliases: [Chicken with Pea Pods]
     fragments:
       protein: chicken
@@ -24,6 +25,7 @@ variants:
       doneness: 2 minutes per side, until barely golden and 165°F inside
   shrimp:
     title: Shrimp with Snow Peas
+    dishCategory: shrimp-stir-fry
     aliases: [Shrimp with Pea Pods]
     fragments:
       protein: shrimp

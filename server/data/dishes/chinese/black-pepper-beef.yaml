@@ -15,6 +15,7 @@ variants:
       doneness: 3–4 minutes, turning twice, until crusty and 145°F inside
   chicken:
     title: Black Pepper Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       vegetable: '{3 stalk celery}'
@@ -22,6 +23,7 @@ variants:
       doneness: 5–6 minutes, turning twice, until browned and 165°F inside
   shrimp:
     title: Black Pepper Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       vegetable: '{1 green-bell-pepper}'

@@ -1,6 +1,6 @@
 title: Cashew Chicken
 impliedWords: [diced, stir-fried, sauteed, roasted]
-dishCategory: stir-fry
+dishCategory: chicken-stir-fry
 servings: 2
 
 variants:
@@ -12,6 +12,7 @@ variants:
       doneness: 5–6 minutes, until golden and 165°F inside
   shrimp:
     title: Cashew Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and pat them dry.

@@ -1,7 +1,7 @@
 title: Chicken Lettuce Wraps
 aliases: [Chicken Lettuce Cups, Asian Lettuce Wraps, San Choy Bow]
 impliedWords: [minced, Asian]
-dishCategory: stir-fry
+dishCategory: chicken-stir-fry
 servings: 2
 
 easy:

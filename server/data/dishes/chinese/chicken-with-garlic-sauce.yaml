@@ -11,6 +11,7 @@ fragments:
 variants:
   chicken:
     title: Chicken with Garlic Sauce
+    dishCategory: chicken-stir-fry
     aliases: [Yu Xiang Chicken, Yu Hsiang Chicken]
     impliedWords: [shredded, sliced]
     fragments:
@@ -27,6 +28,7 @@ variants:
       cookMain: stir-fry 2–3 minutes, until browned and at least 145°F
   pork:
     title: Pork with Garlic Sauce
+    dishCategory: chicken-stir-fry
     aliases: [Yu Xiang Pork, Yu Hsiang Pork]
     impliedWords: [shredded, sliced]
     fragments:
@@ -35,6 +37,7 @@ variants:
       cookMain: stir-fry 3 minutes, until the shreds separate and reach 145°F
   shrimp:
     title: Shrimp with Garlic Sauce
+    dishCategory: shrimp-stir-fry
     aliases: [Yu Xiang Shrimp, Yu Hsiang Shrimp]
     fragments:
       main: shrimp
@@ -42,6 +45,7 @@ variants:
       cookMain: stir-fry 2–3 minutes, until pink and opaque
   eggplant:
     title: Eggplant with Garlic Sauce
+    dishCategory: vegetable-stir-fry
     aliases: [Yu Xiang Eggplant, Yu Hsiang Eggplant, Szechuan Eggplant]
     easy: { totalMinutes: 30, activeMinutes: 30 }
     scratch: { totalMinutes: 52, activeMinutes: 42 }
@@ -53,6 +57,7 @@ variants:
       cookMain: fry 7–8 minutes, turning often, until browned and soft right through
   broccoli:
     title: Broccoli with Garlic Sauce
+    dishCategory: vegetable-stir-fry
     fragments:
       main: broccoli
       prepareMain: Cut {1 lb broccoli} into bite-size florets, and peel and slice the stems.

@@ -1,7 +1,7 @@
 title: Chow Fun
 aliases: [Chow Foon, Chow Ho Fun, Chow Fon, Stir-Fried Ho Fun]
 impliedWords: [dry, stir-fried, wide, flat, rice noodles, Cantonese, bean sprouts]
-dishCategory: lo-mein
+dishCategory: wide-noodles
 servings: 2
 
 fragments:

@@ -12,6 +12,7 @@ fragments:
 variants:
   vegetable:
     title: Vegetable Chow Mein
+    dishCategory: vegetable-lo-mein
     fragments:
       protein: mushrooms
       easySauce: '{1/4 cup garlic-stir-fry-sauce}'
@@ -21,6 +22,7 @@ variants:
       doneness: 3–4 minutes, until golden and soft
   chicken:
     title: Chicken Chow Mein
+    dishCategory: chicken-lo-mein
     impliedWords: [vegetables]
     fragments:
       protein: chicken
@@ -42,6 +44,7 @@ variants:
       doneness: 3 minutes, until lightly browned and 145°F inside
   shrimp:
     title: Shrimp Chow Mein
+    dishCategory: shrimp-lo-mein
     impliedWords: [vegetables]
     fragments:
       protein: shrimp
@@ -49,6 +52,7 @@ variants:
       doneness: 2–3 minutes, until curled and opaque
   combination:
     title: Combination Chow Mein
+    dishCategory: shrimp-lo-mein
     aliases: [House Chow Mein, House Special Chow Mein, Combo Chow Mein]
     impliedWords: [vegetables]
     fragments:

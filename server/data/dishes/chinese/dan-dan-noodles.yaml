@@ -14,12 +14,14 @@ variants:
         Add {6 oz ground-pork} and cook 5–6 minutes, crumbling it finely, until crisp at the edges and 160°F.
   chicken:
     title: Chicken Dan Dan Noodles
+    dishCategory: chicken-lo-mein
     impliedWords: [minced, ground]
     fragments:
       topping: chicken
       cookTopping: Add {6 oz ground-chicken} and cook 5–6 minutes, crumbling it finely, until browned and 165°F.
   vegetable:
     title: Vegetarian Dan Dan Noodles
+    dishCategory: vegetable-lo-mein
     keywords: [vegetarian, mushroom]
     fragments:
       topping: mushrooms

@@ -1,6 +1,6 @@
 title: Egg Drop Soup
 aliases: [Egg Flower Soup]
-dishCategory: clear-soup
+dishCategory: egg-drop-soup
 servings: 2
 
 easy:

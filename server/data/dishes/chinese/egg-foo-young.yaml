@@ -1,7 +1,7 @@
 title: Egg Foo Young
 aliases: [Foo Young]
 impliedWords: [brown gravy]
-dishCategory: eggs
+dishCategory: omelet
 servings: 2
 
 fragments:

@@ -14,6 +14,7 @@ fragments:
 variants:
   egg:
     title: Egg Fried Rice
+    dishCategory: egg-fried-rice
     easy: { totalMinutes: 15, activeMinutes: 15 }
     scratch: { totalMinutes: 65, activeMinutes: 25 }
     fragments:
@@ -58,6 +59,7 @@ variants:
       doneness: 3–4 minutes, until sticky, dark at the edges and 145°F inside
   shrimp:
     title: Shrimp Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: shrimp
       easyProtein: >-
@@ -68,6 +70,7 @@ variants:
       doneness: 2–3 minutes, until pink and opaque
   vegetable:
     title: Vegetable Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: vegetables
       easySauce: '{2 tbsp soy-sauce} and {1/2 tsp sugar}'

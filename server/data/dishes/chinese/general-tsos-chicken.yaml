@@ -18,6 +18,7 @@ variants:
       doneness: 4–5 minutes, until deep brown, craggy and 165°F inside
   tofu:
     title: General Tso's Tofu
+    dishCategory: tofu-stir-fry
     aliases: [General's Tofu]
     fragments:
       protein: tofu

@@ -1,7 +1,7 @@
 title: Hot and Sour Soup
 aliases: [Suan La Tang]
 impliedWords: [spicy, Szechuan, Peking, tofu]
-dishCategory: red-soup
+dishCategory: tofu-soup
 servings: 2
 
 fragments:

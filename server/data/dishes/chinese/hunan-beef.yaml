@@ -12,18 +12,21 @@ variants:
       doneness: 3 minutes, turning once, until crusty and at least 145°F
   chicken:
     title: Hunan Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       prepareProtein: Cut {12 oz chicken-breast} into bite-size slices ¼ inch thick.
       doneness: 4–5 minutes, turning once, until golden and 165°F inside
   shrimp:
     title: Hunan Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel, devein and dry {12 oz shrimp}.
       doneness: 2–3 minutes, turning once, until pink and opaque
   pork:
     title: Hunan Pork
+    dishCategory: chicken-stir-fry
     fragments:
       protein: pork
       prepareProtein: Slice {12 oz pork-shoulder} into bite-size pieces, as thinly as you can.

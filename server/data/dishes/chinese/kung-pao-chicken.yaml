@@ -7,12 +7,14 @@ servings: 2
 variants:
   chicken:
     title: Kung Pao Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       prepareProtein: Cut {12 oz chicken-thighs} into ¾-inch cubes.
       cookProtein: sear 2 minutes undisturbed, then stir-fry 3 minutes, until 165°F inside
   shrimp:
     title: Kung Pao Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and pat them dry.
@@ -26,6 +28,7 @@ variants:
       cookProtein: sear 2 minutes undisturbed, then stir-fry 1 minute, until 145°F inside
   tofu:
     title: Kung Pao Tofu
+    dishCategory: tofu-stir-fry
     impliedWords: [vegetarian]
     fragments:
       protein: tofu
@@ -33,6 +36,7 @@ variants:
       cookProtein: fry 6–7 minutes, turning gently, until golden on most sides
   combination:
     title: Kung Pao Triple Delight
+    dishCategory: shrimp-stir-fry
     aliases: [Kung Pao Delight, Kung Pao Triple]
     fragments:
       protein: meat and shrimp

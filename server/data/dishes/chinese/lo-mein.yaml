@@ -12,6 +12,7 @@ fragments:
 variants:
   vegetable:
     title: Vegetable Lo Mein
+    dishCategory: vegetable-lo-mein
     fragments:
       protein: mushrooms and bell pepper
       easySauce: '{1/3 cup garlic-stir-fry-sauce}'
@@ -21,6 +22,7 @@ variants:
       doneness: 4–5 minutes, until the mushrooms are browned and dry
   chicken:
     title: Chicken Lo Mein
+    dishCategory: chicken-lo-mein
     impliedWords: [vegetables]
     fragments:
       protein: chicken
@@ -47,6 +49,7 @@ variants:
       doneness: 3–4 minutes, until caramelized at the edges and 145°F inside
   shrimp:
     title: Shrimp Lo Mein
+    dishCategory: shrimp-lo-mein
     impliedWords: [vegetables]
     fragments:
       protein: shrimp
@@ -54,6 +57,7 @@ variants:
       doneness: 2–3 minutes, until pink and opaque
   combination:
     title: Combination Lo Mein
+    dishCategory: shrimp-lo-mein
     aliases: [House Lo Mein, Special Lo Mein, House Special Lo Mein, Combo Lo Mein]
     impliedWords: [vegetables]
     fragments:

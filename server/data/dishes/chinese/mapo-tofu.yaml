@@ -1,6 +1,6 @@
 title: Mapo Tofu
 impliedWords: [spicy, hot, Szechuan, mala]
-dishCategory: curry
+dishCategory: tofu-stir-fry
 servings: 2
 
 variants:

@@ -13,12 +13,14 @@ variants:
       doneness: 1–2 minutes per side, until dark at the edges and at least 145°F
   chicken:
     title: Mongolian Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       prepareProtein: Slice {12 oz chicken-thighs} into bite-size pieces ¼ inch thick.
       doneness: 2–3 minutes per side, until crisp at the edges and 165°F inside
   shrimp:
     title: Mongolian Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and pat them dry.

@@ -1,7 +1,7 @@
 title: Moo Goo Gai Pan
 aliases: [Moo Goo Gai Pen, Mu Gu Gai Pan, Moo Goo Chicken]
 impliedWords: [chicken, mushrooms, white sauce]
-dishCategory: stir-fry
+dishCategory: chicken-stir-fry
 servings: 2
 
 easy:

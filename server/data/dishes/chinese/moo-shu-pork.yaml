@@ -10,12 +10,14 @@ fragments:
 variants:
   pork:
     title: Moo Shu Pork
+    dishCategory: chicken-stir-fry
     fragments:
       main: pork
       prepareMain: Cut {8 oz pork-tenderloin} into thin shreds.
       doneness: 3 minutes, until lightly browned and 145°F inside
   chicken:
     title: Moo Shu Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       main: chicken
       prepareMain: Cut {8 oz chicken-breast} into thin shreds.
@@ -28,12 +30,14 @@ variants:
       doneness: 2–3 minutes, until browned and at least 145°F
   shrimp:
     title: Moo Shu Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       main: shrimp
       prepareMain: Peel and devein {8 oz shrimp} and halve them lengthwise.
       doneness: 2 minutes, until curled and opaque
   vegetable:
     title: Moo Shu Vegetables
+    dishCategory: vegetable-stir-fry
     fragments:
       main: carrots and snow peas
       marinate: ''

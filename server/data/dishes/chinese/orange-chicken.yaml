@@ -42,6 +42,7 @@ variants:
       doneness: 2 minutes, until pale gold and opaque in the center
   tofu:
     title: Orange Tofu
+    dishCategory: tofu-stir-fry
     easy: { totalMinutes: 25, activeMinutes: 25 }
     fragments:
       protein: tofu

@@ -40,6 +40,7 @@ variants:
       doneness: 2 minutes, until puffed, pale gold and opaque inside
   tofu:
     title: Sesame Tofu
+    dishCategory: tofu-stir-fry
     easy: { totalMinutes: 25, activeMinutes: 25 }
     fragments:
       protein: tofu

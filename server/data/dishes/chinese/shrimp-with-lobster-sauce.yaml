@@ -1,6 +1,6 @@
 title: Shrimp with Lobster Sauce
 impliedWords: [Cantonese]
-dishCategory: stir-fry
+dishCategory: shrimp-stir-fry
 servings: 2
 
 easy:

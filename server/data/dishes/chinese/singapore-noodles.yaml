@@ -1,7 +1,7 @@
 title: Singapore Noodles
 aliases: [Singapore Mei Fun, Singapore Mai Fun, Singapore Chow Mei Fun, Singapore Vermicelli]
 impliedWords: [rice noodles, rice vermicelli, thin, curry, stir-fried, spicy]
-dishCategory: lo-mein
+dishCategory: shrimp-lo-mein
 servings: 2
 
 fragments:
@@ -21,6 +21,7 @@ variants:
         the pork for 1 minute. Add the shrimp and cook 2–3 minutes more, until they are opaque and the pork is 145°F
   chicken:
     title: Chicken Singapore Noodles
+    dishCategory: chicken-lo-mein
     fragments:
       easyPrepare: <prepareProtein>
       easyCook: <cookProtein>
@@ -35,6 +36,7 @@ variants:
       cookProtein: the shrimp for 2–3 minutes, until pink and opaque
   vegetable:
     title: Vegetable Singapore Noodles
+    dishCategory: vegetable-lo-mein
     fragments:
       easySauce: '{3 tbsp garlic-stir-fry-sauce}'
       savorySauce: '{2 tbsp soy-sauce}'

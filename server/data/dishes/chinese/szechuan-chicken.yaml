@@ -6,6 +6,7 @@ servings: 2
 variants:
   chicken:
     title: Szechuan Chicken
+    dishCategory: chicken-stir-fry
     fragments:
       protein: chicken
       prepareProtein: Cut {12 oz chicken-thighs} into pencil-thin strips.
@@ -18,6 +19,7 @@ variants:
       doneness: 3–4 minutes, until dry, well browned and at least 145°F
   shrimp:
     title: Szechuan Shrimp
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and blot them dry.

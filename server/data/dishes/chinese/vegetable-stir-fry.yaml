@@ -12,6 +12,7 @@ fragments:
 variants:
   vegetable:
     title: Mixed Vegetable Stir-Fry
+    dishCategory: vegetable-stir-fry
     aliases: [Chinese Mixed Vegetables, Chinese Vegetable Delight, Mixed Vegetables in Brown Sauce]
     fragments:
       main: mushrooms
@@ -22,6 +23,7 @@ variants:
       doneness: 5 minutes, until well browned and dry
   tofu:
     title: Tofu with Mixed Vegetables
+    dishCategory: tofu-stir-fry
     aliases: [Tofu Stir-Fry, Buddha's Delight, Buddha's Feast, Buddhist Delight]
     fragments:
       main: tofu
@@ -31,6 +33,7 @@ variants:
       doneness: 6 minutes, turning only once, until golden
   chicken:
     title: Chicken with Mixed Vegetables
+    dishCategory: chicken-stir-fry
     aliases: [Chicken Stir-Fry]
     fragments:
       main: chicken
@@ -45,6 +48,7 @@ variants:
       doneness: 2–3 minutes, until browned and at least 145°F
   shrimp:
     title: Shrimp with Mixed Vegetables
+    dishCategory: shrimp-stir-fry
     aliases: [Shrimp Stir-Fry]
     fragments:
       main: shrimp
@@ -52,6 +56,7 @@ variants:
       doneness: 2–3 minutes, until pink and opaque
   happy-family:
     title: Happy Family
+    dishCategory: shrimp-stir-fry
     aliases: [Triple Delight, Combination Stir-Fry]
     impliedWords: [vegetables]
     fragments:

@@ -1,7 +1,7 @@
 title: Aloo Gobi
 aliases: [Aloo Gobhi, Alu Gobi, Alu Gobhi, Potato Cauliflower Curry]
 impliedWords: [Punjabi, masala, masaledar, dry, curry, spicy, basmati]
-dishCategory: curry
+dishCategory: vegetable-curry
 servings: 2
 
 easy:

@@ -51,6 +51,7 @@ variants:
       steamTime: 10 minutes, until steam rushes out when you lift the lid and the shrimp are pink and opaque
   vegetable:
     title: Vegetable Biryani
+    dishCategory: egg-fried-rice
     fragments:
       protein: vegetables
       easyCook: >-

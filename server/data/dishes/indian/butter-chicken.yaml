@@ -17,6 +17,7 @@ variants:
       addProtein: Add the chicken and its juices
   paneer:
     title: Paneer Butter Masala
+    dishCategory: paneer-curry
     aliases: [Paneer Makhani, Paneer Makhni, Butter Paneer]
     keywords: []
     scratch: { totalMinutes: 50, activeMinutes: 35 }

@@ -1,7 +1,7 @@
 title: Chana Masala
 aliases: [Chole, Chole Masala, Chickpea Masala, Chana Curry, Chickpea Curry]
 impliedWords: [Punjabi, chickpeas, curry, vegan, spicy, basmati, bowl]
-dishCategory: curry
+dishCategory: dal
 servings: 2
 
 easy:

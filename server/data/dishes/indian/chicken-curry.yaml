@@ -90,6 +90,7 @@ variants:
         heat.
   vegetable:
     title: Vegetable Curry
+    dishCategory: vegetable-curry
     keywords: []
     fragments:
       easyPrepare: Drain {8 oz canned-potatoes}, quarter them and pat them dry. <easyRub>

@@ -1,7 +1,7 @@
 title: Dal Makhani
 aliases: [Dal Makhni, Black Dal, Dal Bukhara, Kali Dal]
 impliedWords: [Punjabi, black lentils, creamy, butter, curry, basmati, bowl]
-dishCategory: curry
+dishCategory: dal
 servings: 2
 
 easy:

@@ -6,6 +6,7 @@ servings: 2
 variants:
   paneer:
     title: Kadai Paneer
+    dishCategory: paneer-curry
     aliases: [Kadhai Paneer, Karahi Paneer, Kadahi Paneer]
     keywords: []
     fragments:

@@ -31,6 +31,7 @@ variants:
         it sticks.
   vegetable:
     title: Vegetable Korma
+    dishCategory: vegetable-curry
     keywords: [vegetable, navratan, navrattan, navaratan]
     fragments:
       easyStart: >-
@@ -44,6 +45,7 @@ variants:
         few minutes, until tender. Add {1/2 cup frozen-peas}.
   paneer:
     title: Shahi Paneer
+    dishCategory: paneer-curry
     fragments:
       easyStart: >-
         Cut {8 oz paneer} into ¾-inch cubes. Melt {1 tbsp butter} in the skillet over low heat and turn the

@@ -1,6 +1,6 @@
 title: Matar Paneer
 impliedWords: [masala, curry, green peas, Punjabi, basmati, bowl]
-dishCategory: curry
+dishCategory: paneer-curry
 servings: 2
 
 variants:
@@ -18,6 +18,7 @@ variants:
         the paneer and simmer 3 minutes more, until it is soft and the sauce coats a spoon.
   potato:
     title: Aloo Matar
+    dishCategory: vegetable-curry
     aliases: [Aloo Mutter, Aloo Mattar, Alu Matar]
     keywords: []
     fragments:

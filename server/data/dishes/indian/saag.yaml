@@ -1,7 +1,7 @@
 title: Saag
 aliases: [Saagwala, Sagwala, Saag Wala]
 impliedWords: [palak, spinach, curry, creamy, basmati, bowl]
-dishCategory: green-curry
+dishCategory: saag
 servings: 2
 
 fragments:

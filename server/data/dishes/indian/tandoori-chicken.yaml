@@ -1,7 +1,7 @@
 title: Tandoori Chicken
 aliases: [Tanduri Chicken, Chicken Tandoor]
 impliedWords: [grilled, roasted, bone-in, legs, drumsticks, spicy]
-dishCategory: grilled-plate
+dishCategory: grilled-chicken
 servings: 2
 
 easy:

@@ -18,6 +18,7 @@ variants:
       broil: 4–6 minutes per side, until blackened at the tips and 165°F inside
   paneer:
     title: Paneer Tikka Masala
+    dishCategory: paneer-curry
     fragments:
       protein: paneer
       prepareProtein: Cut {8 oz paneer} into 1-inch cubes.

@@ -14,6 +14,7 @@ variants:
       doneness: 6–7 minutes per side, until charred at the edges and 165°F inside
   paneer:
     title: Paneer Tikka
+    dishCategory: paneer-kebab
     aliases: [Tandoori Paneer]
     keywords: []
     fragments:

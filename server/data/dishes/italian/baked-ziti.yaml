@@ -1,7 +1,7 @@
 title: Baked Ziti
 aliases: [Ziti al Forno]
 impliedWords: [pasta, cheese, ricotta, mozzarella, marinara]
-dishCategory: tomato-pasta
+dishCategory: penne
 servings: 4
 
 variants:

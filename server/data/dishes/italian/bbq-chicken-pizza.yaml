@@ -1,6 +1,6 @@
 title: BBQ Chicken Pizza
 impliedWords: [grilled, cheese, red onion, smoky, thin crust, pie, slice]
-dishCategory: pepperoni-pizza
+dishCategory: chicken-pizza
 servings: 4
 
 easy:

@@ -1,6 +1,6 @@
 title: Buffalo Chicken Pizza
 impliedWords: [spicy, grilled, blue cheese, ranch, crispy, thin crust, pie, slice]
-dishCategory: cheese-pizza
+dishCategory: chicken-pizza
 servings: 4
 
 easy:

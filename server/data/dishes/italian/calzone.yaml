@@ -1,6 +1,6 @@
 title: Calzone
 impliedWords: [baked, cheese, ricotta, mozzarella, marinara, New York]
-dishCategory: cheese-pizza
+dishCategory: calzone
 servings: 2
 
 fragments:

@@ -12,6 +12,7 @@ fragments:
 variants:
   plain:
     title: Spaghetti Carbonara
+    dishCategory: plain-alfredo
     keywords: []
     fragments:
       easyChicken: ''

@@ -1,6 +1,6 @@
 title: Chicken Parmesan
 impliedWords: [breaded, crispy, baked, mozzarella, marinara, spaghetti, pasta]
-dishCategory: cutlet
+dishCategory: parmesan-cutlet
 servings: 2
 
 variants:

@@ -7,6 +7,7 @@ servings: 2
 variants:
   plain:
     title: Fettuccine Alfredo
+    dishCategory: plain-alfredo
     keywords: []
     scratch: { totalMinutes: 30, activeMinutes: 22 }
     fragments:
@@ -29,6 +30,7 @@ variants:
       addProtein: Lay the chicken on top.
   shrimp:
     title: Shrimp Fettuccine Alfredo
+    dishCategory: shrimp-pasta
     impliedWords: [grilled, sauteed]
     fragments:
       easyProtein: >-

@@ -1,7 +1,7 @@
 title: Margherita Pizza
 aliases: [Margherita]
 impliedWords: [Neapolitan, mozzarella, cheese, tomato, basil, thin crust, wood fired, pie, slice]
-dishCategory: cheese-pizza
+dishCategory: margherita-pizza
 servings: 2
 
 easy:

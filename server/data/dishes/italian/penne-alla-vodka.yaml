@@ -1,7 +1,7 @@
 title: Penne alla Vodka
 aliases: [Vodka Pasta, Rigatoni alla Vodka]
 impliedWords: [pasta, sauce, creamy, tomato, pink, spicy]
-dishCategory: tomato-pasta
+dishCategory: penne
 servings: 2
 
 variants:

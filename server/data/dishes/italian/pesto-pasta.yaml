@@ -1,7 +1,7 @@
 title: Pesto Pasta
 aliases: [Pesto Penne, Pesto Linguine, Pesto Spaghetti]
 impliedWords: [basil, Genovese, Parmesan, sauce]
-dishCategory: cream-pasta
+dishCategory: pesto-pasta
 servings: 2
 
 variants:

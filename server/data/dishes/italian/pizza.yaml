@@ -31,9 +31,9 @@ fragments:
 variants:
   cheese:
     title: Cheese Pizza
+    dishCategory: cheese-pizza
     # Every pizza has cheese, so the word selects no variant.
     keywords: []
-    dishCategory: cheese-pizza
     fragments:
       toppings: Sprinkle with {1 oz parmesan|grated Parmesan}.
   pepperoni:
@@ -43,6 +43,7 @@ variants:
       toppings: Lay {3 oz pepperoni} on top.
   sausage:
     title: Sausage Pizza
+    dishCategory: supreme-pizza
     fragments:
       prepareToppings: <brownSausage>
       toppings: Scatter the sausage on top.
@@ -50,6 +51,7 @@ variants:
       easyToppings: Scatter {5 oz sausage-crumbles} on top.
   hawaiian:
     title: Hawaiian Pizza
+    dishCategory: hawaiian-pizza
     keywords: [Hawaiian, ham and pineapple]
     fragments:
       prepareToppings: >-
@@ -58,13 +60,14 @@ variants:
       toppings: Scatter the ham and pineapple on top.
   vegetable:
     title: Veggie Pizza
+    dishCategory: vegetable-pizza
     impliedWords: [garden, lovers, supreme, deluxe]
-    dishCategory: cheese-pizza
     fragments:
       prepareToppings: <sliceVegetables> Seed and dice {1 roma-tomato}.
       toppings: Scatter the vegetables and {1/4 cup black-olives|sliced black olives} on top.
   supreme:
     title: Supreme Pizza
+    dishCategory: supreme-pizza
     keywords: [supreme, deluxe, combination, works]
     fragments:
       prepareToppings: <sliceVegetables> <brownSausage>

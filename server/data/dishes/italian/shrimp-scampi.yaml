@@ -1,6 +1,6 @@
 title: Shrimp Scampi
 impliedWords: [linguine, pasta, garlic, lemon, butter, white wine, sauce]
-dishCategory: cream-pasta
+dishCategory: shrimp-pasta
 servings: 2
 
 easy:

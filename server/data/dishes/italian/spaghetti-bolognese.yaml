@@ -8,7 +8,7 @@ aliases:
     Spaghetti al Ragu,
   ]
 impliedWords: [beef, meat, pasta, ragu]
-dishCategory: tomato-pasta
+dishCategory: marinara-pasta
 servings: 4
 
 easy:

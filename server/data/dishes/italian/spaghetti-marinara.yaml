@@ -1,7 +1,7 @@
 title: Spaghetti Marinara
 aliases: [Spaghetti, Pasta Marinara, Pasta al Pomodoro]
 impliedWords: [pomodoro, tomato sauce, basil, pasta]
-dishCategory: tomato-pasta
+dishCategory: marinara-pasta
 servings: 2
 
 easy:

@@ -33,6 +33,7 @@ variants:
       prepareFilling: Trim any skin from {4 oz sushi-salmon} and cut it into long strips, ½ inch thick.
   avocado:
     title: Avocado Roll
+    dishCategory: vegetable-sushi-roll
     aliases: [Avocado Maki]
     keywords: []
     fragments:
@@ -40,6 +41,7 @@ variants:
       prepareFilling: Halve, pit and peel {1 avocado} and cut it lengthwise into ½-inch slices.
   cucumber:
     title: Cucumber Roll
+    dishCategory: vegetable-sushi-roll
     aliases: [Cucumber Maki, Kappa Maki, Kappamaki, Kappa Roll]
     keywords: []
     fragments:
@@ -62,6 +64,7 @@ variants:
       prepareFilling: Thinly slice {1/2 avocado}. Cut {3 oz sushi-tuna} into long, pencil-thin strips.
   avocado-cucumber:
     title: Avocado Cucumber Roll
+    dishCategory: vegetable-sushi-roll
     aliases: [Avocado Cucumber Maki]
     keywords: []
     fragments:
@@ -70,6 +73,7 @@ variants:
   vegetable:
     # Vegetable Roll is not an alias: on a Chinese menu it is an egg roll.
     title: Vegetable Sushi Roll
+    dishCategory: vegetable-sushi-roll
     aliases: [Vegetable Maki, Yasai Maki]
     keywords: []
     fragments:

@@ -24,6 +24,7 @@ variants:
       finish: '{1 1/2 tbsp chili-crisp}'
   vegetable:
     title: Vegetable Miso Ramen
+    dishCategory: vegetable-ramen
     aliases: [Vegetable Ramen]
     impliedWords: [mushroom]
     fragments:

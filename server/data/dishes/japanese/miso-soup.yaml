@@ -1,7 +1,7 @@
 title: Miso Soup
 aliases: [Miso Shiru, Misoshiru]
 impliedWords: [tofu, seaweed, wakame, white, bowl]
-dishCategory: clear-soup
+dishCategory: tofu-soup
 servings: 2
 
 easy:

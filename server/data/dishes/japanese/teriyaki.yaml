@@ -29,6 +29,7 @@ variants:
       serve: Set the salmon
   shrimp:
     title: Shrimp Teriyaki
+    dishCategory: shrimp-stir-fry
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {12 oz shrimp} and pat them dry.
@@ -36,6 +37,7 @@ variants:
       serve: Pile the shrimp
   tofu:
     title: Tofu Teriyaki
+    dishCategory: tofu-stir-fry
     impliedWords: [vegetarian, crispy, fried]
     fragments:
       protein: tofu

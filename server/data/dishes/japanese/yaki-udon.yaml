@@ -11,6 +11,7 @@ fragments:
 variants:
   chicken:
     title: Chicken Yaki Udon
+    dishCategory: chicken-lo-mein
     fragments:
       protein: chicken
       prepareProtein: Cut {8 oz chicken-thighs} into thin strips.
@@ -24,12 +25,14 @@ variants:
       cookProtein: stir-fry 2–3 minutes, until browned and at least 145°F
   shrimp:
     title: Shrimp Yaki Udon
+    dishCategory: shrimp-lo-mein
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {8 oz shrimp} and pat them dry.
       cookProtein: sear 1–2 minutes per side, until pink and opaque
   tofu:
     title: Tofu and Vegetable Yaki Udon
+    dishCategory: vegetable-lo-mein
     keywords: [tofu, vegetable]
     fragments:
       protein: tofu

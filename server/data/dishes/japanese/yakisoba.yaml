@@ -11,6 +11,7 @@ fragments:
 variants:
   chicken:
     title: Chicken Yakisoba
+    dishCategory: chicken-lo-mein
     fragments:
       protein: chicken
       prepareProtein: Cut {8 oz chicken-thighs} into thin, bite-size pieces.
@@ -30,12 +31,14 @@ variants:
       cookProtein: sear 1–2 minutes per side, until browned and 145°F inside
   shrimp:
     title: Shrimp Yakisoba
+    dishCategory: shrimp-lo-mein
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {8 oz shrimp} and pat them dry.
       cookProtein: sear 1–2 minutes per side, until pink and opaque
   vegetable:
     title: Vegetable Yakisoba
+    dishCategory: vegetable-lo-mein
     keywords: [vegetable, yasai]
     fragments:
       protein: mushrooms and bell pepper

@@ -24,6 +24,7 @@ variants:
       doneness: 5 minutes, until browned and 165°F inside
   tofu:
     title: Tofu Bibimbap
+    dishCategory: tofu-bibimbap
     keywords: [tofu, vegetable]
     fragments:
       topping: tofu

@@ -1,7 +1,7 @@
 title: Bulgogi
 aliases: [Bul Go Gi, Bulgoki, Bool Go Gi]
 impliedWords: [barbecue, grilled, marinated, rice, bowl, deopbap, dupbap]
-dishCategory: rice-bowl
+dishCategory: stir-fry
 servings: 2
 
 fragments:
@@ -22,6 +22,7 @@ variants:
       doneness: 3–4 minutes, until caramelized at the edges and at least 145°F
   chicken:
     title: Chicken Bulgogi
+    dishCategory: rice-bowl
     keywords: [chicken, dak]
     aliases: [Korean BBQ Chicken]
     scratch: { totalMinutes: 60, activeMinutes: 30 }

@@ -15,6 +15,7 @@ variants:
       doneness: 4 minutes, until the mushrooms are soft and the beef is browned and at least 145°F
   chicken:
     title: Chicken Japchae
+    dishCategory: chicken-lo-mein
     fragments:
       main: chicken
       easyMain: '{6 oz grilled-chicken-strips}'
@@ -22,6 +23,7 @@ variants:
       doneness: 5 minutes, until the mushrooms are soft and the chicken is 165°F
   vegetable:
     title: Vegetable Japchae
+    dishCategory: vegetable-lo-mein
     keywords: [vegetable, tofu]
     fragments:
       main: tofu

@@ -1,7 +1,7 @@
 title: Kimchi Fried Rice
 aliases: [Kimchi Bokkeumbap, Kimchi Bokkeum Bap, Kimchee Fried Rice]
 impliedWords: [spicy, egg, bacon, pork]
-dishCategory: fried-rice
+dishCategory: egg-fried-rice
 servings: 2
 
 easy:

@@ -1,7 +1,7 @@
 title: Tteokbokki
 aliases: [Ddukbokki, Dukbokki, Ddeokbokki, Tteok Bokki, Topokki, Tokbokki, Dduk Bok Ki, Spicy Rice Cakes]
 impliedWords: [spicy, rice cakes, fish cakes, egg, gochujang]
-dishCategory: curry
+dishCategory: penne
 servings: 2
 
 variants:

@@ -12,7 +12,6 @@ variants:
   sandwich:
     title: Falafel Sandwich
     keywords: [sandwich, wrap, pita]
-    dishCategory: wrap
     fragments:
       serve: >-
         Open each at one edge and fill the pocket with the falafel, lightly crushed, {1/4 cup dill-pickles},

@@ -38,6 +38,7 @@ variants:
         minutes, breaking it up, until darkened and 160°F.
   vegetable:
     title: Veggie Breakfast Burrito
+    dishCategory: bean-burrito
     aliases: [Egg and Cheese Burrito, Potato and Egg Burrito]
     fragments:
       filling: peppers

@@ -1,6 +1,6 @@
 title: Breakfast Tacos
 impliedWords: [scrambled egg, cheese, flour tortilla, harina, breakfast]
-dishCategory: tacos
+dishCategory: egg-tacos
 servings: 2
 
 variants:

@@ -61,6 +61,7 @@ variants:
         the edges.
   vegetable:
     title: Veggie Burrito Bowl
+    dishCategory: vegetable-burrito-bowl
     impliedWords: [grilled]
     fragments:
       filling: zucchini

@@ -66,6 +66,7 @@ variants:
         browned and 160°F. Spoon off the fat. Add the spices and {1/4 cup water} and simmer 3 minutes, until thick.
   bean-and-cheese:
     title: Bean and Cheese Burrito
+    dishCategory: bean-burrito
     keywords: [bean]
     impliedWords: [refried, pinto]
     easy: { totalMinutes: 15, activeMinutes: 15 }
@@ -85,6 +86,7 @@ variants:
         {1/2 tsp ground-cumin}. Simmer 8–10 minutes, mashing, until a spoon leaves a trail.
   vegetable:
     title: Veggie Burrito
+    dishCategory: bean-burrito
     impliedWords: [grilled, fajita, black beans]
     fragments:
       filling: vegetables

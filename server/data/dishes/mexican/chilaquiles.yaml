@@ -1,6 +1,6 @@
 title: Chilaquiles
 impliedWords: [fried egg, huevo, crema, queso, cheese, breakfast, salsa, sauce]
-dishCategory: nachos
+dishCategory: cheese-nachos
 servings: 2
 
 variants:

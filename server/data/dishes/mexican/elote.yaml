@@ -1,7 +1,7 @@
 title: Elote
 aliases: [Street Corn]
 impliedWords: [street corn, grilled, roasted, charred, cotija, preparado]
-dishCategory: other
+dishCategory: elote
 servings: 2
 
 variants:

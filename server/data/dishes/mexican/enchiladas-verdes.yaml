@@ -1,7 +1,7 @@
 title: Enchiladas Verdes
 aliases: [Enchiladas Suizas, Green Enchiladas, Tomatillo Enchiladas]
 impliedWords: [shredded chicken, salsa verde, green sauce, green chile, tomatillo, creamy]
-dishCategory: enchiladas
+dishCategory: enchiladas-verdes
 servings: 4
 
 easy:

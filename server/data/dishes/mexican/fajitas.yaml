@@ -38,6 +38,7 @@ variants:
       finish: Slice the steak thinly across the grain and lay it on the peppers.
   shrimp:
     title: Shrimp Fajitas
+    dishCategory: vegetable-fajitas
     scratch: { totalMinutes: 50 }
     fragments:
       filling: shrimp
@@ -72,6 +73,7 @@ variants:
       finish: Slice the steak and chicken thinly across the grain and lay them on the peppers.
   vegetable:
     title: Veggie Fajitas
+    dishCategory: vegetable-fajitas
     keywords: [vegetable, vegetariano, vegetarianas, portobello]
     impliedWords: [mushroom]
     scratch: { totalMinutes: 50 }

@@ -1,6 +1,6 @@
 title: Baja Tacos
 impliedWords: [Baja, Ensenada, crispy, fried, beer battered, street, coleslaw, chipotle]
-dishCategory: tacos
+dishCategory: fish-tacos
 servings: 2
 
 variants:

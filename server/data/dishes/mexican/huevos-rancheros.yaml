@@ -1,7 +1,7 @@
 title: Huevos Rancheros
 aliases: [Ranchero Eggs]
 impliedWords: [breakfast, beans, tortillas]
-dishCategory: eggs
+dishCategory: huevos-rancheros
 servings: 2
 
 easy:

@@ -1,7 +1,7 @@
 title: Mexican Rice
 aliases: [Spanish Rice, Arroz Rojo, Arroz Mexicano]
 impliedWords: [red, tomato]
-dishCategory: fried-rice
+dishCategory: egg-fried-rice
 servings: 4
 
 easy:

@@ -10,6 +10,7 @@ fragments:
 variants:
   cheese:
     title: Cheese Nachos
+    dishCategory: cheese-nachos
     # All nachos have cheese, so the word selects no variant.
     keywords: []
     easy: { totalMinutes: 20, activeMinutes: 10 }
@@ -36,6 +37,7 @@ variants:
         dry.
   chicken:
     title: Chicken Nachos
+    dishCategory: cheese-nachos
     aliases: [Chicken Fajita Nachos]
     impliedWords: [grilled, supreme, deluxe, super]
     fragments:

@@ -37,6 +37,7 @@ variants:
         minutes, slice it across the grain and chop it small.
   chicken:
     title: Chicken Tacos
+    dishCategory: fish-tacos
     impliedWords: [grilled, asado, fajita, carbon]
     fragments:
       filling: chicken

@@ -1,6 +1,6 @@
 title: Tostadas
 impliedWords: [crispy, refried beans, cheese]
-dishCategory: tacos
+dishCategory: nachos
 servings: 2
 
 fragments:
@@ -11,6 +11,7 @@ fragments:
 variants:
   chicken:
     title: Chicken Tinga Tostadas
+    dishCategory: cheese-nachos
     keywords: [chicken, tinga]
     impliedWords: [shredded, chipotle]
     fragments:
@@ -40,6 +41,7 @@ variants:
         {2 tsp chili-powder} and {1/2 tsp salt} and cook 4 minutes more. Cover.
   bean:
     title: Bean Tostadas
+    dishCategory: cheese-nachos
     keywords: [bean, frijoles]
     easy: { totalMinutes: 10, activeMinutes: 10 }
     scratch: { totalMinutes: 30, activeMinutes: 30 }

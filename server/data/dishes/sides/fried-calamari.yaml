@@ -1,7 +1,7 @@
 title: Fried Calamari
 aliases: [Calamari, Calamari Fritti]
 impliedWords: [crispy, golden, breaded, rings, marinara, lemon]
-dishCategory: onion-rings
+dishCategory: calamari
 servings: 2
 
 easy:

@@ -1,6 +1,6 @@
 title: Hash Browns
 impliedWords: [crispy, golden, shredded, potatoes]
-dishCategory: fries
+dishCategory: hash-browns
 servings: 2
 
 easy:

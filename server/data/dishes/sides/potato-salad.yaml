@@ -1,6 +1,6 @@
 title: Potato Salad
 impliedWords: [creamy, Southern, mustard, egg, picnic, country]
-dishCategory: slaw
+dishCategory: potato-salad
 servings: 4
 
 easy:

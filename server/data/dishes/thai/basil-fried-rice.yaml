@@ -17,6 +17,7 @@ variants:
       cookProtein: stir-fry 4–5 minutes, until browned and 165°F inside
   shrimp:
     title: Shrimp Basil Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {8 oz shrimp} and pat them dry.
@@ -29,6 +30,7 @@ variants:
       cookProtein: sear 1–2 minutes per side, until browned and 145°F inside
   tofu:
     title: Tofu Basil Fried Rice
+    dishCategory: egg-fried-rice
     keywords: [tofu, tofu and vegetable]
     fragments:
       protein: tofu
@@ -38,6 +40,7 @@ variants:
       easySauce: '{2 tbsp soy-sauce}, {1 tbsp sweet-soy-sauce}'
   vegetable:
     title: Vegetable Basil Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: broccoli and mushrooms
       prepareProtein: Cut {5 oz broccoli} into tiny florets and slice {4 oz mushrooms}.

@@ -11,6 +11,7 @@ fragments:
 variants:
   chicken:
     title: Thai Basil Chicken
+    dishCategory: chicken-stir-fry
     keywords: [chicken, gai]
     impliedWords: [ground, minced]
     fragments:
@@ -19,6 +20,7 @@ variants:
         the chicken is 165°F.
   pork:
     title: Thai Basil Pork
+    dishCategory: chicken-stir-fry
     keywords: [pork, moo]
     impliedWords: [ground, minced]
     fragments:
@@ -32,12 +34,14 @@ variants:
         Add {12 oz lean-ground-beef} and stir-fry 5–6 minutes, breaking it up, until browned and 160°F.
   shrimp:
     title: Thai Basil Shrimp
+    dishCategory: shrimp-stir-fry
     keywords: [shrimp, goong]
     fragments:
       cookProtein: >-
         Add {12 oz shrimp|peeled large shrimp}, patted dry, and stir-fry 2–3 minutes, until pink and just opaque.
   tofu:
     title: Thai Basil Tofu
+    dishCategory: tofu-stir-fry
     impliedWords: [vegetarian]
     fragments:
       cookProtein: >-

@@ -1,7 +1,7 @@
 title: Drunken Noodles
 aliases: [Pad Kee Mao, Pad Kee Mow, Pad Khee Mao, Pad Ki Mao, Kee Mao]
 impliedWords: [stir-fried, wide, flat noodles, basil, spicy]
-dishCategory: lo-mein
+dishCategory: wide-noodles
 servings: 2
 
 fragments:

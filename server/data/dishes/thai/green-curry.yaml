@@ -38,6 +38,7 @@ variants:
       cookProtein: Stir in the pork and simmer 3–4 minutes, until it is 145°F inside.
   tofu:
     title: Tofu Green Curry
+    dishCategory: tofu-green-curry
     keywords: [tofu, tofu and vegetable]
     fragments:
       prepareProtein: Press {12 oz firm-tofu} dry between paper towels and cut it into ¾-inch cubes.
@@ -49,6 +50,7 @@ variants:
       jarNote: <vegetarianNote>
   vegetable:
     title: Vegetable Green Curry
+    dishCategory: tofu-green-curry
     fragments:
       prepareProtein: Cut {6 oz broccoli} into small florets and {1 zucchini} into half-moons.
       cookProtein: Stir in the broccoli and zucchini and simmer 4–5 minutes, until just tender.

@@ -37,6 +37,7 @@ variants:
         just covered.
   tofu:
     title: Tofu Massaman Curry
+    dishCategory: vegetable-curry
     keywords: [tofu, tofu and vegetable]
     fragments:
       easyPrepare: Pat {12 oz extra-firm-tofu} dry and cut it into 1-inch cubes.

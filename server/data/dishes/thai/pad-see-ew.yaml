@@ -1,6 +1,6 @@
 title: Pad See Ew
 impliedWords: [stir-fried, wide, flat noodles, broccoli, egg]
-dishCategory: lo-mein
+dishCategory: wide-noodles
 servings: 2
 
 fragments:

@@ -1,6 +1,6 @@
 title: Pad Thai
 impliedWords: [stir-fried, rice noodles, tamarind, peanuts, egg, spicy]
-dishCategory: pad-thai
+dishCategory: chicken-pad-thai
 servings: 2
 
 fragments:
@@ -17,6 +17,7 @@ variants:
       cookProtein: stir-fry 4–5 minutes, until lightly browned and 165°F inside
   shrimp:
     title: Shrimp Pad Thai
+    dishCategory: pad-thai
     keywords: [shrimp, goong]
     fragments:
       protein: shrimp
@@ -24,6 +25,7 @@ variants:
       cookProtein: cook 1–2 minutes per side, until pink, opaque and curled into a C (145°F)
   tofu:
     title: Tofu Pad Thai
+    dishCategory: tofu-pad-thai
     impliedWords: [vegetarian, fried]
     fragments:
       protein: tofu
@@ -33,6 +35,7 @@ variants:
       jarNote: Many brands contain fish, so check the label if you are vegetarian.
   beef:
     title: Beef Pad Thai
+    dishCategory: beef-pad-thai
     keywords: [beef, steak]
     fragments:
       protein: beef
@@ -46,6 +49,7 @@ variants:
       cookProtein: stir-fry 3–4 minutes, until lightly browned and 145°F inside
   vegetable:
     title: Vegetable Pad Thai
+    dishCategory: tofu-pad-thai
     fragments:
       protein: vegetables
       prepareProtein: Cut {6 oz broccoli} into small florets and thinly slice {1 red-bell-pepper} and {1 carrot}.

@@ -36,6 +36,7 @@ variants:
       cookProtein: the pork and simmer over medium heat for 4–5 minutes, until it is 145°F inside
   tofu:
     title: Tofu Panang Curry
+    dishCategory: vegetable-curry
     keywords: [tofu, tofu and vegetable]
     fragments:
       prepareProtein: Press {12 oz extra-firm-tofu} dry between paper towels and cut it into thin triangles.

@@ -16,6 +16,7 @@ variants:
       cookProtein: Add the chicken and stir-fry 4–5 minutes, until golden and 165°F inside.
   shrimp:
     title: Shrimp Pineapple Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: shrimp
       prepareProtein: Peel and devein {8 oz shrimp} and pat them dry.
@@ -31,6 +32,7 @@ variants:
         the chicken is 165°F inside.
   tofu:
     title: Tofu Pineapple Fried Rice
+    dishCategory: egg-fried-rice
     keywords: [tofu, tofu and vegetable]
     fragments:
       protein: tofu
@@ -39,6 +41,7 @@ variants:
       seasoning: '{2 tbsp soy-sauce}, {1/8 tsp salt}'
   vegetable:
     title: Vegetable Pineapple Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: vegetables
       prepareProtein: Cut {4 oz broccoli} into tiny florets and dice {1 red-bell-pepper}.

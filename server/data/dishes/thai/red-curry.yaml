@@ -36,6 +36,7 @@ variants:
       cookProtein: Add the pork and simmer gently 3–4 minutes, until it is 145°F inside.
   tofu:
     title: Tofu Red Curry
+    dishCategory: vegetable-curry
     keywords: [tofu, tofu and vegetable]
     fragments:
       prepareProtein: Pat {12 oz firm-tofu} dry and cut it into ¾-inch cubes.
@@ -46,6 +47,7 @@ variants:
       jarNote: <vegetarianNote>
   vegetable:
     title: Vegetable Red Curry
+    dishCategory: vegetable-curry
     fragments:
       prepareProtein: Quarter {6 oz mushrooms} and cut {1 zucchini} into half-moons.
       cookProtein: Add the mushrooms and zucchini and simmer gently 4–5 minutes, until just tender.

@@ -19,6 +19,7 @@ variants:
       doneness: 4–5 minutes, until lightly browned and 165°F inside
   shrimp:
     title: Thai Shrimp Fried Rice
+    dishCategory: egg-fried-rice
     keywords: [shrimp, goong]
     fragments:
       protein: shrimp
@@ -39,6 +40,7 @@ variants:
       doneness: 2–3 minutes, until browned and at least 145°F
   tofu:
     title: Thai Tofu Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: tofu
       prepareProtein: Press {8 oz extra-firm-tofu} dry and cut it into ½-inch cubes.
@@ -48,6 +50,7 @@ variants:
       tableSauce: '{1 tbsp soy-sauce}'
   vegetable:
     title: Thai Vegetable Fried Rice
+    dishCategory: egg-fried-rice
     fragments:
       protein: broccoli and carrot
       prepareProtein: Cut {6 oz broccoli} into tiny florets and {1 carrot} into thin half-moons.

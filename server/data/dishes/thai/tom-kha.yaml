@@ -31,6 +31,7 @@ variants:
         opaque and curled into a C.
   tofu:
     title: Tofu Tom Kha Soup
+    dishCategory: tofu-soup
     keywords: [tofu, tofu and vegetable]
     fragments:
       easyProtein: Cube {8 oz firm-tofu}, add it and simmer 3 minutes, until hot in the center.
@@ -43,6 +44,7 @@ variants:
       jarNote: Some pastes contain fish, so check the label if you are vegetarian.
   vegetable:
     title: Vegetable Tom Kha Soup
+    dishCategory: tofu-soup
     fragments:
       easyProtein: Add {8 oz frozen-stir-fry-vegetables} and simmer 4–5 minutes, until hot and just tender.
       cookProtein: >-

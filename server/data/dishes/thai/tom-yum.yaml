@@ -35,6 +35,7 @@ variants:
       seasoning: '{2 tbsp thai-chili-paste}, {4 tsp fish-sauce}'
   tofu:
     title: Tofu Tom Yum Soup
+    dishCategory: tofu-soup
     keywords: [tofu, tofu and vegetable]
     fragments:
       easyBroth: '{2 cup vegetable-broth}'
@@ -48,6 +49,7 @@ variants:
       jarNote: Many pastes contain shellfish, so check the label if you are vegetarian.
   vegetable:
     title: Vegetable Tom Yum Soup
+    dishCategory: tofu-soup
     fragments:
       easyBroth: '{2 cup vegetable-broth}'
       easySeasoning: '{2 tsp soy-sauce}'

@@ -34,6 +34,7 @@ variants:
         it reaches 145°F.
   tofu:
     title: Tofu Yellow Curry
+    dishCategory: vegetable-curry
     keywords: [tofu, tofu and vegetable]
     fragments:
       prepareProtein: Pat {12 oz firm-tofu} dry and cut it into 1-inch cubes.
@@ -44,6 +45,7 @@ variants:
       jarNote: <vegetarianNote>
   vegetable:
     title: Vegetable Yellow Curry
+    dishCategory: vegetable-curry
     fragments:
       prepareProtein: Cut {8 oz cauliflower} into small florets and {1 red-bell-pepper} into squares.
       cookProtein: Add the cauliflower and bell pepper and simmer, uncovered, for 8–10 minutes, until tender.

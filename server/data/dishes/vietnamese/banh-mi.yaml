@@ -1,7 +1,7 @@
 title: Banh Mi
 aliases: [Vietnamese Sandwich]
 impliedWords: [sandwich, grilled, lemongrass, baguette, nuong]
-dishCategory: sub
+dishCategory: banh-mi
 servings: 2
 
 fragments:
@@ -28,6 +28,7 @@ variants:
       doneness: 3–4 minutes per side, until charred in spots and 165°F inside
   beef:
     title: Grilled Beef Banh Mi
+    dishCategory: sub
     keywords: [beef, steak, bo]
     fragments:
       protein: beef

@@ -30,6 +30,7 @@ variants:
         the pork very thinly, and peel, halve and devein the shrimp.
   tofu:
     title: Tofu Summer Rolls
+    dishCategory: tofu-summer-rolls
     keywords: [tofu, vegetable, chay]
     fragments:
       protein: tofu

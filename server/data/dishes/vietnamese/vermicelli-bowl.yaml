@@ -42,6 +42,7 @@ variants:
       doneness: 1–2 minutes per side, until opaque and browned in spots
   tofu:
     title: Tofu Vermicelli Bowl
+    dishCategory: tofu-bibimbap
     keywords: [tofu, vegetarian]
     aliases: [Bun Chay, Tofu Vermicelli]
     fragments:
