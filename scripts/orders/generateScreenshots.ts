@@ -12,6 +12,7 @@ import { CART_LAYOUTS } from './layouts/carts';
 import { DIRECT_ORDER_LAYOUTS } from './layouts/directOrders';
 import { HELD_OUT_LAYOUTS } from './layouts/heldOut';
 import { MIXED_LAYOUT } from './layouts/mixed';
+import { ORDER_STATUS_LAYOUTS } from './layouts/orderStatus';
 import { RECEIPT_LAYOUTS } from './layouts/receipts';
 import { createScreenParts, type Layout } from './markup';
 import { calculateSubtotal, calculateTotal, generateOrder, type Order } from './orderData';
@@ -19,7 +20,7 @@ import { createRandom, type Random } from './random';
 import { BUNDLED_FONT_FAMILY, renderScreenshot, type Theme } from './screenshotRenderer';
 
 const LAYOUT_SETS = new Map<string, Record<string, Layout>>([
-  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS, ...DIRECT_ORDER_LAYOUTS }],
+  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS, ...DIRECT_ORDER_LAYOUTS, ...ORDER_STATUS_LAYOUTS }],
   ['mixed', { mixed: MIXED_LAYOUT }],
   ['held-out', HELD_OUT_LAYOUTS],
 ]);

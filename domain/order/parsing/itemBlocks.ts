@@ -1,6 +1,6 @@
 import { VENUE_PATTERN } from '../vocabulary/food';
 import { NOTE_PATTERN } from '../vocabulary/screen';
-import { isModifierText } from './lineWrapping';
+import { isModifierText, MAX_TIGHT_PITCH } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 
 /** In em. Rows that are further apart do not belong to one item. */
@@ -57,6 +57,11 @@ function findNameIndex(rows: readonly OrderRow[], priceIndex: number, minIndex: 
     lowerRow = row;
     const upperRow = [rows[index - 1], rows[index - 2]].find((other) => other?.label || other?.price);
     const sizeRatio = row.font.size / priceSize;
+    const continuesRowAbove =
+      upperRow?.role === 'content' &&
+      !upperRow.price &&
+      measureLinePitch(upperRow, row) < 1.6 &&
+      Math.abs(upperRow.font.size / row.font.size - 1) < 0.06;
     const score =
       2 * Math.min(0.8, upperRow ? measurePitch(upperRow, row) - maxInnerPitch : 0) -
       2 * Math.max(0, maxInnerPitch - 1.9) +
@@ -64,7 +69,8 @@ function findNameIndex(rows: readonly OrderRow[], priceIndex: number, minIndex: 
       (row.hasLeadingQuantity && row.left < priceLeft - 0.5 * priceSize ? 0.7 : 0) -
       (row.frame.left > priceLeft + 0.7 * priceSize ? 1 : 0) -
       (isModifierText(row) ? 1 : 0) -
-      (row.price ? 2 : 0) -
+      (row.price || row.label.length < 3 ? 2.5 : 0) -
+      (continuesRowAbove ? 0.5 : 0) -
       (VENUE_PATTERN.test(row.normalizedLabel) ? 1.5 : 0);
     if (!best || score > best.score + 0.01) best = { index, score };
   }
@@ -78,7 +84,15 @@ export function splitIntoItemBlocks(rows: readonly OrderRow[], anchorRows: reado
   let minIndex = 0;
   rows.forEach((row, index) => {
     if (!anchors.has(row)) return;
-    const nameIndex = row.label === '' ? findNameIndex(rows, index, minIndex) : index;
+    // In a caption such as "Large · $12.00", the name is above, as it is for a price that stands alone.
+    const upperRow = index > minIndex ? rows[index - 1] : undefined;
+    const isCaption =
+      row.price?.isInline &&
+      !row.hasLeadingQuantity &&
+      / [^\w\s] ?[$£€₹]/.test(row.text) &&
+      upperRow?.role === 'content' &&
+      measureLinePitch(upperRow, row) <= MAX_TIGHT_PITCH;
+    const nameIndex = row.label === '' || isCaption ? findNameIndex(rows, index, minIndex) : index;
     if (nameIndex !== undefined) starts.push({ nameIndex, price: row.price });
     minIndex = index + 1;
   });

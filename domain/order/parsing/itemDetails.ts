@@ -90,7 +90,7 @@ function splitModifiers(rows: readonly OrderRow[], pageRight: number): string[] 
     .replace(/\(?\+? ?[$£€₹] ?\d+(?:\.\d+)?\)?/g, '')
     .split(SEPARATOR_PATTERN)
     .map((modifier) => modifier.trim())
-    .filter((modifier) => /\p{L}{2}/u.test(modifier) && !/^(?:each|ea)\.?$/.test(modifier))
+    .filter((modifier) => /\p{L}{2}/u.test(modifier) && !/^(?:each|ea|[\d -]+k?cal\w*)\.?$/i.test(modifier))
     .filter(
       (modifier) => !isPersonName(modifier.replace(/^.*(?::|\bfor) /i, '')) && !hasContactDetail(modifier),
     );

@@ -36,9 +36,12 @@ export function selectItemSection(allRows: readonly OrderRow[]): OrderRow[] {
     return rows.slice(0, subtotalIndex);
 
   // After a subtotal, only a heading or a quantity tells items from charges with unknown labels.
+  const nextRole = rows.slice(subtotalIndex + 1).find((row) => row.price)?.role;
+  const hasCharges =
+    subtotalIndex >= 0 && (nextRole !== 'content' || rows[subtotalIndex + 2]?.role === 'charge');
   const startsItems = (row: OrderRow, index: number) =>
     index > subtotalIndex &&
-    (subtotalIndex < 0 ||
+    (!hasCharges ||
       ITEMS_HEADING_PATTERN.test(row.normalizedLabel) ||
       (row.role === 'content' && row.hasLeadingQuantity));
   const startIndex = rows.findIndex(startsItems);

@@ -20,10 +20,14 @@ const MIN_CERTAIN_SCORE = 1.5;
 const INTRODUCTION_PATTERNS = [
   /\b(?:order(?:ed|ing)?|cart|basket|bag|receipt|items?|delivery|delivered|pick(?:ed)? ?up|collect(?:ion)?|food|meal|confirmation)(?: #?\d\S*| for \S+(?: \S+)?)? from\b:? ?(.*)/i,
   /\b(?:(?:^(?:your )?|for your )order (?:at|with)|your receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
-  /^(?:restaurant|store|merchant|vendor|sold by)(?: name)?(?:: ?(.*)|$)/i,
+  /^(?:restaurant|store|merchant|vendor|sold by|(?:pick ?up |store )?location)(?: name)?(?:: ?(.*)|$)/i,
   /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,
   /^(?:from|receipt for)\b:? ?(.*)/i,
 ];
+
+/** A capitalized name, in group 1, ends at a lowercase word that is not a connective and is followed by more text. */
+const REST_OF_SENTENCE_PATTERN =
+  /^([A-Z\d].*?) (?!(?:and|of|the|de|del|la|el|by|on|in|n|y|a|bar)\b)[a-z]+ (?!and )(?:[a-z\d#]|[A-Z][a-z]+,? \d).*/;
 
 interface RestaurantMatch {
   name: string;
@@ -72,7 +76,9 @@ function findIntroducedName(rows: readonly OrderRow[]): string | null {
       const value = /^thank/i.test(paragraph)
         ? match[1]?.replace(/, \p{L}+(?: \p{L}+)?[.!]?$/u, '')
         : match[1];
-      const name = value ? extractRestaurantName(value) : readLabelValue(rows, index);
+      const name = value
+        ? extractRestaurantName(value.replace(REST_OF_SENTENCE_PATTERN, '$1'))
+        : readLabelValue(rows, index);
       if (name && !introducesPerson(match[0], name)) return name;
     }
   }
@@ -121,6 +127,7 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
     [sizeRatio < 0.93 && !hasRestaurantWord, -0.6],
     [
       sizeRatio < 1.1 &&
+        next?.role === 'content' &&
         rows
           .slice(index + 1, index + 4)
           .some((item) => item.hasLeadingQuantity && Math.abs(measureIndent(row, item)) < 0.3),

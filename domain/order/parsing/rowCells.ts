@@ -22,6 +22,7 @@ const QUANTITY_PATTERNS = [
   /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]|[$£€]|\d+(?: ?(?:pc|oz)|[/"])))|×|[*%@] )(?![Ll]arge$)/u,
   /^([Il|T]) ?[x×](?: |$)/,
   /^(?:[x×] ?|[([])([1-9]\d?)(?:[)\]] | |$)/,
+  /^X ?([1-9]\d?)$/,
   /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?)\)?(?: ?[-·•*+|«»] ?| |$)/i,
   / ([1-9]\d?) ?[@×](?= ?[$£€₹]?\d+\.)/,
   /(?:^| )[-=~] ?([1-9]\d?) ?\+(?: |$)/,
@@ -44,6 +45,10 @@ function splitQuantity(line: TextLine): Cell[] {
 
 function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
   if (/^free$/i.test(line.text)) return [{ ...line, amount: FREE_AMOUNT }];
+  // A note can follow a price that stands alone: "$8.25 • 870 Cal."
+  const priceBeforeNote =
+    /^[$£€₹][\d,]+\.\d\d(?= ?[^\w\s$£€₹] ?\w| \(?\d+ ?k?cal)(?!.*(?:[$£€₹]|item|\bea))/i.exec(line.text)?.[0];
+  if (priceBeforeNote) return splitAmounts(sliceLine(line, 0, priceBeforeNote.length), format);
   const cells: Cell[] = [];
   // One frame can span a name and a distant price. Each then takes its natural width at its own end.
   const { sizeFromWidth, sizeFromHeight } = estimateFontMetrics(line);

@@ -18,6 +18,8 @@ function selectLabelCell(cells: readonly Cell[]): Cell | undefined {
     (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}][^\s]?[\p{L}\p{N}]|\(\w\)/u.test(cell.text),
   );
   if (textCells.length < 2) return textCells[0];
+  const summaryCell = textCells.find((cell) => /^(?:\w+ )?(?:sub)?total:?$/i.test(cell.text));
+  if (summaryCell && cells[cells.indexOf(summaryCell) + 1]?.amount) return summaryCell;
   const isLogoText = (cell: Cell, next?: Cell) =>
     next &&
     next.text.length > cell.text.length &&

@@ -8,8 +8,9 @@ import {
   UPSELL_HEADING_PATTERN,
 } from '../vocabulary/screen';
 import { BANNER_PATTERN, PAYMENT_PATTERN } from '../vocabulary/summary';
-import { isPriced, measureLinePitch, type OrderRow, type RowRole } from './orderRow';
+import type { OrderRow, RowRole } from './orderRow';
 import { hasContactDetail, markPersonalNeighbors, mentionsPerson } from './personalData';
+import { joinLabelsWithPrices, markImpliedSummaryRows } from './summaryInference';
 import { classifySummaryLabel } from './summaryLabels';
 
 /** Returns whether `text` is a title, status, date, button or message. */
@@ -55,39 +56,6 @@ function classifyRow(row: OrderRow): RowRole {
   return isInterfaceText(label) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
 }
 
-/** Gives a summary label without a price the price that stands alone below it, or above it on a button. */
-function joinStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
-  const joinedRows: OrderRow[] = [];
-  const isBarePrice = (row?: OrderRow): row is OrderRow =>
-    Boolean(row?.price && row.label === '' && !row.isPriceList);
-  rows.forEach((row, index) => {
-    const previous = joinedRows[joinedRows.length - 1];
-    if (previous && !previous.price && previous.label && isBarePrice(row) && !previous.quantity) {
-      const role = classifySummaryLabel(previous.label);
-      // "Small" or "Special" above a cart item's price is a modifier, although each can be a word of a charge.
-      const isCharge =
-        role === 'charge' &&
-        /fee|tax|tip|deliver|discount|promo|service|charge/.test(previous.normalizedLabel);
-      if (
-        role === 'subtotal' ||
-        role === 'total' ||
-        isCharge ||
-        PAYMENT_PATTERN.test(previous.normalizedLabel)
-      ) {
-        joinedRows[joinedRows.length - 1] = { ...previous, price: row.price };
-        return;
-      }
-    }
-    const isCaption = !row.price && row.normalizedLabel === 'total' && !isBarePrice(rows[index + 1]);
-    if (isCaption && isBarePrice(previous) && measureLinePitch(previous, row) < 1.5) {
-      joinedRows[joinedRows.length - 1] = { ...row, price: previous.price };
-      return;
-    }
-    joinedRows.push(row);
-  });
-  return joinedRows;
-}
-
 /** A long name can end right before its price. That price is in the price column, and so not inline. */
 function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
   const columnRight = rows.reduce(
@@ -104,26 +72,11 @@ function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
   );
 }
 
-/** A row such as "Cart total", which sums the prices above it and precedes the charges, is the subtotal. */
-function markImpliedSubtotal(rows: readonly OrderRow[]): OrderRow[] {
-  const pricedRows = rows.filter(isPriced);
-  const index = pricedRows.findIndex(
-    (row, rowIndex) =>
-      / (?:total|amount|cost|value)$/.test(row.normalizedLabel) &&
-      pricedRows[rowIndex + 1]?.role === 'charge',
-  );
-  const itemRows = pricedRows.slice(0, index).filter((row) => row.role === 'content');
-  const isSubtotal =
-    !rows.some((row) => row.role === 'subtotal') &&
-    sumCents(itemRows.map((row) => row.price.readings[0])) === pricedRows[index]?.price.readings[0];
-  return rows.map((row) => (isSubtotal && row === pricedRows[index] ? { ...row, role: 'subtotal' } : row));
-}
-
 /** Assigns each row its role, from its own text and then from its neighbors. */
 export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
-  const classifiedRows = markColumnPrices(joinStackedPrices(rows)).map((row) => ({
+  const classifiedRows = markColumnPrices(joinLabelsWithPrices(rows)).map((row) => ({
     ...row,
     role: classifyRow(row),
   }));
-  return markPersonalNeighbors(markImpliedSubtotal(classifiedRows));
+  return markPersonalNeighbors(markImpliedSummaryRows(classifiedRows));
 }

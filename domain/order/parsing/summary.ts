@@ -13,7 +13,7 @@ export interface OrderSummary {
   repeatedTotalsCents: number[];
 }
 
-function getSignedCents({ price, normalizedLabel }: PricedRow): number {
+export function getSignedCents({ price, normalizedLabel }: PricedRow): number {
   return price.sign === '-' || DISCOUNT_PATTERN.test(normalizedLabel)
     ? -price.readings[0]
     : price.readings[0];
@@ -42,17 +42,9 @@ export function extractSummary(rows: readonly OrderRow[]): OrderSummary {
         (row.role === 'content' && subtotalRow && index < totalIndex && row.label !== '')),
   );
   const chargesCents = sumCents(chargeRows.map(getSignedCents));
-  // A button such as "Checkout $24.10" shows the total only if the arithmetic says so.
-  const buttonRow = pricedRows.find(
-    ({ role, price }) =>
-      role === 'interface' &&
-      subtotalRow &&
-      chargesCents > 0 &&
-      price.readings[0] === subtotalRow.price.readings[0] + chargesCents,
-  );
   return {
     subtotal: subtotalRow?.price ?? null,
-    total: (totalRow ?? buttonRow)?.price ?? null,
+    total: totalRow?.price ?? null,
     chargesCents,
     repeatedTotalsCents: pricedRows
       .filter((row) => row !== totalRow && (row.role === 'total' || row.role === 'payment'))

@@ -59,7 +59,7 @@ export const repairGlyphs = (name: string): string =>
 export const SEPARATOR_PATTERN = /[,;](?: |$)| ?[·•] ?| [-+*|»«=®¢] /;
 
 /** Matches what a bullet or an icon before a text is read as. */
-export const LEADING_DEBRIS_PATTERN = /^(?:[^\p{L}\p{N}#$£€₹("\s]+ ?|[("#][^\d\s]?\)? )+/u;
+export const LEADING_DEBRIS_PATTERN = /^(?:[^\p{L}\p{N}#$£€₹("\s]+ ?|[("#][^\d\s]?\)? |[eo] (?=[A-Z\d]))+/u;
 
 /** Removes what a chevron or an icon after a text is read as, and a separator that led to its price. */
 export const removeTrailingDebris = (text: string): string =>

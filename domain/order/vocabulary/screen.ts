@@ -67,7 +67,7 @@ export const DATE_PATTERN =
 /** Words of a message to the customer, which a name seldom has. */
 export const SENTENCE_PATTERN =
   createSearchPattern(`(?<!build |create |make )your(?! own| way), you(?! pick), youre, youve, youll, we, weve, thanks?,
-  please, ^this (?:is|order|email|receipt|item|store), (?:is|are|was|will be|has been) \\w+, ^e ?g, terms, policy, www, https?, ^tap, ^how (?:was|did), powered by,
+  please, ^this (?:is|order|email|receipt|item|store), (?:is|are|was|will be|has been) \\w+, ^e ?g, terms, policy, www, https?, ^tap, ^how (?:was|did), powered by, \\w+ (?:id|number)$,
   ^(?:order|check|ticket|invoice|receipt|confirmation|ref) (?:id|no|number|code|\\w*\\d\\w*)`);
 
 /** Applies to printed text: a customer's note, which can hold anything and is never stored. */

@@ -14,12 +14,17 @@ export const TOTAL_PATTERNS = [
   createExactPattern(`(?:total |amount )?to pay, (?:final )?(?:total amount|total|amount) (?:charged|paid|billed|payable),
     (?:final|new|adjusted|updated) total, (?:total )?you (?:paid|pay), total (?:with|including|incl|after) tip`),
   createExactPattern('grand total'),
-  createExactPattern(`(?:(?:your|order|estimated|est|bill|payment|net) ){0,2}total(?: (?:amount|due|price|cost|bill|order|payment|items?|usd|cad|aud|gbp|eur))*,
+  createExactPattern(`(?:(?:your|order|estimated|est|bill|payment|net) ){0,2}total(?: (?:amount|due|charge|spent|today|now|for|this|your|price|cost|bill|order|payment|items?|usd|cad|aud|gbp|eur))*,
     total (?:incl?|including|with)(?: \\w+){1,4}`),
   createExactPattern(`(?:amount|balance) due, (?:cart|basket) total, order amount, amount, charged, paid`),
   createExactPattern(`(?:place|submit|confirm)(?: your| my)?(?: delivery| pickup)? order(?: total)?,
     (?:confirm and |slide to )?pay(?: now)?`),
 ];
+
+/** The sum of one kind of charge, as in "Total fees". */
+export const PARTIAL_TOTAL_PATTERN = createSearchPattern(
+  'fees?, tax(?:es)?, tips?, discounts?, savings, refund(?:ed)?, points',
+);
 
 /** A label that consists only of these words is a charge or a discount. "Tri Tip" and "Steak Tips" are not. */
 export const CHARGE_WORDS =

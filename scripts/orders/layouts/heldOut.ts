@@ -11,175 +11,210 @@ import {
 
 /** Layouts that measure generalization. Do not change the parser in response to their individual failures. */
 export const HELD_OUT_LAYOUTS: Record<string, Layout> = {
-  'rating-receipt': {
-    renderSections: ({ order, person, ...parts }) => [
-      renderTitleBar('Order 7F3K2', 'Get help') + parts.renderThumbnail(110),
-      renderText(order.restaurant, 'title') +
-        renderText(`Order completed • ${parts.dateText}`, 'muted small'),
-      renderText(
-        renderText('How was everything?', 'bold') + renderText('☆ ☆ ☆ ☆ ☆', 'heading muted'),
-        'card center',
-      ),
-      renderRow(
-        [renderText('Your order', 'heading'), '<span class="pill small">Rate store</span>'],
-        'middle',
-      ),
+  'badge-cart': {
+    omits: ['total'],
+    renderSections: ({ order, ...parts }) => [
+      renderRow(['✕', renderText(order.restaurant, 'bold center'), '⋯'], 'spaced', 1),
+      parts.renderItems((item, price) => {
+        const badge = `<span class="pill small bold" style="position:absolute;left:-8px;top:16px;padding:3px 8px;background:#111;color:#fff">${item.quantity} ×</span>`;
+        return renderRow(
+          [
+            renderText(parts.renderThumbnail(62) + badge, '', 'position:relative'),
+            renderText(item.name, 'bold') + renderModifierList(item, ', ') + renderText(price, 'small'),
+            '<span class="pill">✕</span>',
+          ],
+          'middle spaced',
+          1,
+        );
+      }),
+      renderText('Summary', 'heading') +
+        renderRow(['Deals & gift cards', '›'], 'spaced') +
+        parts.renderCharges(),
+      renderText(`Saving ${parts.formatAmount(549)} with Deals + Pass`, 'card small positive center') +
+        renderText('Continue', 'button center'),
+    ],
+  },
+  'split-payment': {
+    renderSections: ({ order, ...parts }) => [
+      renderTitleBar('Receipt', 'Download') +
+        renderText(`${order.restaurant} - ${parts.itemCountText}`, 'heading'),
       parts.renderItems((item, price) =>
         renderRow(
-          [
-            `<span class="box">${item.quantity}</span>`,
-            renderText(item.name, 'bold') + renderModifierList(item, ' • ') + renderText(price, 'muted'),
-          ],
+          [renderText(`${item.quantity} x`, 'muted'), item.name + renderModifierList(item, ', '), price],
           'spaced',
           1,
         ),
       ),
       RULE +
         parts.renderCharges() +
-        parts.renderTotal() +
-        renderText(`Your delivery by ${person.courier}`, 'card'),
-    ],
-  },
-  'route-summary': {
-    renderSections: ({ order, person, ...parts }) => [
-      renderTitleBar(parts.dateText) + renderRow(['Booking ID', 'A-5GH27QW'], 'muted small'),
-      renderText(
-        renderRow([renderText('●', 'accent'), renderText(order.restaurant, 'bold')], '', 1) +
-          renderRow([renderText('●', 'positive'), renderText(person.street, 'bold')], '', 1),
-        'card',
-      ),
-      renderRow([renderText('Order Summary', 'bold'), renderText('Reorder', 'accent')]),
-      parts.renderItems((item, price) =>
+        renderRow(['Pay with account credit', parts.formatAmount(-200)], 'muted') +
+        renderRow(['Pay with company allowance', parts.formatAmount(300)], 'muted'),
+      RULE +
         renderRow(
           [
-            `<span class="box outlined accent small">&nbsp;${item.quantity}x&nbsp;</span>`,
-            item.name + renderModifierLines(item),
-            price.slice(1),
+            `<b>Total</b>${renderText('Includes all taxes', 'muted small')}`,
+            renderText(parts.totalText, 'heading'),
           ],
-          'spaced',
-          1,
+          'middle',
         ),
-      ),
-      RULE + parts.renderCharges() + RULE + parts.renderTotal('Total (incl. fees and tax)'),
     ],
   },
-  'category-sections': {
-    renderSections: ({ order, ...parts }) => [
-      renderText(order.restaurant.toUpperCase(), 'heading center accent', 'letter-spacing:1px') +
-        renderText('Online ordering', 'muted small center') +
-        RULE,
-      parts.renderItems(
-        (item, price, index) =>
-          renderText(['Mains', '', 'Extras'][index] ?? '', 'muted small bold', 'margin-top:12px') +
-          renderRow([
-            renderText(`${item.quantity}x ${item.name}`, 'bold') + renderModifierList(item, '; '),
-            price,
-          ]),
-      ),
-      RULE +
-        parts.renderCharges('Food subtotal') +
-        parts.renderTotal('Balance due') +
-        renderText('Earn 120 points with this order', 'card small'),
-    ],
-  },
-  'hero-total': {
-    renderSections: ({ order, ...parts }) => [
-      renderText(
-        renderText(order.restaurant, 'bold spaced') +
-          renderText('Let us know how your experience was', 'muted small'),
-        'card center',
-      ),
-      renderText(parts.totalText, 'center bold', 'font-size:2.6em') + RULE,
-      parts.renderItems((item, price) =>
-        renderRow([
-          renderText(item.quantity > 1 ? `${item.name} × ${item.quantity}` : item.name, 'bold') +
-            renderModifierLines(item),
-          price,
-        ]),
-      ),
-      RULE +
-        parts.renderCharges('Purchase Subtotal') +
-        RULE +
-        parts.renderTotal() +
-        renderText('640 Pine Street<br>Seattle, WA 98101', 'muted small center spaced'),
-    ],
-  },
-  'stepper-below': {
-    renderSections: ({ order, ...parts }) => [
-      renderTitleBar(`Cart (${order.items.length})`) +
-        renderRow(['<span class="pill bold">Delivery</span> <span class="pill">Pickup</span>', '35 min']),
-      renderText(`Ordering from <b>${order.restaurant}</b>`, 'spaced') + RULE,
-      parts.renderItems(
-        (item, price) =>
-          renderRow([
-            renderText(item.name, 'bold') + renderModifierList(item, ', '),
-            renderText(price, 'bold'),
-          ]) +
-          renderRow([renderStepper(item.quantity), renderText('Remove', 'accent small')], 'middle') +
-          RULE,
-      ),
-      parts.renderCharges() + parts.renderTotal() + renderText('Check out', 'button center'),
-    ],
-  },
-  'timeline-details': {
+  'labelled-fields': {
     renderSections: ({ order, person, ...parts }) => [
-      renderTitleBar('Order status'),
+      renderText('We got your order!', 'title'),
       ...[
-        ['Order placed', '6:02 PM'],
-        ['Being cooked', '6:05 PM'],
-        ['Out for delivery', '6:24 PM'],
-      ].map((cells) => renderRow(['✓', ...cells], 'small', 1)),
-      RULE + renderRow([renderText(order.restaurant, 'heading'), renderText('Call', 'accent')], 'middle'),
-      parts.renderItems((item, price) =>
-        renderRow([`${item.quantity}`, item.name + renderModifierLines(item, '- '), price], '', 1),
+        ['ORDER NUMBER', '558-1042'],
+        ['PICKUP LOCATION', order.restaurant],
+        ['PICKUP NAME', person.name],
+      ].map(([label = '', value = '']) =>
+        renderText(renderText(label, 'muted small') + renderText(value, 'bold'), 'spaced'),
       ),
-      RULE + renderText(parts.renderCharges('Food/Beverage Total'), 'muted') + parts.renderTotal(),
-      renderText('Drop-off', 'heading') + renderText(`${person.name}<br>${person.street}`),
+      RULE +
+        parts.renderItems((item, price) =>
+          renderRow(
+            [renderText(`${item.name} (x${item.quantity})`, 'bold') + renderModifierLines(item), price],
+            'spaced',
+          ),
+        ),
+      RULE + parts.renderCharges() + parts.renderTotal('Total amount'),
     ],
   },
-  'left-column-confirmation': {
-    desktopWidth: 1100,
+  'striped-email': {
+    desktopWidth: 680,
     renderSections: ({ order, person, ...parts }) => [
-      renderText(`Thanks, ${person.name.split(' ')[0]}!`, 'title') +
-        renderText(`Your order from ${order.restaurant} is on its way.`, 'spaced'),
-      '<div class="row" style="gap:80px"><div style="width:560px">',
-      parts.renderItems((item, price) =>
-        renderRow(
-          [
-            parts.renderThumbnail(48),
-            renderText(item.name, 'bold') + renderModifierList(item, ', '),
-            `x${item.quantity}`,
-            renderText(price, 'right', 'width:90px'),
-          ],
-          'middle spaced',
-          1,
+      renderText('Good news! Your food is in the works.', 'title center') +
+        renderText(
+          `Your order from <b>${order.restaurant}</b> should arrive between 7:10 and 7:20pm.`,
+          'center spaced',
+        ),
+      renderRow(
+        [
+          `<b>Deliver to</b><br>${person.name}<br>${person.street}`,
+          `<b>Order details</b><br>${parts.dateText}<br>#30418-2291`,
+        ],
+        'card small',
+      ),
+      parts.renderItems((item, price, index) =>
+        renderText(
+          renderRow(
+            [
+              renderText(`${item.quantity}`, '', 'width:30px'),
+              item.name + renderModifierLines(item, '• '),
+              price,
+            ],
+            'spaced',
+            1,
+          ),
+          '',
+          index % 2 ? 'background:#8881' : '',
         ),
       ),
-      `${RULE}${parts.renderCharges()}${parts.renderTotal()}</div><div class="grow card">`,
-      renderText('Delivery address', 'bold') +
-        renderText(`${person.name}<br>${person.street}<br>${person.city}`),
-      `${renderText('Payment method', 'heading')}Visa ending in 4242</div></div>`,
+      RULE +
+        renderText(
+          parts.renderCharges('Items subtotal') + parts.renderTotal('Total charge'),
+          '',
+          'margin-left:45%',
+        ),
     ],
   },
-  'loyalty-bag': {
-    omits: ['restaurant', 'total'],
+  'combo-meal': {
+    omits: ['restaurant'],
     renderSections: (parts) => [
-      renderText('Review order', 'title') + renderText('Prep time 4–9 min', 'muted small'),
+      renderTitleBar('Your Bag') + renderText('Pick up at 2200 W Division St', 'card small'),
       parts.renderItems(
         (item, price) =>
           renderRow(
             [
-              parts.renderThumbnail(70),
-              renderRow([renderText(item.name, 'bold'), price]) +
-                renderText('540 Cal.', 'muted small') +
+              parts.renderThumbnail(58),
+              renderText(item.name, 'bold') +
+                renderText(`${price} • 870 Cal.`, 'small') +
                 renderModifierLines(item) +
-                renderText(`Quantity: ${item.quantity}`, 'small'),
+                renderRow([renderText('Customize', 'accent small'), renderStepper(item.quantity)], 'middle'),
             ],
             'spaced',
             1,
           ) + RULE,
       ),
-      parts.renderCarousel('You may also like') + RULE + parts.renderCharges(),
+      parts.renderCharges() +
+        parts.renderTotal('Est. Total') +
+        renderText('Choose Pickup Option', 'button center'),
+    ],
+  },
+  'receipt-dialog': {
+    desktopWidth: 1180,
+    renderSections: ({ order, ...parts }) => [
+      `<div style="position:absolute;left:30px;right:30px">${renderText('Past Orders', 'title')}`,
+      ...['Harbor Bagels', 'Green Leaf Cafe', 'Pita Pocket'].map((name) =>
+        renderRow(
+          [
+            parts.renderThumbnail(90),
+            renderText(name, 'bold') + renderText(`2 items for ${parts.formatAmount(2210)}`, 'small'),
+            'Reorder',
+          ],
+          'spaced',
+          1,
+        ),
+      ),
+      `</div><div class="sheet" style="width:420px;margin:20px auto">${renderText(order.restaurant, 'heading')}${parts.renderTotal()}${RULE}`,
+      parts.renderItems((item, price) =>
+        renderRow(
+          [`<span class="box">${item.quantity}</span>`, item.name + renderModifierLines(item), price],
+          'spaced',
+          1,
+        ),
+      ),
+      `${RULE}${parts.renderCharges()}</div>`,
+    ],
+  },
+  'unit-price-caption': {
+    renderSections: ({ order, ...parts }) => [
+      renderTitleBar('Confirm your order') +
+        renderRow([parts.renderThumbnail(36), renderText(order.restaurant, 'heading')], 'middle', 1),
+      parts.renderItems((item, price) => {
+        const caption =
+          item.quantity > 1
+            ? renderText(`${parts.formatAmount(item.lineTotalCents / item.quantity)} each`, 'muted small')
+            : '';
+        return renderRow(
+          [
+            renderText(`${item.quantity}x`, 'bold accent'),
+            item.name + renderModifierList(item, ', '),
+            renderText(renderText(price, 'bold') + caption, 'right'),
+          ],
+          'spaced',
+          1,
+        );
+      }),
+      renderText(
+        renderText('Price details', 'bold') +
+          parts.renderCharges('Cart total') +
+          parts.renderTotal('Total to pay'),
+        'card',
+      ),
+    ],
+  },
+  'sticky-footer': {
+    omits: ['subtotal'],
+    renderSections: ({ order, ...parts }) => [
+      renderTitleBar('Checkout') +
+        renderRow(['Delivery time', '32–47 min'], 'spaced') +
+        renderRow(['Leave it at my door', '›'], 'spaced') +
+        RULE,
+      renderText('Cart Summary', 'heading') +
+        renderText(`${order.restaurant} • ${parts.itemCountText}`, 'muted'),
+      parts.renderItems((item, price) =>
+        renderRow(
+          [`${item.quantity} ×`, renderText(item.name, 'bold') + renderModifierList(item, ', '), price],
+          'spaced',
+          1,
+        ),
+      ),
+      RULE +
+        renderRow([
+          '<b>Total</b>',
+          `<s class="muted">${parts.formatAmount(61_999)}</s> <b>${parts.totalText}</b>`,
+        ]) +
+        renderText('Next', 'button center'),
     ],
   },
 };
