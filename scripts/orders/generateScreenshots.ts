@@ -9,6 +9,7 @@ import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
 import { findChromiumPath } from '../findChromium';
 import { CART_LAYOUTS } from './layouts/carts';
+import { CHECKOUT_LAYOUTS } from './layouts/checkouts';
 import { DIRECT_ORDER_LAYOUTS } from './layouts/directOrders';
 import { HELD_OUT_LAYOUTS } from './layouts/heldOut';
 import { MIXED_LAYOUT } from './layouts/mixed';
@@ -20,7 +21,16 @@ import { createRandom, type Random } from './random';
 import { BUNDLED_FONT_FAMILY, renderScreenshot, type Theme } from './screenshotRenderer';
 
 const LAYOUT_SETS = new Map<string, Record<string, Layout>>([
-  ['apps', { ...RECEIPT_LAYOUTS, ...CART_LAYOUTS, ...DIRECT_ORDER_LAYOUTS, ...ORDER_STATUS_LAYOUTS }],
+  [
+    'apps',
+    {
+      ...RECEIPT_LAYOUTS,
+      ...CART_LAYOUTS,
+      ...DIRECT_ORDER_LAYOUTS,
+      ...ORDER_STATUS_LAYOUTS,
+      ...CHECKOUT_LAYOUTS,
+    },
+  ],
   ['mixed', { mixed: MIXED_LAYOUT }],
   ['held-out', HELD_OUT_LAYOUTS],
 ]);

@@ -77,6 +77,17 @@ function findNameIndex(rows: readonly OrderRow[], priceIndex: number, minIndex: 
   return best?.index;
 }
 
+/** Returns whether `row` is like "Large · $12.00", whose name is above it as for a price that stands alone. */
+function isPriceCaption(row: OrderRow, upperRow: OrderRow | undefined): boolean {
+  if (row.hasLeadingQuantity || upperRow?.role !== 'content') return false;
+  if (/^(?:small|medium|large|regular|half|full)$/.test(row.normalizedLabel)) return true;
+  return (
+    Boolean(row.price?.isInline) &&
+    / [^\w\s] ?[$£€₹]/.test(row.text) &&
+    measureLinePitch(upperRow, row) <= MAX_TIGHT_PITCH
+  );
+}
+
 /** Splits `rows` into one block per row of `anchorRows`, which hold the items' prices or quantities. */
 export function splitIntoItemBlocks(rows: readonly OrderRow[], anchorRows: readonly OrderRow[]): ItemBlock[] {
   const anchors = new Set(anchorRows);
@@ -84,14 +95,7 @@ export function splitIntoItemBlocks(rows: readonly OrderRow[], anchorRows: reado
   let minIndex = 0;
   rows.forEach((row, index) => {
     if (!anchors.has(row)) return;
-    // In a caption such as "Large · $12.00", the name is above, as it is for a price that stands alone.
-    const upperRow = index > minIndex ? rows[index - 1] : undefined;
-    const isCaption =
-      row.price?.isInline &&
-      !row.hasLeadingQuantity &&
-      / [^\w\s] ?[$£€₹]/.test(row.text) &&
-      upperRow?.role === 'content' &&
-      measureLinePitch(upperRow, row) <= MAX_TIGHT_PITCH;
+    const isCaption = index > minIndex && isPriceCaption(row, rows[index - 1]);
     const nameIndex = row.label === '' || isCaption ? findNameIndex(rows, index, minIndex) : index;
     if (nameIndex !== undefined) starts.push({ nameIndex, price: row.price });
     minIndex = index + 1;

@@ -24,7 +24,8 @@ function reconcileAmount(amount: Amount | null, expectedCents: readonly number[]
     expectedCents
       .slice(1)
       .find((cents) => cents === expectedCents[0] && differsInOneDigit(cents, amount.readings[0]));
-  if (confirmedCents !== undefined) return { cents: confirmedCents, isUncertain: false };
+  if (confirmedCents !== undefined)
+    return { cents: confirmedCents, isUncertain: !amount.readings.includes(confirmedCents) };
   return { cents: amount.readings[0], isUncertain: amount.isRepaired };
 }
 

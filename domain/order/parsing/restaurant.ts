@@ -7,6 +7,7 @@ import {
   MENU_CATEGORY_PATTERN,
   MENU_PAGE_PATTERN,
   ORDER_PAGE_PATTERN,
+  PLATFORM_PATTERN,
 } from '../vocabulary/screen';
 import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
@@ -22,12 +23,14 @@ const INTRODUCTION_PATTERNS = [
   /\b(?:(?:^(?:your )?|for your )order (?:at|with)|your receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
   /^(?:restaurant|store|merchant|vendor|sold by|(?:pick ?up |store )?location)(?: name)?(?:: ?(.*)|$)/i,
   /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,
+  /^(?:Your|How was(?: your)?) ([A-Z].*?)(?: (?:order|receipt)\b|\?)/,
+  /(?:^welcome|\border (?:was|has been) sent) to (.+)/i,
   /^(?:from|receipt for)\b:? ?(.*)/i,
 ];
 
 /** A capitalized name, in group 1, ends at a lowercase word that is not a connective and is followed by more text. */
 const REST_OF_SENTENCE_PATTERN =
-  /^([A-Z\d].*?) (?!(?:and|of|the|de|del|la|el|by|on|in|n|y|a|bar)\b)[a-z]+ (?!and )(?:[a-z\d#]|[A-Z][a-z]+,? \d).*/;
+  /^([A-Z\d].*?|[a-z]+) (?!(?:and|of|the|de|del|la|el|by|on|in|n|y|a|bar)\b)[a-z]+ (?!and )(?:[a-z\d#]|[A-Z][a-z]+,? \d).*/;
 
 interface RestaurantMatch {
   name: string;
@@ -57,7 +60,7 @@ function readLabelValue(rows: readonly OrderRow[], index: number): string | null
 /** Some phrases introduce a customer, a sender or a courier as readily as a restaurant. */
 function introducesPerson(phrase: string, name: string): boolean {
   if (/^receipt for (?!.* from\b)/i.test(phrase)) return hasNameShape(name);
-  return /^(?:from|deliver|your receipt for)/i.test(phrase) && isPersonName(name);
+  return /^(?:from|deliver|your receipt for|how was|order .* sent)/i.test(phrase) && isPersonName(name);
 }
 
 function findIntroducedName(rows: readonly OrderRow[]): string | null {
@@ -135,12 +138,20 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
     ],
     [Boolean(next?.isPriceList), -4],
     [MENU_CATEGORY_PATTERN.exec(normalizedName)?.[0] === normalizedName || /^[A-Z]\d+\.? /.test(name), -3],
+    // The status bar, a service's logo, a screen's title or an exclamation.
+    [index === 0 && /\d%|\d:\d\d/.test(row.text.replace(row.label, '')), -4],
+    [PLATFORM_PATTERN.test(normalizedName), -3],
+    [
+      (/\b(?:order|receipt|checkout|invoice)\b/.test(normalizedName) || row.label.endsWith('!')) &&
+        !hasRestaurantWord,
+      -2,
+    ],
     // Sentence case.
     [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name) && !hasRestaurantWord, -2.5],
     [/ \p{Ll}{4}/u.test(name), -1],
     // Icon debris.
     [!/\p{L}{3}/u.test(name), -4],
-    [name.length < 5, -1],
+    [name.length < 5 && !/^\p{Lu}\p{Ll}{3}$/u.test(name), -1],
     [/[^\p{L}\p{N} '&().,!#+/®™-]/u.test(name), -1.5],
   ];
   const baseScore = 0.7 + 4 * Math.min(0.45, sizeRatio - 1) - 0.02 * index;

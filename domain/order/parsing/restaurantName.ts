@@ -16,7 +16,10 @@ export function extractRestaurantName(text: string): string | null {
   // A dash introduces a branch, which is a part of the name, or a date or status, which is not.
   const [, beforeDash, afterDash] = /^(.+?) [-+.] (.+)$/.exec(firstPart) ?? [];
   const printedName = beforeDash && afterDash && isInterfaceText(afterDash) ? beforeDash : firstPart;
-  const name = repairGlyphs(removeTrailingDebris(printedName)).replace(/[.,]$/, '');
+  const name = repairGlyphs(removeTrailingDebris(printedName)).replace(
+    /[.,]$| (?:order(?: #?\d+)?|receipt)$/i,
+    '',
+  );
   const brand = name.replace(/ \(.*\)$/, '');
   const isName =
     /\p{L}{2}/u.test(brand) &&

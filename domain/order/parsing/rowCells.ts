@@ -29,6 +29,12 @@ const QUANTITY_PATTERNS = [
   / \(?[x×=*] ?([1-9]\d?)\)?(?=$| [$£€₹])/i,
 ];
 
+/** Each matches up to the end of an amount that a note follows: "$8.25 • 870 Cal.", "Total $9.00 (incl. tax)". */
+const TEXT_BEFORE_NOTE_PATTERNS = [
+  /^[$£€₹][\d,]+\.\d\d(?= ?[^\w\s$£€₹] ?\w| \(?\d+ ?k?cal)(?!.*(?:[$£€₹]|item|\bea))/i,
+  /^(?:\w+ )?(?:(?:sub)?total|pay):? [$£€₹][\d,]+\.\d\d(?= [(a-z])/i,
+];
+
 function splitQuantity(line: TextLine): Cell[] {
   for (const pattern of QUANTITY_PATTERNS) {
     const match = pattern.exec(line.text);
@@ -45,10 +51,10 @@ function splitQuantity(line: TextLine): Cell[] {
 
 function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
   if (/^free$/i.test(line.text)) return [{ ...line, amount: FREE_AMOUNT }];
-  // A note can follow a price that stands alone: "$8.25 • 870 Cal."
-  const priceBeforeNote =
-    /^[$£€₹][\d,]+\.\d\d(?= ?[^\w\s$£€₹] ?\w| \(?\d+ ?k?cal)(?!.*(?:[$£€₹]|item|\bea))/i.exec(line.text)?.[0];
-  if (priceBeforeNote) return splitAmounts(sliceLine(line, 0, priceBeforeNote.length), format);
+  const textBeforeNote = TEXT_BEFORE_NOTE_PATTERNS.map((pattern) => pattern.exec(line.text)?.[0]).find(
+    Boolean,
+  );
+  if (textBeforeNote) return splitAmounts(sliceLine(line, 0, textBeforeNote.length), format);
   const cells: Cell[] = [];
   // One frame can span a name and a distant price. Each then takes its natural width at its own end.
   const { sizeFromWidth, sizeFromHeight } = estimateFontMetrics(line);

@@ -72,9 +72,11 @@ export function parseRow(lines: readonly TextLine[], format: AmountFormat): Orde
   const cells = splitRowIntoCells(lines, format);
   const amountCells = cells.filter((cell): cell is AmountCell => cell.amount !== undefined);
   const textCell = selectLabelCell(cells);
-  // "Edit" or "Remove" beside a price is not its label.
+  // A button, a word such as "Price" or debris beside a price is not its label.
   const isControl =
-    textCell && amountCells.length > 0 && /^(?:edit|remove|delete|customi[sz]e)\b/i.test(textCell.text);
+    textCell &&
+    amountCells.length > 0 &&
+    /^(?:edit|remove|delete|modify|customi[sz]e)\b|^(?:(?:item )?price:?|\S\S)$/i.test(textCell.text);
   const labelCell = isControl ? undefined : textCell;
   const label = labelCell && trimLabel(labelCell);
   const price = selectPrice(amountCells, labelCell);

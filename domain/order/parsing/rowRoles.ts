@@ -10,7 +10,7 @@ import {
 import { BANNER_PATTERN, PAYMENT_PATTERN } from '../vocabulary/summary';
 import type { OrderRow, RowRole } from './orderRow';
 import { hasContactDetail, markPersonalNeighbors, mentionsPerson } from './personalData';
-import { joinLabelsWithPrices, markImpliedSummaryRows } from './summaryInference';
+import { joinLabelsWithPrices, markImpliedSummaryRows, removeItemTotalLabels } from './summaryInference';
 import { classifySummaryLabel } from './summaryLabels';
 
 /** Returns whether `text` is a title, status, date, button or message. */
@@ -74,7 +74,7 @@ function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
 
 /** Assigns each row its role, from its own text and then from its neighbors. */
 export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
-  const classifiedRows = markColumnPrices(joinLabelsWithPrices(rows)).map((row) => ({
+  const classifiedRows = markColumnPrices(joinLabelsWithPrices(removeItemTotalLabels(rows))).map((row) => ({
     ...row,
     role: classifyRow(row),
   }));

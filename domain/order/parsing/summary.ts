@@ -38,6 +38,7 @@ export function extractSummary(rows: readonly OrderRow[]): OrderSummary {
   const chargeRows = pricedRows.filter(
     (row, index) =>
       index > subtotalIndex &&
+      (index < totalIndex || totalIndex < Math.max(1, subtotalIndex)) &&
       (row.role === 'charge' ||
         (row.role === 'content' && subtotalRow && index < totalIndex && row.label !== '')),
   );

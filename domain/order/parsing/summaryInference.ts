@@ -57,6 +57,13 @@ export function joinLabelsWithPrices(rows: readonly OrderRow[]): OrderRow[] {
   return joinedRows;
 }
 
+/** Where every item has an "Item total" row, removes that label, which leaves the item's price. */
+export function removeItemTotalLabels(rows: readonly OrderRow[]): readonly OrderRow[] {
+  const isItemTotal = (row: OrderRow) => row.price !== null && row.normalizedLabel === 'item total';
+  if (rows.filter(isItemTotal).length < 2) return rows;
+  return rows.map((row) => (isItemTotal(row) ? { ...row, label: '', normalizedLabel: '' } : row));
+}
+
 /** A row that sums the prices above it and precedes the charges is the subtotal. */
 function findImpliedSubtotal(rows: readonly PricedRow[]): PricedRow | undefined {
   let [itemsCents, itemCount, quantityCount] = [0, 0, 0];

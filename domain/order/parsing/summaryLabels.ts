@@ -30,6 +30,8 @@ export function rankTotalLabel(label: string): number {
 
 export function classifySummaryLabel(label: string): 'subtotal' | 'total' | 'charge' | null {
   const normalizedLabel = normalizeSummaryLabel(label);
+  // A suggested tip's total was not charged.
+  if (/\d ?% (?:tip|gratuity)/i.test(label)) return 'charge';
   if (SUBTOTAL_PATTERN.test(normalizedLabel)) return 'subtotal';
   if (TOTAL_PATTERNS.some((pattern) => pattern.test(normalizedLabel))) return 'total';
   const isCharge =

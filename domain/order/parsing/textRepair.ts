@@ -13,6 +13,7 @@ export function normalizeLineText(text: string): string {
       .replace(/[‘’`´]/g, "'")
       .replace(/[“”″]/g, '"')
       .replace(/[‐-―−]/g, '-')
+      .replace(/^([$£€₹][\d,.]{1,10}) ((?:sub)?total)$/i, '$2 $1')
       .replace(/(^| )[[|l1](?=tems?\b)/g, '$1I')
       .replace(/(?:[._·-] ?){4,}/g, (run: string, offset: number, line: string) =>
         /^\d{4}\b/.test(line.slice(offset + run.length, offset + run.length + 5)) ? '....' : ' ',

@@ -10,7 +10,7 @@ export const INTERFACE_WORDS =
   customer customise customize cutlery date delete deliver delivered delivering delivery description detail details dine
   directions done door download drop dropoff duplicate each edit email empty enjoy enjoyed est estimated eta faq fee fees
   final food for forward free from get gift go group guest guests has help here heres history home how id in inbox
-  include info information instructions invite invoice is it item items its just km leave list location lte proceed me meal meet menu
+  include info information instructions invite invoice is it item items its just km leave list bestseller fulfilled popular sales secure location lte proceed me meal meet menu
   message method mi miles min mins minutes modify more my n name napkins new next no not note notes now number of off
   offers ok on online open option options or order ordered ordering orders out overview paid participants past pay
   payment pdf people pick picked pickup place placed pm prepared preparing price print priority profile progress promo
@@ -24,7 +24,7 @@ export const INTERFACE_WORDS =
 
 /** A button or link that shares a row with a name. */
 export const CONTROL_PATTERN =
-  createExactPattern(`(?:(?:edit|remove|delete|duplicate|customi[sz]e|change)(?: items?)? ?)+,
+  createExactPattern(`(?:(?:edit|modify|remove|delete|duplicate|customi[sz]e|change)(?: items?)? ?)+,
   add(?: more)?(?: items?)?, (?:view|see) \\w+, reorder, order again, (?:get )?help, close, back, done, cancel, share,
   call, rate(?: \\w+)?, clear(?: \\w+)?`);
 
@@ -41,6 +41,11 @@ export const UPSELL_HEADING_PATTERN =
 export const ITEMS_HEADING_PATTERN =
   createExactPattern(`(?:your |order |ordered )?items(?: ordered| you ordered)?(?: \\d+)?,
   (?:your )?order (?:summary|details), your (?:order|receipt)`);
+
+/** Names of carriers, browsers and ordering services that can head a screen. */
+export const PLATFORM_PATTERN =
+  createExactPattern(`(?:verizon|t mobile|at and t|vodafone)(?: \\w+)*, safari, chrome, mail, messages,
+  photos, slice, toast, square, clover, yelp`);
 
 export const ITEM_COUNT_PATTERN = createSearchPattern('\\d+ ?items?, ^items \\d+');
 
