@@ -182,6 +182,9 @@ export function findRestaurant(allRows: readonly OrderRow[], itemsTop: number): 
 
   const pricedRows = rows.filter((row) => row.price);
   const bodySize = calculateMedian((pricedRows.length > 2 ? pricedRows : rows).map((row) => row.font.size));
+  const totalsCents = new Set(
+    rows.filter((row) => row.role === 'total').map((row) => row.price?.readings[0]),
+  );
   let best: { name: string; score: number } | undefined;
   for (const [index, row] of rows.entries()) {
     const isPastHeader =
@@ -190,7 +193,9 @@ export function findRestaurant(allRows: readonly OrderRow[], itemsTop: number): 
         row.role === 'upsellHeading' ||
         (row.role === 'content' && row.price && best));
     if (row.frame.top >= itemsTop || isPastHeader) break;
-    const name = row.price ? null : readCandidateName(rows, index, bodySize);
+    // A header can show the order's total beside the name.
+    const mayBeHeader = !row.price || (itemsTop < Infinity && totalsCents.has(row.price.readings[0]));
+    const name = mayBeHeader ? readCandidateName(rows, index, bodySize) : null;
     const score = name ? scoreCandidate(rows, index, name, bodySize) : -Infinity;
     if (name && score > (best?.score ?? 0) && !best?.name.endsWith(name)) best = { name, score };
   }

@@ -70,6 +70,16 @@ test('parseOrder counts an item once when the screen behind a sheet repeats it',
   expect(summarizeItems(order)).toEqual([[1, 'Bibimbap', 1400]]);
 });
 
+test('parseOrder reads a header row with the total as the restaurant', () => {
+  const order = parseRows(
+    createPricedRow(50, 'Golden Wok', '$4.00'),
+    createPricedRow(120, 'Egg Roll', '$3.00'),
+    createPricedRow(170, 'Subtotal', '$3.00'),
+    createPricedRow(200, 'Total', '$4.00'),
+  );
+  expect([order.restaurant, summarizeItems(order)]).toEqual(['Golden Wok', [[1, 'Egg Roll', 300]]]);
+});
+
 test('parseOrder ignores a tip selector and reads the total on the order button', () => {
   const order = parseRows(
     createPricedRow(100, 'Pad Thai', '$18.40'),
