@@ -1,4 +1,7 @@
-/** Rewrites the price, source and date of every ingredient that has a query. Usage: derivePrices.ts PRICE_DIRECTORY */
+/**
+ * Rewrites the price, source and date of every ingredient that has a query, and prints the shelf listings of each ID.
+ * Usage: derivePrices.ts PRICE_DIRECTORY [ID…]
+ */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
@@ -37,7 +40,7 @@ function runQueries(
   });
 }
 
-function derivePrices(priceDirectory: string): DerivedPrice[] {
+function derivePrices(priceDirectory: string, printedIds: string[]): DerivedPrice[] {
   const queries = readDataFile(
     path.join(__dirname, 'priceQueries.yaml'),
     z.strictObject({ bls: queriesSchema, usda: queriesSchema }),
@@ -51,6 +54,8 @@ function derivePrices(priceDirectory: string): DerivedPrice[] {
     'shelf',
     loadShelfPrices(priceDirectory, getInflationFactor),
   );
+  for (const { id, listings = [] } of discounterPrices)
+    if (printedIds.includes(id)) console.log([id, ...listings].join('\n  '));
 
   const blsPricesById = new Map(blsPrices.map(({ id, packagePrice }) => [id, packagePrice]));
   const priceRatios = discounterPrices.flatMap(({ id, packagePrice }) => {
@@ -82,10 +87,10 @@ async function writePrices(filePath: string, prices: DerivedPrice[]): Promise<vo
   writeFileSync(filePath, await format(yamlDocument.toString({ lineWidth: 0 }), prettierOptions));
 }
 
-const [priceDirectory] = process.argv.slice(2);
+const [priceDirectory, ...printedIds] = process.argv.slice(2);
 if (!priceDirectory) {
-  console.error('Usage: derivePrices.ts PRICE_DIRECTORY');
+  console.error('Usage: derivePrices.ts PRICE_DIRECTORY [ID…]');
   process.exit(2);
 }
-const prices = derivePrices(priceDirectory);
+const prices = derivePrices(priceDirectory, printedIds);
 for (const filePath of listIngredientFiles()) void writePrices(filePath, prices);

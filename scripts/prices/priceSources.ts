@@ -11,6 +11,8 @@ export interface PriceObservation {
   /** Price of `row.packageGrams` at the latest CPI. */
   packagePrice: number;
   date: string;
+  /** The listings behind a shelf median, for checking that a query matches only its own food. */
+  listings?: string[];
 }
 
 export type FindPrice = (row: IngredientRow, query: string) => PriceObservation;
@@ -18,6 +20,8 @@ export type FindPrice = (row: IngredientRow, query: string) => PriceObservation;
 const MIN_SHELF_PRODUCT_COUNT = 3;
 /** Bulk and single-serving sizes have other unit prices, so a product must be within this ratio of the package. */
 const MAX_SIZE_RATIO = 2.05;
+/** A listing priced by the pound has the size "1 lb" whatever its package weighs, so MAX_SIZE_RATIO does not apply. */
+const PER_POUND_PATTERN = /per lb$/i;
 const SPECIALTY_PRODUCT_PATTERN =
   /organic|(gluten|sugar|fat|dairy).free|no sugar|zero sugar|vegan|plant.based|daiya|keto\b/i;
 
@@ -96,6 +100,7 @@ export function loadShelfPrices(priceDirectory: string, getInflationFactor: GetI
     const [includedPattern, excludedPattern] = query.split(' -').map((source) => new RegExp(source, 'i'));
     const matches = products.filter(({ product, size }) => {
       if (!includedPattern?.test(product) || excludedPattern?.test(product)) return false;
+      if (size === '1 lb' && PER_POUND_PATTERN.test(product)) return true;
       const sizeRatio = (convertSizeToGrams(row, size) ?? 0) / row.packageGrams;
       return sizeRatio >= 1 / MAX_SIZE_RATIO && sizeRatio <= MAX_SIZE_RATIO;
     });
@@ -111,6 +116,7 @@ export function loadShelfPrices(priceDirectory: string, getInflationFactor: GetI
         ),
       ),
       date: matches.map(({ date }) => date).reduce((latest, date) => (date > latest ? date : latest)),
+      listings: matches.map(({ product, size, price_usd }) => `${product} | ${size} | $${price_usd}`),
     };
   };
 }

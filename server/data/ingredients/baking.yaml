@@ -10,7 +10,7 @@ ingredients:
   bread-flour:
     allergens: [wheat]
     grams: { cup: 127 }
-    package: { size: 5 lb, price: 5.29, source: estimate, date: 2026-11 }
+    package: { size: 5 lb, price: 6.45, source: shelf, date: 2026-10 }
   whole-wheat-flour:
     aliases: [atta]
     allergens: [wheat]
@@ -35,7 +35,7 @@ ingredients:
   cornstarch:
     group: pantry
     grams: { cup: 128 }
-    package: { size: 16 oz, price: 2.14, source: shelf, date: 2026-10 }
+    package: { size: 16 oz, price: 2.19, source: shelf, date: 2026-10 }
   potato-starch:
     grams: { cup: 160 }
     package: { size: 12 oz, price: 3.69, source: estimate, date: 2026-11 }
@@ -52,11 +52,11 @@ ingredients:
     aliases: [dark brown sugar]
     group: pantry
     grams: { cup: 215 }
-    package: { size: 2 lb, price: 3.02, source: shelf, date: 2026-10 }
+    package: { size: 2 lb, price: 3.09, source: shelf, date: 2026-10 }
   powdered-sugar:
     aliases: [confectioners' sugar, icing sugar]
     grams: { cup: 120 }
-    package: { size: 2 lb, price: 2.59, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 2.14, source: shelf, date: 2026-10 }
   palm-sugar:
     aliases: [coconut sugar, jaggery]
     grams: { cup: 190 }
@@ -64,11 +64,11 @@ ingredients:
   baking-powder:
     group: pantry
     grams: { cup: 220 }
-    package: { size: 8.1 oz, price: 2.14, source: shelf, date: 2026-10 }
+    package: { size: 8.1 oz, price: 2.18, source: shelf, date: 2026-10 }
   baking-soda:
     group: pantry
     grams: { cup: 220 }
-    package: { size: 1 lb, price: 1.03, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 1.03, source: estimate, date: 2026-11 }
   instant-yeast:
     aliases: [yeast, rapid-rise yeast, fast-acting yeast]
     grams: { cup: 150, each: 7 }
@@ -80,18 +80,18 @@ ingredients:
     aliases: [vanilla]
     group: pantry
     grams: { cup: 208 }
-    package: { size: 2 fl oz, price: 6.27, source: shelf, date: 2026-10 }
+    package: { size: 2 fl oz, price: 6.41, source: shelf, date: 2026-10 }
   cocoa-powder:
     aliases: [cocoa]
     grams: { cup: 86 }
-    package: { size: 8 oz, price: 6.31, source: shelf, date: 2026-10 }
+    package: { size: 8 oz, price: 6.45, source: shelf, date: 2026-10 }
   chocolate-chips:
     aliases: [semisweet chocolate chips]
     allergens: [milk, soy]
     grams: { cup: 170 }
-    package: { size: 12 oz, price: 5.15, source: shelf, date: 2026-10 }
+    package: { size: 12 oz, price: 5.26, source: shelf, date: 2026-10 }
   malted-milk-powder:
-    allergens: [milk, wheat]
+    allergens: [milk, wheat, soy]
     grams: { cup: 140 }
     package: { size: 13 oz, price: 4.99, source: estimate, date: 2026-11 }
   nutritional-yeast:

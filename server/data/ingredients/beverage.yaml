@@ -8,7 +8,7 @@ ingredients:
   orange-juice:
     aliases: [juice of orange]
     grams: { cup: 248 }
-    package: { size: 52 fl oz, price: 4.18, source: shelf, date: 2026-09 }
+    package: { size: 52 fl oz, price: 4.28, source: shelf, date: 2026-09 }
   pineapple-juice:
     grams: { cup: 250 }
     package: { size: 46 fl oz, price: 4.22, source: usda, date: '2023' }

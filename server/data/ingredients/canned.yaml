@@ -17,16 +17,16 @@ ingredients:
   fire-roasted-tomatoes:
     name: canned fire-roasted tomatoes
     grams: { cup: 240 }
-    package: { size: 14.5 oz, price: 1.69, source: estimate, date: 2026-11 }
+    package: { size: 14.5 oz, price: 1.56, source: shelf, date: 2026-10 }
   tomatoes-with-green-chiles:
     name: canned tomatoes with green chiles
     aliases: [Rotel, Rotel tomatoes]
     grams: { cup: 240 }
-    package: { size: 10 oz, price: 1.62, source: shelf, date: 2026-10 }
+    package: { size: 10 oz, price: 1.65, source: shelf, date: 2026-10 }
   tomato-sauce:
     name: canned tomato sauce
     grams: { cup: 245 }
-    package: { size: 15 oz, price: 1.45, source: shelf, date: 2026-10 }
+    package: { size: 15 oz, price: 1.43, source: shelf, date: 2026-10 }
   tomato-puree:
     name: tomato purée
     aliases: [passata]
@@ -57,7 +57,7 @@ ingredients:
     name: canned chickpeas
     aliases: [garbanzo beans]
     grams: { cup: 280 }
-    package: { size: 15 oz, price: 0.94, source: shelf, date: 2026-10 }
+    package: { size: 15 oz, price: 0.96, source: shelf, date: 2026-10 }
   canned-lentils:
     aliases: [cooked lentils]
     grams: { cup: 280 }
@@ -72,30 +72,31 @@ ingredients:
   chicken-broth:
     aliases: [chicken stock, broth, stock]
     grams: { cup: 240 }
-    package: { size: 32 fl oz, price: 2.54, source: shelf, date: 2026-10 }
+    package: { size: 32 fl oz, price: 2.59, source: shelf, date: 2026-10 }
   beef-broth:
     aliases: [beef stock]
+    allergens: [wheat, soy]
     grams: { cup: 240 }
-    package: { size: 32 fl oz, price: 2.54, source: shelf, date: 2026-09 }
+    package: { size: 32 fl oz, price: 2.59, source: shelf, date: 2026-09 }
   vegetable-broth:
     aliases: [vegetable stock, veggie broth]
     grams: { cup: 240 }
     package: { size: 32 fl oz, price: 1.99, source: estimate, date: 2026-11 }
   coconut-milk:
     grams: { cup: 235 }
-    package: { size: 13.5 fl oz, price: 2.3, source: shelf, date: 2026-09 }
+    package: { size: 13.5 fl oz, price: 2.35, source: shelf, date: 2026-09 }
   coconut-cream:
     grams: { cup: 240 }
     package: { size: 13.5 fl oz, price: 2.99, source: estimate, date: 2026-11 }
   evaporated-milk:
     allergens: [milk]
     grams: { cup: 252 }
-    package: { size: 12 fl oz, price: 1.85, source: shelf, date: 2026-09 }
+    package: { size: 12 fl oz, price: 1.92, source: shelf, date: 2026-09 }
   sweetened-condensed-milk:
     aliases: [condensed milk]
     allergens: [milk]
     grams: { cup: 306 }
-    package: { size: 14 oz, price: 2.87, source: shelf, date: 2026-10 }
+    package: { size: 14 oz, price: 2.94, source: shelf, date: 2026-10 }
   bamboo-shoots:
     grams: { cup: 210 }
     package: { size: 8 oz, price: 1.69, source: estimate, date: 2026-11 }
@@ -116,11 +117,11 @@ ingredients:
   mandarin-oranges:
     name: canned mandarin oranges
     grams: { cup: 250 }
-    package: { size: 15 oz, price: 1.89, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 2.26, source: shelf, date: 2026-10 }
   canned-green-chiles:
     aliases: [diced green chiles]
     grams: { cup: 240 }
-    package: { size: 4 oz, price: 1.19, source: estimate, date: 2026-11 }
+    package: { size: 4 oz, price: 1, source: shelf, date: 2026-10 }
   chipotle-in-adobo:
     name: chipotle in adobo
     aliases:
@@ -135,9 +136,9 @@ ingredients:
         adobo sauce,
         chipotle,
       ]
-    allergens: [wheat]
+    allergens: [wheat, soy]
     grams: { cup: 250, each: 18 }
-    package: { size: 7 oz, price: 1.88, source: shelf, date: 2026-09 }
+    package: { size: 7 oz, price: 1.92, source: shelf, date: 2026-09 }
   roasted-red-peppers:
     name: jarred roasted red peppers
     grams: { cup: 230, each: 90 }
@@ -151,9 +152,9 @@ ingredients:
     package: { size: 6 oz, price: 2.4, source: usda, date: '2023' }
   canned-tuna:
     aliases: [tuna, albacore tuna, tuna in water, chunk light tuna]
-    allergens: [fish]
+    allergens: [fish, soy]
     grams: { cup: 200 }
-    package: { size: 5 oz, price: 1.08, source: shelf, date: 2026-10 }
+    package: { size: 5 oz, price: 1.09, source: shelf, date: 2026-09 }
   anchovies:
     name: anchovy fillets
     allergens: [fish]

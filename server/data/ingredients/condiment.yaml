@@ -5,7 +5,7 @@ ingredients:
     group: pantry
     allergens: [wheat, soy]
     grams: { cup: 255 }
-    package: { size: 15 fl oz, price: 1.83, source: shelf, date: 2026-10 }
+    package: { size: 15 fl oz, price: 1.87, source: shelf, date: 2026-10 }
   dark-soy-sauce:
     aliases: [black soy sauce]
     allergens: [wheat, soy]
@@ -23,7 +23,7 @@ ingredients:
     package: { size: 10 fl oz, price: 4.19, source: estimate, date: 2026-11 }
   fish-sauce:
     aliases: [Thai fish sauce, nam pla]
-    allergens: [fish]
+    allergens: [fish, shellfish]
     grams: { cup: 288 }
     package: { size: 6.76 fl oz, price: 3.29, source: estimate, date: 2026-11 }
   oyster-sauce:
@@ -37,12 +37,12 @@ ingredients:
     package: { size: 8.5 oz, price: 2.99, source: estimate, date: 2026-11 }
   white-miso:
     aliases: [miso, miso paste, white miso paste, yellow miso]
-    allergens: [soy]
+    allergens: [wheat, soy]
     grams: { cup: 275 }
     package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
   red-miso:
     aliases: [red miso paste]
-    allergens: [soy]
+    allergens: [wheat, soy]
     grams: { cup: 275 }
     package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
   gochujang:
@@ -57,7 +57,7 @@ ingredients:
     package: { size: 8 oz, price: 3.99, source: estimate, date: 2026-11 }
   fermented-black-beans:
     aliases: [douchi]
-    allergens: [soy]
+    allergens: [wheat, soy]
     grams: { cup: 150 }
     package: { size: 8 oz, price: 2.99, source: estimate, date: 2026-11 }
   tamarind-paste:
@@ -77,8 +77,9 @@ ingredients:
     package: { size: 4 oz, price: 4.29, source: estimate, date: 2026-11 }
   sriracha:
     aliases: [sriracha sauce, sriracha hot sauce]
+    allergens: [fish]
     grams: { cup: 270 }
-    package: { size: 17 oz, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 17 oz, price: 4.93, source: shelf, date: 2026-09 }
   chili-garlic-sauce:
     aliases: [sambal oelek, sambal, garlic chili sauce]
     grams: { cup: 260 }
@@ -105,34 +106,34 @@ ingredients:
         hot pepper sauce,
       ]
     grams: { cup: 240 }
-    package: { size: 12 fl oz, price: 3.54, source: shelf, date: 2026-10 }
+    package: { size: 12 fl oz, price: 3.57, source: shelf, date: 2026-10 }
   worcestershire-sauce:
     name: Worcestershire sauce
     aliases: [Worcestershire]
-    allergens: [fish]
+    allergens: [fish, soy]
     grams: { cup: 275 }
-    package: { size: 10 fl oz, price: 2.85, source: shelf, date: 2026-08 }
+    package: { size: 10 fl oz, price: 2.91, source: shelf, date: 2026-08 }
   ketchup:
     aliases: [tomato ketchup, catsup]
     group: pantry
     grams: { cup: 272 }
-    package: { size: 20 oz, price: 2.21, source: shelf, date: 2026-09 }
+    package: { size: 20 oz, price: 2.23, source: shelf, date: 2026-09 }
   yellow-mustard:
     aliases: [mustard]
     group: pantry
     grams: { cup: 250 }
-    package: { size: 14 oz, price: 1.91, source: shelf, date: 2026-10 }
+    package: { size: 14 oz, price: 1.95, source: shelf, date: 2026-10 }
   dijon-mustard:
     name: Dijon mustard
     aliases: [Dijon, whole-grain mustard]
     grams: { cup: 250 }
-    package: { size: 12 oz, price: 3.55, source: shelf, date: 2026-10 }
+    package: { size: 12 oz, price: 3.63, source: shelf, date: 2026-10 }
   mayonnaise:
     aliases: [mayo]
     group: pantry
     allergens: [egg, soy]
     grams: { cup: 220 }
-    package: { size: 30 fl oz, price: 6.45, source: shelf, date: 2026-10 }
+    package: { size: 30 fl oz, price: 6.6, source: shelf, date: 2026-10 }
   japanese-mayonnaise:
     name: Japanese mayonnaise
     aliases: [Kewpie, Kewpie mayo, Kewpie mayonnaise, Japanese mayo]
@@ -143,25 +144,25 @@ ingredients:
     aliases: [vinegar, distilled vinegar, distilled white vinegar]
     group: pantry
     grams: { cup: 238 }
-    package: { size: 32 fl oz, price: 1.77, source: shelf, date: 2026-09 }
+    package: { size: 32 fl oz, price: 1.81, source: shelf, date: 2026-09 }
   apple-cider-vinegar:
     aliases: [cider vinegar]
     group: pantry
     grams: { cup: 239 }
-    package: { size: 32 fl oz, price: 3.3, source: shelf, date: 2026-09 }
+    package: { size: 32 fl oz, price: 2.61, source: shelf, date: 2026-09 }
   rice-vinegar:
     aliases: [rice wine vinegar]
     grams: { cup: 239 }
-    package: { size: 12 fl oz, price: 3.14, source: shelf, date: 2026-08 }
+    package: { size: 12 fl oz, price: 3.21, source: shelf, date: 2026-08 }
   red-wine-vinegar:
     grams: { cup: 239 }
-    package: { size: 12.7 fl oz, price: 2.46, source: shelf, date: 2026-10 }
+    package: { size: 12.7 fl oz, price: 2.52, source: shelf, date: 2026-10 }
   white-wine-vinegar:
     grams: { cup: 239 }
     package: { size: 12.7 fl oz, price: 2.79, source: estimate, date: 2026-11 }
   balsamic-vinegar:
     grams: { cup: 255 }
-    package: { size: 16.9 fl oz, price: 5.57, source: shelf, date: 2026-09 }
+    package: { size: 16.9 fl oz, price: 5.01, source: shelf, date: 2026-09 }
   black-vinegar:
     name: Chinese black vinegar
     aliases: [Chinkiang vinegar]
@@ -175,13 +176,13 @@ ingredients:
   honey:
     group: pantry
     grams: { cup: 339 }
-    package: { size: 12 oz, price: 5.25, source: shelf, date: 2026-09 }
+    package: { size: 12 oz, price: 5.37, source: shelf, date: 2026-09 }
   maple-syrup:
     grams: { cup: 315 }
-    package: { size: 12 fl oz, price: 7.99, source: estimate, date: 2026-11 }
+    package: { size: 12 fl oz, price: 8.73, source: shelf, date: 2026-09 }
   pancake-syrup:
     grams: { cup: 315 }
-    package: { size: 24 fl oz, price: 3.97, source: shelf, date: 2026-09 }
+    package: { size: 24 fl oz, price: 4.06, source: shelf, date: 2026-09 }
   molasses:
     grams: { cup: 337 }
     package: { size: 12 fl oz, price: 3.99, source: estimate, date: 2026-11 }
@@ -200,7 +201,7 @@ ingredients:
     name: dill pickle chips
     aliases: [pickles, pickle chips, dill pickle spears]
     grams: { cup: 240, slice: 9, each: 9 }
-    package: { size: 16 oz, price: 1.84, source: shelf, date: 2026-10 }
+    package: { size: 24 fl oz, price: 2.92, source: shelf, date: 2026-10 }
   pickle-juice:
     aliases: [pickle brine, dill pickle juice, dill pickle brine]
     grams: { cup: 240 }
@@ -209,30 +210,30 @@ ingredients:
     name: sweet pickle relish
     aliases: [relish, pickle relish, dill relish]
     grams: { cup: 245 }
-    package: { size: 10 oz, price: 1.77, source: shelf, date: 2026-10 }
+    package: { size: 10 oz, price: 1.81, source: shelf, date: 2026-10 }
   pickled-jalapenos:
     name: pickled jalapeños
     aliases: [jarred jalapeños, nacho jalapeños, canned jalapeños]
     grams: { cup: 210, slice: 4 }
-    package: { size: 12 oz, price: 2.17, source: shelf, date: 2026-10 }
+    package: { size: 12 oz, price: 2.22, source: shelf, date: 2026-10 }
   pepperoncini:
     aliases: [banana peppers, pepperoncini peppers]
     grams: { cup: 210, each: 18 }
-    package: { size: 16 oz, price: 4.24, source: shelf, date: 2026-09 }
+    package: { size: 16 fl oz, price: 4.02, source: shelf, date: 2026-09 }
   kalamata-olives:
     name: Kalamata olives
     aliases: [Greek olives]
     grams: { cup: 140, each: 4 }
-    package: { size: 6 oz, price: 3.64, source: shelf, date: 2026-09 }
+    package: { size: 6 oz, price: 3.73, source: shelf, date: 2026-09 }
   green-olives:
-    grams: { cup: 140, each: 4 }
-    package: { size: 5.75 oz, price: 2.29, source: estimate, date: 2026-11 }
+    grams: { cup: 140, each: 2.7 }
+    package: { size: 5.75 oz, price: 2.91, source: shelf, date: 2026-09 }
   capers:
     grams: { cup: 200 }
     package: { size: 3.5 oz, price: 2.39, source: estimate, date: 2026-11 }
   kimchi:
     aliases: [napa cabbage kimchi, cabbage kimchi]
-    allergens: [fish, shellfish]
+    allergens: [fish, shellfish, soy, sesame]
     grams: { cup: 170 }
     package: { size: 14 oz, price: 5.99, source: estimate, date: 2026-11 }
   sauerkraut:
@@ -261,9 +262,9 @@ ingredients:
     package: { size: 4 fl oz, price: 2.19, source: estimate, date: 2026-11 }
   chicken-bouillon:
     aliases: [bouillon, chicken bouillon powder, chicken bouillon cube, bouillon cube, chicken base]
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 190, each: 4 }
-    package: { size: 7.9 oz, price: 2.31, source: shelf, date: 2026-09 }
+    package: { size: 7.9 oz, price: 2.36, source: shelf, date: 2026-09 }
   ya-cai:
     name: preserved mustard greens
     aliases: [ya cai, sui mi ya cai]

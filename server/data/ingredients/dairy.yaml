@@ -27,22 +27,22 @@ ingredients:
     aliases: [heavy whipping cream, whipping cream, cream, double cream]
     allergens: [milk]
     grams: { cup: 238 }
-    package: { size: 16 fl oz, price: 3.13, source: shelf, date: 2026-09 }
+    package: { size: 16 fl oz, price: 3.2, source: shelf, date: 2026-09 }
   half-and-half:
     name: half-and-half
     allergens: [milk]
     grams: { cup: 242 }
-    package: { size: 16 fl oz, price: 1.88, source: shelf, date: 2026-09 }
+    package: { size: 16 fl oz, price: 1.92, source: shelf, date: 2026-09 }
   sour-cream:
     allergens: [milk]
     grams: { cup: 230 }
-    package: { size: 8 oz, price: 1.42, source: shelf, date: 2026-10 }
+    package: { size: 8 oz, price: 1.45, source: shelf, date: 2026-10 }
   crema:
     name: Mexican crema
     aliases: [crema Mexicana]
     allergens: [milk]
     grams: { cup: 240 }
-    package: { size: 15 oz, price: 3.49, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 4.09, source: shelf, date: 2026-09 }
   plain-yogurt:
     aliases: [yogurt, whole-milk yogurt]
     allergens: [milk]
@@ -53,7 +53,7 @@ ingredients:
     aliases: [whole-milk Greek yogurt]
     allergens: [milk]
     grams: { cup: 245 }
-    package: { size: 16 oz, price: 3.29, source: estimate, date: 2026-11 }
+    package: { size: 32 oz, price: 3.77, source: shelf, date: 2026-10 }
   butter:
     group: pantry
     allergens: [milk]

@@ -25,7 +25,7 @@ ingredients:
   wood-ear-mushrooms:
     name: dried wood ear mushrooms
     aliases: [black fungus]
-    grams: { each: 2, cup: 35 }
+    grams: { each: 4.5, cup: 28 }
     package: { size: 2.5 oz, price: 3.49, source: estimate, date: 2026-11 }
   dried-shrimp:
     allergens: [shellfish]
@@ -52,18 +52,18 @@ ingredients:
         dried red chile pepper,
         dried Kashmiri chile,
       ]
-    grams: { each: 0.6, cup: 30 }
+    grams: { each: 0.5, cup: 37 }
     package: { size: 3 oz, price: 2.79, source: estimate, date: 2026-11 }
   raisins:
     aliases: [golden raisins]
     grams: { cup: 150 }
     package: { size: 12 oz, price: 3.47, source: usda, date: '2023' }
   dried-cranberries:
-    grams: { cup: 130 }
+    grams: { cup: 160 }
     package: { size: 6 oz, price: 2.11, source: usda, date: '2023' }
   dates:
     aliases: [Medjool dates]
-    grams: { cup: 150, each: 20 }
+    grams: { cup: 150, each: 26 }
     package: { size: 8 oz, price: 3.14, source: usda, date: '2023' }
   shredded-coconut:
     aliases: [coconut flakes, desiccated coconut]
@@ -71,5 +71,5 @@ ingredients:
     package: { size: 7 oz, price: 2.69, source: estimate, date: 2026-11 }
   sun-dried-tomatoes:
     name: sun-dried tomatoes
-    grams: { cup: 55, each: 3 }
+    grams: { cup: 55, each: 2 }
     package: { size: 3 oz, price: 3.49, source: estimate, date: 2026-11 }

@@ -35,4 +35,4 @@ ingredients:
     name: frozen shelled edamame
     allergens: [soy]
     grams: { cup: 155 }
-    package: { size: 12 oz, price: 2.64, source: shelf, date: 2026-10 }
+    package: { size: 12 oz, price: 2.39, source: shelf, date: 2026-10 }

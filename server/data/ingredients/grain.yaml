@@ -8,7 +8,7 @@ ingredients:
   jasmine-rice:
     aliases: [Thai jasmine rice, white jasmine rice]
     grams: { cup: 185 }
-    package: { size: 2 lb, price: 3.77, source: shelf, date: 2026-09 }
+    package: { size: 2 lb, price: 3.77, source: estimate, date: 2026-11 }
   basmati-rice:
     aliases: [white basmati rice]
     grams: { cup: 185 }
@@ -121,7 +121,7 @@ ingredients:
     name: wide egg noodles
     allergens: [egg, wheat]
     grams: { cup: 40 }
-    package: { size: 12 oz, price: 2.79, source: shelf, date: 2026-09 }
+    package: { size: 12 oz, price: 2.33, source: shelf, date: 2026-09 }
   lo-mein-noodles:
     aliases: [Chinese egg noodles, Chinese wheat noodles]
     allergens: [egg, wheat]
@@ -134,11 +134,11 @@ ingredients:
     package: { size: 6 oz, price: 2.29, source: estimate, date: 2026-11 }
   ramen-noodles:
     aliases: [ramen]
-    allergens: [wheat]
+    allergens: [egg, wheat]
     grams: { each: 85 }
     package: { size: 9.5 oz, price: 3.29, source: estimate, date: 2026-11 }
   yakisoba-noodles:
-    allergens: [wheat]
+    allergens: [egg, wheat, soy]
     grams: { each: 160, cup: 150 }
     package: { size: 17 oz, price: 3.99, source: estimate, date: 2026-11 }
   udon-noodles:
@@ -171,7 +171,7 @@ ingredients:
     package: { size: 12 oz, price: 3.99, source: estimate, date: 2026-11 }
   glass-noodles:
     aliases: [bean thread noodles, cellophane noodles, mung bean noodles]
-    grams: { cup: 90 }
+    grams: { cup: 140 }
     package: { size: 6 oz, price: 2.29, source: estimate, date: 2026-11 }
   quinoa:
     grams: { cup: 170 }
@@ -188,7 +188,7 @@ ingredients:
   rolled-oats:
     aliases: [oats, old-fashioned oats, quick oats, old-fashioned rolled oats]
     grams: { cup: 85 }
-    package: { size: 18 oz, price: 3.15, source: shelf, date: 2026-09 }
+    package: { size: 18 oz, price: 3.22, source: shelf, date: 2026-09 }
   grits:
     aliases: [corn grits, quick grits]
     grams: { cup: 156 }
@@ -225,5 +225,6 @@ ingredients:
   korean-rice-cakes:
     name: Korean rice cakes
     aliases: [tteok, garaetteok, rice cake sticks]
+    allergens: [wheat]
     grams: { cup: 160 }
     package: { size: 1.5 lb, price: 4.99, source: estimate, date: 2026-11 }

@@ -14,31 +14,31 @@ ingredients:
     package: { size: 2 tbsp, price: 0.83, source: estimate, date: 2026-11 }
   cilantro:
     aliases: [fresh coriander, coriander leaves, chopped coriander]
-    grams: { bunch: 70, cup: 28, sprig: 2 }
+    grams: { bunch: 70, cup: 19, sprig: 2 }
     package: { size: 1 bunch, price: 0.99, source: estimate, date: 2026-11 }
   parsley:
     name: fresh parsley
     aliases: [flat-leaf parsley, Italian parsley, curly parsley]
-    grams: { bunch: 80, cup: 60, sprig: 2 }
+    grams: { bunch: 80, cup: 60, sprig: 1.1 }
     package: { size: 1 bunch, price: 1.29, source: estimate, date: 2026-11 }
   basil:
     name: fresh basil
     aliases: [sweet basil, Italian basil]
-    grams: { bunch: 56, cup: 24, leaf: 0.5, sprig: 3 }
+    grams: { bunch: 56, cup: 38, leaf: 0.8, sprig: 3 }
     package: { size: 1 oz, price: 2.49, source: estimate, date: 2026-11 }
   thai-basil:
     name: Thai basil
     aliases: [holy basil, Thai holy basil]
-    grams: { bunch: 56, cup: 24, leaf: 0.4, sprig: 3 }
+    grams: { bunch: 56, cup: 38, leaf: 0.4, sprig: 3 }
     package: { size: 1 bunch, price: 2.79, source: estimate, date: 2026-11 }
   mint:
     name: fresh mint
     aliases: [spearmint]
-    grams: { bunch: 40, cup: 26, leaf: 0.2, sprig: 2 }
+    grams: { bunch: 40, cup: 42, leaf: 0.2, sprig: 2 }
     package: { size: 1 bunch, price: 2.19, source: estimate, date: 2026-11 }
   dill:
     name: fresh dill
-    grams: { bunch: 28, cup: 24, sprig: 1 }
+    grams: { bunch: 28, cup: 24, sprig: 0.3 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   chives:
     aliases: [garlic chives, Chinese chives]
@@ -46,11 +46,11 @@ ingredients:
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-thyme:
     aliases: [thyme sprig, chopped thyme, minced thyme]
-    grams: { bunch: 21, cup: 38, sprig: 0.8 }
+    grams: { bunch: 21, cup: 56, sprig: 0.8 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-rosemary:
     aliases: [rosemary]
-    grams: { bunch: 21, cup: 30, sprig: 2 }
+    grams: { bunch: 21, cup: 42, sprig: 2 }
     package: { size: 0.75 oz, price: 2.19, source: estimate, date: 2026-11 }
   fresh-oregano:
     aliases: [oregano sprig, chopped oregano, minced oregano]

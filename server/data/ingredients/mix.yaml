@@ -3,21 +3,21 @@ ingredients:
   taco-seasoning:
     aliases: [taco seasoning mix]
     replaces: mixing the spices
-    allergens: [milk, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 145, each: 28 }
-    package: { size: 1 oz, price: 1.04, source: shelf, date: 2026-10 }
+    package: { size: 1 oz, price: 1.06, source: shelf, date: 2026-10 }
   fajita-seasoning:
     aliases: [fajita seasoning mix]
     replaces: mixing the spices
-    allergens: [milk, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 145, each: 32 }
     package: { size: 1.12 oz, price: 1.19, source: estimate, date: 2026-11 }
   chili-seasoning:
     aliases: [chili seasoning mix]
     replaces: mixing the spices
-    allergens: [wheat]
-    grams: { cup: 140, each: 35 }
-    package: { size: 1.25 oz, price: 1.19, source: estimate, date: 2026-11 }
+    allergens: [wheat, soy]
+    grams: { cup: 108, each: 35 }
+    package: { size: 1.25 oz, price: 1.8, source: shelf, date: 2026-10 }
   carne-asada-seasoning:
     replaces: mixing the spices
     allergens: [soy]
@@ -39,23 +39,23 @@ ingredients:
     replaces: mixing the spices
     allergens: [milk, soy]
     grams: { cup: 150, each: 28 }
-    package: { size: 1 oz, price: 2.04, source: shelf, date: 2026-10 }
+    package: { size: 1 oz, price: 2.04, source: estimate, date: 2026-11 }
   cajun-seasoning:
     name: Cajun seasoning
     aliases: [Creole seasoning, blackening seasoning, blackened seasoning]
     replaces: mixing the spices
     grams: { cup: 160 }
-    package: { size: 3.25 oz, price: 3.93, source: shelf, date: 2026-10 }
+    package: { size: 3.25 oz, price: 4.55, source: shelf, date: 2026-10 }
   lemon-pepper-seasoning:
     aliases: [lemon pepper]
     replaces: mixing the spices
     grams: { cup: 160 }
-    package: { size: 3.5 oz, price: 2.51, source: shelf, date: 2026-10 }
+    package: { size: 3.5 oz, price: 2.57, source: shelf, date: 2026-10 }
   steak-seasoning:
     aliases: [burger seasoning, Montreal steak seasoning]
     replaces: mixing the spices
     grams: { cup: 160 }
-    package: { size: 3.4 oz, price: 2.89, source: estimate, date: 2026-11 }
+    package: { size: 3.4 oz, price: 3.59, source: shelf, date: 2026-09 }
   bbq-rub:
     name: barbecue rub
     aliases: [barbecue seasoning, rib rub, dry rub]
@@ -94,6 +94,7 @@ ingredients:
     name: chana masala spice mix
     aliases: [chana masala powder, chole masala]
     replaces: mixing the spices
+    allergens: [wheat]
     grams: { cup: 120 }
     package: { size: 3.5 oz, price: 2.79, source: estimate, date: 2026-11 }
   fried-rice-seasoning:
@@ -107,7 +108,7 @@ ingredients:
     replaces: making the gravy
     allergens: [milk, wheat, soy]
     grams: { cup: 135, each: 25 }
-    package: { size: 0.87 oz, price: 0.99, source: estimate, date: 2026-11 }
+    package: { size: 0.87 oz, price: 0.62, source: shelf, date: 2026-09 }
   country-gravy-mix:
     aliases: [white gravy mix]
     replaces: making the gravy
@@ -121,7 +122,7 @@ ingredients:
     package: { size: 2 oz, price: 1.59, source: estimate, date: 2026-11 }
   hot-and-sour-soup-mix:
     replaces: making the broth
-    allergens: [egg, wheat, soy]
+    allergens: [egg, fish, wheat, soy, sesame]
     grams: { cup: 140, each: 42 }
     package: { size: 1.48 oz, price: 1.99, source: estimate, date: 2026-11 }
   egg-drop-soup-mix:
@@ -133,7 +134,7 @@ ingredients:
   instant-miso-soup:
     aliases: [miso soup mix]
     replaces: making the broth
-    allergens: [fish, soy]
+    allergens: [fish, wheat, soy]
     grams: { cup: 140, each: 10 }
     package: { size: 3 each, price: 2.99, source: estimate, date: 2026-11 }
   dashi-powder:
@@ -147,7 +148,7 @@ ingredients:
     name: Japanese curry roux
     aliases: [curry roux, golden curry, curry roux cubes]
     replaces: making the curry roux
-    allergens: [milk, wheat, soy]
+    allergens: [milk, peanuts, wheat, soy, sesame]
     grams: { each: 18, cup: 240 }
     package: { size: 3.2 oz, price: 3.49, source: estimate, date: 2026-11 }
   pho-soup-base:
@@ -162,19 +163,19 @@ ingredients:
     replaces: mixing the batter
     allergens: [milk, egg, wheat, soy]
     grams: { cup: 130 }
-    package: { size: 32 oz, price: 3.53, source: shelf, date: 2026-09 }
+    package: { size: 32 oz, price: 3.54, source: shelf, date: 2026-09 }
   biscuit-mix:
     aliases: [baking mix, Bisquick]
     replaces: making the dough
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 120 }
-    package: { size: 40 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 40 oz, price: 4.99, source: shelf, date: 2026-09 }
   cornbread-mix:
     aliases: [corn muffin mix]
     replaces: mixing the batter
-    allergens: [wheat]
+    allergens: [milk, wheat, soy]
     grams: { cup: 150 }
-    package: { size: 8.5 oz, price: 0.92, source: shelf, date: 2026-09 }
+    package: { size: 8.5 oz, price: 0.94, source: shelf, date: 2026-09 }
   tempura-mix:
     name: tempura batter mix
     aliases: [tempura flour]
@@ -186,20 +187,20 @@ ingredients:
     name: seasoned fish fry mix
     aliases: [seafood breading mix, fish fry]
     replaces: making the breading
-    allergens: [wheat]
+    allergens: [wheat, soy]
     grams: { cup: 140 }
     package: { size: 10 oz, price: 2.19, source: estimate, date: 2026-11 }
   chicken-fry-mix:
     name: seasoned chicken coating mix
     aliases: [fried chicken mix, seasoned coating mix, chicken breading mix, seasoned flour]
     replaces: making the breading
-    allergens: [milk, egg, wheat]
+    allergens: [milk, egg, wheat, soy]
     grams: { cup: 130 }
     package: { size: 9 oz, price: 2.19, source: estimate, date: 2026-11 }
   beer-batter-mix:
     aliases: [batter mix, fish and chips batter mix]
     replaces: mixing the batter
-    allergens: [milk, wheat]
+    allergens: [milk, egg, wheat]
     grams: { cup: 130 }
     package: { size: 10 oz, price: 2.49, source: estimate, date: 2026-11 }
   falafel-mix:
@@ -209,14 +210,14 @@ ingredients:
     package: { size: 6.3 oz, price: 3.49, source: estimate, date: 2026-11 }
   dirty-rice-mix:
     replaces: seasoning the rice
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 180 }
     package: { size: 8 oz, price: 2.29, source: estimate, date: 2026-11 }
   mexican-rice-mix:
     name: Mexican rice mix
     aliases: [Spanish rice mix]
     replaces: seasoning the rice
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { cup: 180 }
     package: { size: 6.8 oz, price: 1.59, source: estimate, date: 2026-11 }
   boxed-mac-and-cheese:
@@ -224,19 +225,19 @@ ingredients:
     replaces: making the cheese sauce
     allergens: [milk, wheat]
     grams: { cup: 110, each: 206 }
-    package: { size: 7.25 oz, price: 1.29, source: estimate, date: 2026-11 }
+    package: { size: 7.25 oz, price: 0.87, source: shelf, date: 2026-09 }
   instant-mashed-potatoes:
     aliases: [potato flakes, instant potato flakes]
     replaces: boiling and mashing the potatoes
-    allergens: [milk]
+    allergens: [milk, soy]
     grams: { cup: 65 }
-    package: { size: 13.75 oz, price: 2.04, source: shelf, date: 2026-09 }
+    package: { size: 13.75 oz, price: 2.08, source: shelf, date: 2026-09 }
   instant-ramen:
     aliases: [instant ramen noodles, instant noodles]
     replaces: making the broth
-    allergens: [wheat, soy, sesame]
+    allergens: [milk, egg, wheat, soy, sesame]
     grams: { each: 85 }
-    package: { size: 1 each, price: 0.49, source: estimate, date: 2026-11 }
+    package: { size: 1 each, price: 0.54, source: shelf, date: 2026-09 }
   pizza-crust-mix:
     aliases: [pizza dough mix]
     replaces: making the dough

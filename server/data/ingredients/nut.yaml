@@ -5,7 +5,7 @@ ingredients:
     aliases: [dry-roasted peanuts]
     allergens: [peanuts]
     grams: { cup: 146 }
-    package: { size: 16 oz, price: 2.86, source: shelf, date: 2026-09 }
+    package: { size: 16 oz, price: 2.93, source: shelf, date: 2026-09 }
   cashews:
     aliases: [cashew nuts]
     allergens: [tree_nuts]
@@ -16,12 +16,12 @@ ingredients:
     aliases: [slivered almonds, blanched almonds]
     allergens: [tree_nuts]
     grams: { cup: 95 }
-    package: { size: 6 oz, price: 3.79, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 3.23, source: shelf, date: 2026-09 }
   walnuts:
     aliases: [walnut halves]
     allergens: [tree_nuts]
     grams: { cup: 117 }
-    package: { size: 8 oz, price: 4.37, source: shelf, date: 2026-10 }
+    package: { size: 8 oz, price: 4.47, source: shelf, date: 2026-10 }
   pecans:
     aliases: [pecan halves]
     allergens: [tree_nuts]
@@ -34,7 +34,7 @@ ingredients:
   pistachios:
     allergens: [tree_nuts]
     grams: { cup: 123 }
-    package: { size: 6 oz, price: 5.99, source: estimate, date: 2026-11 }
+    package: { size: 6 oz, price: 6.83, source: shelf, date: 2026-09 }
   sesame-seeds:
     aliases: [white sesame seeds, black sesame seeds, sesame]
     group: spice
@@ -44,12 +44,12 @@ ingredients:
   pumpkin-seeds:
     aliases: [pepitas]
     grams: { cup: 129 }
-    package: { size: 8 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.85, source: shelf, date: 2026-09 }
   peanut-butter:
     aliases: [creamy peanut butter, smooth peanut butter, crunchy peanut butter]
     allergens: [peanuts]
     grams: { cup: 258 }
-    package: { size: 16 oz, price: 3.36, source: shelf, date: 2026-09 }
+    package: { size: 16 oz, price: 3.44, source: shelf, date: 2026-09 }
   tahini:
     aliases: [sesame paste, tahini paste]
     allergens: [sesame]

@@ -10,7 +10,7 @@ ingredients:
     aliases: [pork butt, Boston butt, pork shoulder roast, pork butt roast]
     safeTemperatureF: 145
     grams: { cup: 225 }
-    package: { size: 2.5 lb, price: 8.7, source: estimate, date: 2026-11 }
+    package: { size: 2.5 lb, price: 8.08, source: shelf, date: 2026-09 }
   pork-tenderloin:
     safeTemperatureF: 145
     grams: { each: 540, cup: 225 }
@@ -19,7 +19,7 @@ ingredients:
     name: boneless pork chop
     aliases: [pork loin chop, pork cutlet]
     safeTemperatureF: 145
-    grams: { each: 150 }
+    grams: { each: 185 }
     package: { size: 1 lb, price: 4.56, source: bls, date: 2026-11 }
   pork-loin:
     aliases: [pork, pork loin roast]
@@ -57,15 +57,16 @@ ingredients:
       ]
     safeTemperatureF: 160
     grams: { each: 100, cup: 225 }
-    package: { size: 1 lb, price: 4.14, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 4.23, source: shelf, date: 2026-10 }
   breakfast-sausage:
     aliases: [pork sausage, sausage, ground sausage, ground pork sausage, bulk pork sausage]
     safeTemperatureF: 160
     grams: { each: 45, cup: 225 }
-    package: { size: 1 lb, price: 3.36, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 4.4, source: shelf, date: 2026-10 }
   chorizo:
     name: Mexican chorizo
     aliases: [pork chorizo, chorizo sausage]
+    allergens: [soy]
     safeTemperatureF: 160
     grams: { each: 100, cup: 225 }
     package: { size: 9 oz, price: 2.49, source: estimate, date: 2026-11 }

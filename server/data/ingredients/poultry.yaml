@@ -10,13 +10,13 @@ ingredients:
     name: boneless chicken thighs
     aliases: [chicken thigh meat]
     safeTemperatureF: 165
-    grams: { each: 125, cup: 225 }
-    package: { size: 1.5 lb, price: 5.21, source: shelf, date: 2026-10 }
+    grams: { each: 149, cup: 225 }
+    package: { size: 1.5 lb, price: 5.33, source: shelf, date: 2026-10 }
   bone-in-chicken-thighs:
     name: bone-in chicken thighs
     safeTemperatureF: 165
     grams: { each: 190 }
-    package: { size: 2 lb, price: 4.98, source: estimate, date: 2026-11 }
+    package: { size: 2 lb, price: 4.68, source: shelf, date: 2026-10 }
   chicken-cutlet:
     aliases: [chicken breast cutlet]
     safeTemperatureF: 165
@@ -26,12 +26,12 @@ ingredients:
     aliases: [chicken tenders, chicken breast tenderloins]
     safeTemperatureF: 165
     grams: { each: 55 }
-    package: { size: 1.25 lb, price: 5.99, source: estimate, date: 2026-11 }
+    package: { size: 1.25 lb, price: 4.83, source: shelf, date: 2026-10 }
   chicken-wings:
     aliases: [party wings, chicken wingettes, chicken drumettes, chicken wing sections]
     safeTemperatureF: 165
     grams: { each: 50 }
-    package: { size: 2 lb, price: 6.2, source: shelf, date: 2026-10 }
+    package: { size: 2 lb, price: 6.34, source: shelf, date: 2026-10 }
   chicken-drumsticks:
     aliases: [drumsticks, chicken legs]
     safeTemperatureF: 165
@@ -49,12 +49,12 @@ ingredients:
     aliases: [minced chicken]
     safeTemperatureF: 165
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 4.79, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 4.02, source: shelf, date: 2026-10 }
   ground-turkey:
     aliases: [minced turkey]
     safeTemperatureF: 165
     grams: { cup: 225 }
-    package: { size: 1 lb, price: 5.23, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 5.56, source: shelf, date: 2026-10 }
   chicken-livers:
     safeTemperatureF: 165
     grams: { each: 40, cup: 225 }

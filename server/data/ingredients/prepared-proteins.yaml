@@ -3,6 +3,7 @@ ingredients:
   rotisserie-chicken:
     aliases: [rotisserie chicken meat, cooked chicken, cooked chicken breast]
     replaces: cooking the chicken
+    allergens: [soy]
     grams: { each: 600, cup: 140 }
     package: { size: 1 each, price: 7.49, source: estimate, date: 2026-11 }
   grilled-chicken-strips:
@@ -11,14 +12,14 @@ ingredients:
     replaces: cooking the chicken
     allergens: [soy]
     grams: { cup: 130 }
-    package: { size: 12 oz, price: 6.49, source: estimate, date: 2026-11 }
+    package: { size: 1 lb, price: 7.26, source: shelf, date: 2026-10 }
   pulled-pork:
     name: precooked pulled pork
     aliases: [barbecue pulled pork]
     replaces: slow-cooking the pork
     allergens: [soy]
     grams: { cup: 220 }
-    package: { size: 16 oz, price: 7.99, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 7.55, source: shelf, date: 2026-10 }
   precooked-carnitas:
     aliases: [carnitas, pork carnitas]
     replaces: slow-cooking the pork
@@ -45,12 +46,14 @@ ingredients:
   bacon-bits:
     aliases: [real bacon bits]
     replaces: frying the bacon
+    allergens: [soy]
     grams: { cup: 112 }
-    package: { size: 2.8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 2.8 oz, price: 2.39, source: shelf, date: 2026-09 }
   sausage-patty:
     name: precooked sausage patty
     aliases: [breakfast sausage patty]
     replaces: making the sausage patties
+    allergens: [soy]
     grams: { each: 34 }
     package: { size: 8 each, price: 4.99, source: estimate, date: 2026-11 }
   sausage-crumbles:
@@ -63,7 +66,7 @@ ingredients:
     name: precooked gyro slices
     aliases: [gyro strips]
     replaces: making the gyro meat
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { slice: 22, cup: 140 }
     package: { size: 8 oz, price: 5.99, source: estimate, date: 2026-11 }
   frozen-meatballs:
@@ -71,13 +74,13 @@ ingredients:
     replaces: making the meatballs
     allergens: [milk, egg, wheat, soy]
     grams: { each: 17, cup: 140 }
-    package: { size: 26 oz, price: 8.66, source: shelf, date: 2026-10 }
+    package: { size: 26 oz, price: 8.86, source: shelf, date: 2026-10 }
   frozen-beef-patty:
     aliases: [beef patty, hamburger patty, burger patty]
     replaces: shaping the patties
     safeTemperatureF: 160
     grams: { each: 151 }
-    package: { size: 6 each, price: 11.99, source: estimate, date: 2026-11 }
+    package: { size: 6 each, price: 11.1, source: shelf, date: 2026-10 }
   frozen-veggie-burger:
     name: frozen veggie patty
     aliases: [veggie burger, veggie burger patty, black bean burger, veggie patty, black bean patty]
@@ -98,33 +101,33 @@ ingredients:
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
     grams: { each: 113 }
-    package: { size: 24 oz, price: 9.49, source: estimate, date: 2026-11 }
+    package: { size: 24 oz, price: 8.6, source: shelf, date: 2026-10 }
   frozen-chicken-tenders:
     name: frozen breaded chicken tenders
     aliases: [breaded chicken tenders, crispy chicken strips, breaded chicken strips]
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
     grams: { each: 48 }
-    package: { size: 25 oz, price: 8.49, source: estimate, date: 2026-11 }
+    package: { size: 25 oz, price: 7.52, source: shelf, date: 2026-10 }
   frozen-popcorn-chicken:
     aliases: [popcorn chicken, boneless chicken bites, boneless chicken wings, breaded chicken bites]
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
     grams: { each: 12, cup: 115 }
-    package: { size: 25 oz, price: 7.99, source: estimate, date: 2026-11 }
+    package: { size: 25 oz, price: 7.72, source: shelf, date: 2026-09 }
   frozen-chicken-nuggets:
     aliases: [chicken nuggets]
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
     grams: { each: 17, cup: 130 }
-    package: { size: 29 oz, price: 6.36, source: shelf, date: 2026-10 }
+    package: { size: 29 oz, price: 6.5, source: shelf, date: 2026-10 }
   frozen-cooked-wings:
     name: frozen precooked chicken wings
     aliases: [cooked chicken wings, precooked chicken wings]
     replaces: frying the wings
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { each: 35 }
-    package: { size: 22 oz, price: 9.49, source: estimate, date: 2026-11 }
+    package: { size: 22 oz, price: 8.62, source: shelf, date: 2026-10 }
   frozen-fried-chicken:
     replaces: breading and frying the chicken
     allergens: [milk, egg, wheat, soy]
@@ -139,29 +142,29 @@ ingredients:
   frozen-tempura-shrimp:
     aliases: [tempura shrimp, shrimp tempura]
     replaces: battering and frying the shrimp
-    allergens: [egg, shellfish, wheat, soy]
+    allergens: [milk, egg, shellfish, wheat, soy]
     grams: { each: 28 }
     package: { size: 10 each, price: 7.99, source: estimate, date: 2026-11 }
   frozen-battered-fish:
     name: frozen battered fish fillet
     aliases: [battered fish, battered fish fillet, beer-battered fish fillet, beer-battered cod]
     replaces: battering and frying the fish
-    allergens: [milk, fish, wheat, soy]
+    allergens: [milk, egg, fish, wheat, soy]
     grams: { each: 65 }
     package: { size: 18 oz, price: 7.99, source: estimate, date: 2026-11 }
   frozen-breaded-fish:
     name: frozen breaded fish fillet
     aliases: [breaded fish, breaded fish fillet, fish sandwich fillet]
     replaces: breading and frying the fish
-    allergens: [milk, fish, wheat, soy]
+    allergens: [milk, egg, fish, wheat, soy]
     grams: { each: 65 }
     package: { size: 18 oz, price: 7.49, source: estimate, date: 2026-11 }
   frozen-fish-sticks:
     aliases: [fish sticks]
     replaces: breading and frying the fish
-    allergens: [milk, fish, wheat, soy]
+    allergens: [milk, egg, fish, wheat, soy]
     grams: { each: 17 }
-    package: { size: 19 oz, price: 4.45, source: shelf, date: 2026-10 }
+    package: { size: 24 oz, price: 5.76, source: shelf, date: 2026-10 }
   frozen-breaded-calamari:
     aliases: [breaded calamari, breaded calamari rings]
     replaces: breading and frying the squid

@@ -10,20 +10,21 @@ ingredients:
   frozen-sweet-potato-fries:
     aliases: [sweet potato fries]
     replaces: cutting and frying the sweet potatoes
+    allergens: [wheat, soy]
     grams: { cup: 90 }
-    package: { size: 20 oz, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 4.88, source: shelf, date: 2026-10 }
   frozen-tater-tots:
     aliases: [tater tots]
     replaces: shaping and frying the potatoes
     allergens: [soy]
     grams: { cup: 130, each: 9 }
-    package: { size: 32 oz, price: 3.14, source: shelf, date: 2026-09 }
+    package: { size: 32 oz, price: 3.21, source: shelf, date: 2026-09 }
   frozen-hash-browns:
     name: frozen shredded hash browns
     aliases: [hash browns]
     replaces: grating the potatoes
     grams: { cup: 85 }
-    package: { size: 30 oz, price: 4.03, source: shelf, date: 2026-10 }
+    package: { size: 30 oz, price: 4.27, source: shelf, date: 2026-10 }
   frozen-hash-brown-patty:
     aliases: [hash brown patty]
     replaces: grating and shaping the potatoes
@@ -34,7 +35,7 @@ ingredients:
     aliases: [potatoes O'Brien, refrigerated diced potatoes]
     replaces: peeling and dicing the potatoes
     grams: { cup: 130 }
-    package: { size: 32 oz, price: 3.79, source: estimate, date: 2026-11 }
+    package: { size: 32 oz, price: 4.22, source: shelf, date: 2026-09 }
   canned-potatoes:
     replaces: peeling and boiling the potatoes
     grams: { cup: 270 }
@@ -42,13 +43,13 @@ ingredients:
   refrigerated-mashed-potatoes:
     aliases: [mashed potatoes]
     replaces: boiling and mashing the potatoes
-    allergens: [milk]
+    allergens: [milk, soy]
     grams: { cup: 240 }
     package: { size: 24 oz, price: 4.29, source: estimate, date: 2026-11 }
   frozen-onion-rings:
     aliases: [breaded onion rings]
     replaces: battering and frying the onions
-    allergens: [milk, wheat, soy]
+    allergens: [milk, egg, wheat, soy]
     grams: { each: 18 }
     package: { size: 16 oz, price: 3.99, source: estimate, date: 2026-11 }
   frozen-mozzarella-sticks:
@@ -61,19 +62,19 @@ ingredients:
     name: frozen jalapeño poppers
     aliases: [jalapeño poppers]
     replaces: stuffing and breading the jalapeños
-    allergens: [milk, wheat, soy]
+    allergens: [milk, egg, wheat, soy]
     grams: { each: 28 }
     package: { size: 8 oz, price: 3.99, source: estimate, date: 2026-11 }
   frozen-breaded-okra:
     aliases: [breaded okra]
     replaces: breading the okra
-    allergens: [milk, wheat]
+    allergens: [milk, egg, wheat, soy]
     grams: { cup: 110 }
     package: { size: 12 oz, price: 2.79, source: estimate, date: 2026-11 }
   frozen-breaded-mushrooms:
     aliases: [breaded mushrooms]
     replaces: breading the mushrooms
-    allergens: [milk, wheat, soy]
+    allergens: [milk, egg, wheat, soy]
     grams: { cup: 110, each: 16 }
     package: { size: 16 oz, price: 4.99, source: estimate, date: 2026-11 }
   frozen-breaded-eggplant:
@@ -93,13 +94,13 @@ ingredients:
     name: frozen pork potstickers
     aliases: [potstickers, pork potstickers, dumplings, pork dumplings, gyoza, pork gyoza]
     replaces: filling and folding the dumplings
-    allergens: [egg, wheat, soy, sesame]
+    allergens: [egg, shellfish, wheat, soy, sesame]
     grams: { each: 23 }
     package: { size: 16 oz, price: 5.99, source: estimate, date: 2026-11 }
   frozen-chicken-potstickers:
     aliases: [chicken potstickers, chicken dumplings, chicken gyoza]
     replaces: filling and folding the dumplings
-    allergens: [egg, wheat, soy, sesame]
+    allergens: [egg, shellfish, wheat, soy, sesame]
     grams: { each: 23 }
     package: { size: 16 oz, price: 5.99, source: estimate, date: 2026-11 }
   frozen-vegetable-potstickers:
@@ -126,7 +127,7 @@ ingredients:
     replaces: filling and rolling the egg rolls
     allergens: [egg, wheat, soy, sesame]
     grams: { each: 77 }
-    package: { size: 4 each, price: 4.29, source: estimate, date: 2026-11 }
+    package: { size: 4 each, price: 3.24, source: shelf, date: 2026-10 }
   frozen-vegetable-egg-rolls:
     aliases: [vegetable egg rolls]
     replaces: filling and rolling the egg rolls
@@ -137,26 +138,26 @@ ingredients:
     name: frozen vegetable spring rolls
     aliases: [spring rolls, vegetable spring rolls]
     replaces: filling and rolling the spring rolls
-    allergens: [wheat, soy, sesame]
+    allergens: [egg, wheat, soy, sesame]
     grams: { each: 28 }
     package: { size: 9 oz, price: 4.29, source: estimate, date: 2026-11 }
   frozen-crab-rangoon:
     name: frozen crab Rangoon
     aliases: [crab Rangoon, cream cheese wontons]
     replaces: filling and folding the wontons
-    allergens: [milk, egg, fish, shellfish, wheat, soy]
+    allergens: [milk, egg, fish, shellfish, wheat, soy, sesame]
     grams: { each: 22 }
     package: { size: 8 oz, price: 4.99, source: estimate, date: 2026-11 }
   frozen-samosas:
     aliases: [samosas, vegetable samosas]
     replaces: filling and folding the samosas
-    allergens: [wheat, soy]
+    allergens: [milk, wheat, soy]
     grams: { each: 35 }
     package: { size: 10 oz, price: 4.79, source: estimate, date: 2026-11 }
   frozen-falafel:
     aliases: [falafel]
     replaces: making the falafel
-    allergens: [wheat, sesame]
+    allergens: [wheat, soy, sesame]
     grams: { each: 22 }
     package: { size: 12 oz, price: 5.29, source: estimate, date: 2026-11 }
   frozen-taquitos:
@@ -164,11 +165,11 @@ ingredients:
     replaces: filling and rolling the tortillas
     allergens: [milk, wheat, soy]
     grams: { each: 28 }
-    package: { size: 20 oz, price: 6.49, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 8.22, source: shelf, date: 2026-10 }
   frozen-fried-rice:
     name: frozen vegetable fried rice
     replaces: cooking and chilling the rice
-    allergens: [egg, wheat, soy, sesame]
+    allergens: [egg, shellfish, wheat, soy, sesame]
     grams: { cup: 140 }
     package: { size: 20 oz, price: 4.79, source: estimate, date: 2026-11 }
   frozen-waffles:
@@ -181,9 +182,9 @@ ingredients:
   frozen-garlic-bread:
     aliases: [garlic bread, garlic toast]
     replaces: making the garlic bread
-    allergens: [milk, wheat, soy]
+    allergens: [milk, wheat, soy, sesame]
     grams: { slice: 40, each: 312 }
-    package: { size: 11 oz, price: 3.19, source: shelf, date: 2026-10 }
+    package: { size: 11 oz, price: 2.67, source: shelf, date: 2026-10 }
   frozen-ravioli:
     name: frozen cheese ravioli
     aliases: [ravioli, cheese ravioli]
@@ -196,10 +197,10 @@ ingredients:
     replaces: making and filling the pasta
     allergens: [milk, egg, wheat]
     grams: { cup: 110 }
-    package: { size: 19 oz, price: 6.89, source: shelf, date: 2026-09 }
+    package: { size: 19 oz, price: 7.05, source: shelf, date: 2026-09 }
   gnocchi:
     name: potato gnocchi
     replaces: making the gnocchi
     allergens: [milk, egg, wheat]
     grams: { cup: 150 }
-    package: { size: 16 oz, price: 3.03, source: shelf, date: 2026-10 }
+    package: { size: 16 oz, price: 3.1, source: shelf, date: 2026-10 }

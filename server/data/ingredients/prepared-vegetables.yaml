@@ -5,7 +5,7 @@ ingredients:
     aliases: [stir-fry vegetables, stir-fry vegetable blend, stir-fry vegetable mix]
     replaces: chopping the vegetables
     grams: { cup: 115 }
-    package: { size: 16 oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 20 oz, price: 2.94, source: shelf, date: 2026-10 }
   frozen-peppers-and-onions:
     aliases: [pepper and onion blend, fajita vegetables]
     replaces: slicing the peppers and onions
@@ -24,7 +24,7 @@ ingredients:
     aliases: [slaw mix, bagged coleslaw, cabbage slaw mix]
     replaces: shredding the cabbage
     grams: { cup: 70 }
-    package: { size: 14 oz, price: 1.99, source: shelf, date: 2026-10 }
+    package: { size: 14 oz, price: 2.03, source: shelf, date: 2026-10 }
   broccoli-slaw:
     replaces: shredding the vegetables
     grams: { cup: 85 }
@@ -37,12 +37,12 @@ ingredients:
   bagged-shredded-lettuce:
     replaces: shredding the lettuce
     grams: { cup: 57 }
-    package: { size: 8 oz, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.14, source: shelf, date: 2026-10 }
   bagged-romaine:
     name: bagged chopped romaine
     replaces: washing and chopping the lettuce
     grams: { cup: 47 }
-    package: { size: 9 oz, price: 3.19, source: estimate, date: 2026-11 }
+    package: { size: 9 oz, price: 3.3, source: shelf, date: 2026-09 }
   garden-salad-mix:
     aliases: [salad mix, bagged salad]
     replaces: washing and chopping the vegetables
@@ -53,7 +53,7 @@ ingredients:
     replaces: making the dressing and croutons
     allergens: [milk, egg, fish, wheat, soy]
     grams: { cup: 70, each: 283 }
-    package: { size: 10 oz, price: 3.99, source: estimate, date: 2026-11 }
+    package: { size: 10 oz, price: 2.84, source: shelf, date: 2026-10 }
   seaweed-salad:
     name: prepared seaweed salad
     replaces: soaking and dressing the seaweed

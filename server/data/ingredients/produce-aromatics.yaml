@@ -5,16 +5,16 @@ ingredients:
     grams: { each: 200, cup: 178, slice: 20 }
     package: { size: 1 each, price: 0.5, source: usda, date: '2023' }
   white-onion:
-    grams: { each: 240, cup: 178, slice: 20 }
-    package: { size: 1 each, price: 0.85, source: estimate, date: 2026-11 }
+    grams: { each: 167, cup: 178, slice: 20 }
+    package: { size: 1 each, price: 0.59, source: estimate, date: 2026-11 }
   red-onion:
     aliases: [purple onion]
-    grams: { each: 220, cup: 178, slice: 15 }
-    package: { size: 1 each, price: 0.8, source: estimate, date: 2026-11 }
+    grams: { each: 167, cup: 178, slice: 15 }
+    package: { size: 1 each, price: 0.61, source: estimate, date: 2026-11 }
   sweet-onion:
     aliases: [Vidalia onion]
-    grams: { each: 330, cup: 178, slice: 25 }
-    package: { size: 1 each, price: 1.1, source: estimate, date: 2026-11 }
+    grams: { each: 394, cup: 178, slice: 25 }
+    package: { size: 1 each, price: 1.31, source: estimate, date: 2026-11 }
   shallot:
     grams: { each: 45, cup: 180 }
     package: { size: 1 each, price: 0.45, source: estimate, date: 2026-11 }
@@ -32,7 +32,7 @@ ingredients:
   ginger:
     name: fresh ginger
     aliases: [ginger root]
-    grams: { cup: 105, slice: 4, each: 30 }
+    grams: { cup: 105, slice: 2.4, each: 30 }
     package: { size: 3 oz, price: 0.85, source: estimate, date: 2026-11 }
   galangal:
     name: fresh galangal
@@ -40,5 +40,5 @@ ingredients:
     grams: { cup: 105, slice: 4, each: 30 }
     package: { size: 3 oz, price: 2.25, source: estimate, date: 2026-11 }
   lemongrass:
-    grams: { stalk: 35, each: 35, cup: 140 }
+    grams: { stalk: 35, each: 35, cup: 103 }
     package: { size: 3 stalk, price: 2.49, source: estimate, date: 2026-11 }

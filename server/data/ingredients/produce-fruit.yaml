@@ -6,7 +6,7 @@ ingredients:
     package: { size: 1 each, price: 1.07, source: usda, date: '2023' }
   lime:
     aliases: [lime wedge]
-    grams: { each: 67, slice: 8 }
+    grams: { each: 80, slice: 8 }
     package: { size: 1 each, price: 0.35, source: estimate, date: 2026-11 }
   lime-juice:
     aliases: [juice of lime]
@@ -45,8 +45,8 @@ ingredients:
     grams: { each: 275, cup: 230 }
     package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
   mango:
-    grams: { each: 340, cup: 232 }
-    package: { size: 1 each, price: 1.17, source: usda, date: '2023' }
+    grams: { each: 473, cup: 232 }
+    package: { size: 1 each, price: 1.62, source: usda, date: '2023' }
   pineapple:
     name: fresh pineapple
     grams: { each: 1800, cup: 325, slice: 160 }

@@ -7,15 +7,15 @@ ingredients:
   roma-tomato:
     name: Roma tomato
     aliases: [plum tomato]
-    grams: { each: 90, cup: 198, slice: 12 }
-    package: { size: 1 each, price: 0.26, source: usda, date: '2023' }
+    grams: { each: 68, cup: 198, slice: 12 }
+    package: { size: 1 each, price: 0.2, source: usda, date: '2023' }
   cherry-tomatoes:
     aliases: [grape tomatoes]
     grams: { each: 15, cup: 150 }
     package: { size: 10 oz, price: 2.77, source: usda, date: '2023' }
   tomatillo:
-    grams: { each: 50, cup: 140 }
-    package: { size: 1 each, price: 0.25, source: estimate, date: 2026-11 }
+    grams: { each: 34, cup: 140 }
+    package: { size: 1 each, price: 0.17, source: estimate, date: 2026-11 }
   green-bell-pepper:
     aliases: [green pepper, bell pepper]
     grams: { each: 180, cup: 180 }
@@ -31,13 +31,13 @@ ingredients:
   jalapeno:
     name: jalapeño
     aliases: [jalapeño pepper, jalapeño chile]
-    grams: { each: 30, cup: 100, slice: 2 }
-    package: { size: 1 each, price: 0.13, source: estimate, date: 2026-11 }
+    grams: { each: 15, cup: 100, slice: 2 }
+    package: { size: 1 each, price: 0.07, source: estimate, date: 2026-11 }
   serrano:
     name: serrano chile
     aliases: [serrano pepper, green chile, Indian green chile, green chile pepper]
-    grams: { each: 10, cup: 110 }
-    package: { size: 1 each, price: 0.07, source: estimate, date: 2026-11 }
+    grams: { each: 6.3, cup: 110 }
+    package: { size: 1 each, price: 0.04, source: estimate, date: 2026-11 }
   poblano:
     name: poblano pepper
     aliases: [poblano chile]
@@ -117,7 +117,7 @@ ingredients:
     package: { size: 1 each, price: 1.15, source: estimate, date: 2026-11 }
   broccoli:
     aliases: [broccoli crown]
-    grams: { head: 340, each: 340, cup: 90, bunch: 600 }
+    grams: { head: 340, each: 340, cup: 117, bunch: 600 }
     package: { size: 1 head, price: 2.42, source: usda, date: '2023' }
   broccolini:
     grams: { bunch: 225, cup: 90, stalk: 20 }
@@ -162,16 +162,16 @@ ingredients:
   leaf-lettuce:
     name: green leaf lettuce
     aliases: [red leaf lettuce]
-    grams: { head: 340, each: 340, cup: 45, leaf: 15 }
+    grams: { head: 562, each: 562, cup: 56, leaf: 15 }
     package: { size: 1 head, price: 2.29, source: estimate, date: 2026-11 }
   butter-lettuce:
     aliases: [Bibb lettuce, Boston lettuce, butter lettuce leaves]
-    grams: { head: 170, each: 170, cup: 55, leaf: 10 }
+    grams: { head: 220, each: 220, cup: 74, leaf: 10 }
     package: { size: 1 head, price: 2.99, source: estimate, date: 2026-11 }
   mixed-greens:
     aliases: [spring mix, salad greens, mixed salad greens, mesclun]
     grams: { cup: 30 }
-    package: { size: 5 oz, price: 3.29, source: estimate, date: 2026-11 }
+    package: { size: 5 oz, price: 3.21, source: shelf, date: 2026-10 }
   spinach:
     name: baby spinach
     aliases: [spinach leaves]
@@ -183,7 +183,7 @@ ingredients:
     package: { size: 5 oz, price: 3.29, source: estimate, date: 2026-11 }
   kale:
     aliases: [kale leaves, lacinato kale, curly kale]
-    grams: { bunch: 230, cup: 35, leaf: 20 }
+    grams: { bunch: 230, cup: 22, leaf: 20 }
     package: { size: 1 bunch, price: 1.93, source: usda, date: '2023' }
   collard-greens:
     aliases: [collards]
@@ -199,14 +199,14 @@ ingredients:
   snap-peas:
     name: sugar snap peas
     grams: { cup: 90, each: 5 }
-    package: { size: 8 oz, price: 3.29, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.79, source: shelf, date: 2026-10 }
   green-beans:
     aliases: [string beans, long beans]
     grams: { cup: 120, each: 6 }
     package: { size: 12 oz, price: 2.13, source: usda, date: '2023' }
   asparagus:
     aliases: [asparagus spears]
-    grams: { bunch: 454, cup: 180, stalk: 20, each: 20 }
+    grams: { bunch: 454, cup: 253, stalk: 20, each: 20 }
     package: { size: 1 bunch, price: 3.43, source: usda, date: '2023' }
   okra:
     grams: { cup: 115, each: 12 }
@@ -224,7 +224,7 @@ ingredients:
   cremini-mushrooms:
     aliases: [baby bella mushrooms, crimini mushrooms, brown mushrooms]
     grams: { each: 20, cup: 75 }
-    package: { size: 8 oz, price: 2.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.31, source: shelf, date: 2026-09 }
   shiitake-mushrooms:
     aliases: [shiitake]
     grams: { each: 18, cup: 70 }
@@ -249,14 +249,14 @@ ingredients:
   baby-potato:
     aliases: [mini potato, fingerling potato, baby red potato, baby gold potato, baby Yukon Gold potato]
     grams: { each: 35, cup: 160 }
-    package: { size: 1.5 lb, price: 3.79, source: estimate, date: 2026-11 }
+    package: { size: 1.5 lb, price: 4.09, source: shelf, date: 2026-09 }
   sweet-potato:
     aliases: [yam]
-    grams: { each: 280, cup: 160, slice: 20 }
-    package: { size: 1 each, price: 0.77, source: usda, date: '2023' }
+    grams: { each: 181, cup: 160, slice: 20 }
+    package: { size: 1 each, price: 0.5, source: usda, date: '2023' }
   radish:
     aliases: [red radish]
-    grams: { each: 14, cup: 125, bunch: 280 }
+    grams: { each: 10, cup: 125, bunch: 280 }
     package: { size: 1 bunch, price: 1.22, source: usda, date: '2023' }
   daikon:
     aliases: [daikon radish]
@@ -264,8 +264,8 @@ ingredients:
     package: { size: 1 each, price: 1.99, source: estimate, date: 2026-11 }
   beet:
     aliases: [beetroot]
-    grams: { each: 150, cup: 190 }
-    package: { size: 1 each, price: 0.75, source: estimate, date: 2026-11 }
+    grams: { each: 122, cup: 190 }
+    package: { size: 1 each, price: 0.61, source: estimate, date: 2026-11 }
   jicama:
     grams: { each: 600, cup: 140 }
     package: { size: 1 each, price: 2.3, source: estimate, date: 2026-11 }

@@ -4,8 +4,9 @@ ingredients:
     name: jarred marinara sauce
     aliases: [marinara, pasta sauce, spaghetti sauce, tomato basil sauce]
     replaces: making the sauce
+    allergens: [soy]
     grams: { cup: 255 }
-    package: { size: 24 oz, price: 4.33, source: shelf, date: 2026-10 }
+    package: { size: 24 oz, price: 4.36, source: shelf, date: 2026-10 }
   meat-sauce:
     name: jarred meat sauce
     aliases: [Bolognese sauce]
@@ -16,27 +17,28 @@ ingredients:
   pizza-sauce:
     name: jarred pizza sauce
     replaces: making the sauce
+    allergens: [milk, soy]
     grams: { cup: 252 }
-    package: { size: 14 oz, price: 1.92, source: shelf, date: 2026-10 }
+    package: { size: 14 oz, price: 1.8, source: shelf, date: 2026-10 }
   alfredo-sauce:
     name: jarred Alfredo sauce
     replaces: making the sauce
     allergens: [milk, egg, soy]
     grams: { cup: 245 }
-    package: { size: 15 oz, price: 2.76, source: shelf, date: 2026-10 }
+    package: { size: 15 oz, price: 2.83, source: shelf, date: 2026-10 }
   vodka-sauce:
     name: jarred vodka sauce
     replaces: making the sauce
-    allergens: [milk]
+    allergens: [milk, soy]
     grams: { cup: 250 }
     package: { size: 24 oz, price: 3.79, source: estimate, date: 2026-11 }
   pesto:
     name: jarred basil pesto
     aliases: [pesto sauce]
     replaces: making the pesto
-    allergens: [milk, egg, tree_nuts]
+    allergens: [milk, egg, tree_nuts, soy]
     grams: { cup: 240 }
-    package: { size: 6.5 oz, price: 3.46, source: shelf, date: 2026-10 }
+    package: { size: 6.5 oz, price: 3.6, source: shelf, date: 2026-10 }
   marsala-sauce:
     name: jarred Marsala sauce
     aliases: [Marsala cooking sauce, Marsala simmer sauce]
@@ -69,22 +71,23 @@ ingredients:
     name: Buffalo wing sauce
     aliases: [wing sauce]
     replaces: making the sauce
-    allergens: [milk, soy]
+    allergens: [milk, egg, soy]
     grams: { cup: 245 }
-    package: { size: 12 fl oz, price: 3.17, source: shelf, date: 2026-09 }
+    package: { size: 12 fl oz, price: 3.24, source: shelf, date: 2026-09 }
   bbq-sauce:
     name: barbecue sauce
     aliases: [honey barbecue sauce]
     replaces: making the sauce
+    allergens: [soy]
     grams: { cup: 285 }
-    package: { size: 18 oz, price: 2.49, source: shelf, date: 2026-10 }
+    package: { size: 18 oz, price: 2.48, source: shelf, date: 2026-10 }
   honey-mustard:
     name: honey mustard sauce
     aliases: [honey mustard dressing]
     replaces: making the sauce
     allergens: [egg, soy]
     grams: { cup: 250 }
-    package: { size: 12 fl oz, price: 2.61, source: shelf, date: 2026-10 }
+    package: { size: 12 fl oz, price: 2.67, source: shelf, date: 2026-10 }
   burger-sauce:
     aliases: [special sauce, secret sauce, fry sauce]
     replaces: making the sauce
@@ -100,7 +103,7 @@ ingredients:
     replaces: making the sauce
     allergens: [egg, soy]
     grams: { cup: 240 }
-    package: { size: 12 fl oz, price: 2.67, source: shelf, date: 2026-09 }
+    package: { size: 12 fl oz, price: 2.73, source: shelf, date: 2026-09 }
   cocktail-sauce:
     replaces: making the sauce
     allergens: [fish, soy]
@@ -115,7 +118,7 @@ ingredients:
   spicy-mayo:
     aliases: [sriracha mayo, sriracha mayonnaise, spicy mayonnaise]
     replaces: making the sauce
-    allergens: [egg, soy]
+    allergens: [egg, fish, soy, sesame]
     grams: { cup: 230 }
     package: { size: 11.5 fl oz, price: 3.79, source: estimate, date: 2026-11 }
   chipotle-mayo:
@@ -140,24 +143,24 @@ ingredients:
     replaces: making the dressing
     allergens: [milk, egg, soy]
     grams: { cup: 240 }
-    package: { size: 16 fl oz, price: 3.71, source: shelf, date: 2026-10 }
+    package: { size: 16 fl oz, price: 3.8, source: shelf, date: 2026-10 }
   blue-cheese-dressing:
     replaces: making the dressing
     allergens: [milk, egg, soy]
     grams: { cup: 245 }
-    package: { size: 16 fl oz, price: 3.37, source: shelf, date: 2026-10 }
+    package: { size: 16 fl oz, price: 3.3, source: shelf, date: 2026-10 }
   caesar-dressing:
     name: Caesar dressing
     replaces: making the dressing
     allergens: [milk, egg, fish, soy]
     grams: { cup: 235 }
-    package: { size: 16 fl oz, price: 3.66, source: shelf, date: 2026-09 }
+    package: { size: 16 fl oz, price: 3.75, source: shelf, date: 2026-09 }
   italian-dressing:
     name: Italian dressing
     replaces: making the dressing
-    allergens: [soy]
+    allergens: [milk, egg, soy]
     grams: { cup: 235 }
-    package: { size: 16 fl oz, price: 3.32, source: shelf, date: 2026-10 }
+    package: { size: 16 fl oz, price: 3.39, source: shelf, date: 2026-10 }
   greek-dressing:
     name: Greek dressing
     aliases: [Greek vinaigrette]
@@ -180,7 +183,7 @@ ingredients:
   coleslaw-dressing:
     aliases: [slaw dressing]
     replaces: making the dressing
-    allergens: [egg, soy]
+    allergens: [milk, egg, soy]
     grams: { cup: 250 }
     package: { size: 15 fl oz, price: 3.69, source: estimate, date: 2026-11 }
   potato-salad-dressing:
@@ -199,7 +202,7 @@ ingredients:
     name: sesame ginger dressing
     aliases: [ginger dressing, Asian sesame dressing]
     replaces: making the dressing
-    allergens: [egg, wheat, soy, sesame]
+    allergens: [egg, peanuts, wheat, soy, sesame]
     grams: { cup: 245 }
     package: { size: 12 fl oz, price: 3.69, source: estimate, date: 2026-11 }
   cilantro-lime-dressing:
@@ -213,7 +216,7 @@ ingredients:
     replaces: making the gravy
     allergens: [milk, wheat, soy]
     grams: { cup: 238 }
-    package: { size: 12 oz, price: 2.78, source: shelf, date: 2026-09 }
+    package: { size: 12 oz, price: 2.84, source: shelf, date: 2026-09 }
   hot-dog-chili:
     name: hot dog chili sauce
     aliases: [coney sauce]
@@ -224,10 +227,11 @@ ingredients:
   balsamic-glaze:
     replaces: reducing the vinegar
     grams: { cup: 300 }
-    package: { size: 8.5 fl oz, price: 4.49, source: estimate, date: 2026-11 }
+    package: { size: 8.5 fl oz, price: 5.43, source: shelf, date: 2026-10 }
   jerk-paste:
     name: jarred jerk paste
     aliases: [Jamaican jerk paste]
     replaces: blending the jerk marinade
+    allergens: [wheat, soy]
     grams: { cup: 260 }
     package: { size: 10 oz, price: 5.49, source: estimate, date: 2026-11 }

@@ -5,7 +5,7 @@ ingredients:
     replaces: making the sauce
     allergens: [wheat, soy, sesame]
     grams: { cup: 288 }
-    package: { size: 12 fl oz, price: 3.19, source: shelf, date: 2026-10 }
+    package: { size: 12 fl oz, price: 3.26, source: shelf, date: 2026-10 }
   stir-fry-sauce:
     name: stir-fry sauce
     aliases: [brown stir-fry sauce]
@@ -47,7 +47,7 @@ ingredients:
     package: { size: 8 oz, price: 3.19, source: estimate, date: 2026-11 }
   kung-pao-sauce:
     replaces: making the sauce
-    allergens: [peanuts, wheat, soy, sesame]
+    allergens: [shellfish, peanuts, wheat, soy, sesame]
     grams: { cup: 280 }
     package: { size: 12 oz, price: 3.49, source: estimate, date: 2026-11 }
   mongolian-sauce:
@@ -74,13 +74,13 @@ ingredients:
     name: garlic stir-fry sauce
     aliases: [spicy garlic sauce, Chinese garlic sauce]
     replaces: making the sauce
-    allergens: [wheat, soy, sesame]
+    allergens: [shellfish, wheat, soy, sesame]
     grams: { cup: 280 }
     package: { size: 12 oz, price: 3.49, source: estimate, date: 2026-11 }
   black-bean-sauce:
     name: black bean garlic sauce
     replaces: making the sauce
-    allergens: [wheat, soy]
+    allergens: [wheat, soy, sesame]
     grams: { cup: 280 }
     package: { size: 8 oz, price: 3.69, source: estimate, date: 2026-11 }
   black-pepper-sauce:
@@ -126,12 +126,12 @@ ingredients:
   pad-thai-sauce:
     name: Pad Thai sauce
     replaces: making the sauce
-    allergens: [fish, peanuts, wheat, soy]
+    allergens: [fish, shellfish, peanuts, wheat, soy]
     grams: { cup: 280 }
     package: { size: 8 oz, price: 3.69, source: estimate, date: 2026-11 }
   pad-see-ew-sauce:
     replaces: making the sauce
-    allergens: [shellfish, wheat, soy]
+    allergens: [fish, shellfish, wheat, soy]
     grams: { cup: 285 }
     package: { size: 7 oz, price: 3.69, source: estimate, date: 2026-11 }
   thai-basil-sauce:
@@ -144,7 +144,7 @@ ingredients:
   peanut-sauce:
     aliases: [satay sauce, Thai peanut sauce, peanut dipping sauce]
     replaces: making the sauce
-    allergens: [peanuts, wheat, soy, sesame]
+    allergens: [fish, peanuts, wheat, soy, sesame]
     grams: { cup: 265 }
     package: { size: 11.5 oz, price: 3.99, source: estimate, date: 2026-11 }
   red-curry-paste:
@@ -172,7 +172,7 @@ ingredients:
     package: { size: 4 oz, price: 3.49, source: estimate, date: 2026-11 }
   massaman-curry-paste:
     replaces: making the curry paste
-    allergens: [shellfish]
+    allergens: [shellfish, peanuts]
     grams: { cup: 250 }
     package: { size: 4 oz, price: 3.49, source: estimate, date: 2026-11 }
   tom-yum-paste:
@@ -195,7 +195,7 @@ ingredients:
   tonkatsu-sauce:
     aliases: [katsu sauce]
     replaces: making the sauce
-    allergens: [wheat, soy]
+    allergens: [fish, wheat, soy]
     grams: { cup: 285 }
     package: { size: 10 fl oz, price: 4.19, source: estimate, date: 2026-11 }
   yakisoba-sauce:
@@ -206,7 +206,7 @@ ingredients:
   eel-sauce:
     aliases: [unagi sauce, sushi sauce]
     replaces: making the sauce
-    allergens: [wheat, soy]
+    allergens: [fish, wheat, soy]
     grams: { cup: 310 }
     package: { size: 11.8 oz, price: 4.29, source: estimate, date: 2026-11 }
   ponzu:
@@ -217,7 +217,7 @@ ingredients:
     package: { size: 10 fl oz, price: 3.49, source: estimate, date: 2026-11 }
   poke-sauce:
     replaces: making the sauce
-    allergens: [wheat, soy, sesame]
+    allergens: [fish, wheat, soy, sesame]
     grams: { cup: 260 }
     package: { size: 10 fl oz, price: 4.49, source: estimate, date: 2026-11 }
   mentsuyu:
@@ -254,7 +254,7 @@ ingredients:
     name: bottled nuoc cham
     aliases: [Vietnamese dipping sauce, spring roll sauce]
     replaces: making the dipping sauce
-    allergens: [fish]
+    allergens: [fish, shellfish]
     grams: { cup: 265 }
     package: { size: 10 fl oz, price: 3.69, source: estimate, date: 2026-11 }
   lemongrass-marinade:

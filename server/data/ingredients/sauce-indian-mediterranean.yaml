@@ -22,12 +22,13 @@ ingredients:
   vindaloo-sauce:
     name: vindaloo simmer sauce
     replaces: making the sauce
+    allergens: [milk]
     grams: { cup: 250 }
     package: { size: 15 oz, price: 4.29, source: estimate, date: 2026-11 }
   curry-simmer-sauce:
     aliases: [curry sauce, masala simmer sauce, chana masala sauce]
     replaces: making the sauce
-    allergens: [milk]
+    allergens: [milk, tree_nuts]
     grams: { cup: 250 }
     package: { size: 15 oz, price: 3.99, source: estimate, date: 2026-11 }
   saag-sauce:
@@ -40,6 +41,7 @@ ingredients:
   tandoori-paste:
     aliases: [tandoori marinade, tikka paste, tikka marinade]
     replaces: making the marinade
+    allergens: [milk]
     grams: { cup: 260 }
     package: { size: 10 oz, price: 4.99, source: estimate, date: 2026-11 }
   biryani-paste:
@@ -49,6 +51,7 @@ ingredients:
   mint-chutney:
     aliases: [cilantro chutney, green chutney, coriander chutney]
     replaces: making the chutney
+    allergens: [milk, peanuts]
     grams: { cup: 250 }
     package: { size: 8 oz, price: 3.49, source: estimate, date: 2026-11 }
   tamarind-chutney:
@@ -75,7 +78,7 @@ ingredients:
     aliases: [garlic paste]
     replaces: mincing the garlic
     grams: { cup: 240 }
-    package: { size: 8 oz, price: 3.14, source: shelf, date: 2026-10 }
+    package: { size: 8 oz, price: 3.17, source: shelf, date: 2026-10 }
   tzatziki:
     name: store-bought tzatziki
     aliases: [tzatziki sauce]
@@ -86,7 +89,7 @@ ingredients:
   hummus:
     name: store-bought hummus
     replaces: making the hummus
-    allergens: [sesame]
+    allergens: [soy, sesame]
     grams: { cup: 246 }
     package: { size: 10 oz, price: 3.49, source: estimate, date: 2026-11 }
   tahini-sauce:
@@ -99,5 +102,6 @@ ingredients:
     name: Lebanese garlic sauce
     aliases: [garlic dip]
     replaces: making the sauce
+    allergens: [egg, soy]
     grams: { cup: 215 }
     package: { size: 8 oz, price: 4.99, source: estimate, date: 2026-11 }

@@ -5,13 +5,13 @@ ingredients:
     aliases: [red salsa, tomato salsa, chunky salsa, salsa roja, picante sauce]
     replaces: making the salsa
     grams: { cup: 260 }
-    package: { size: 16 oz, price: 3.15, source: shelf, date: 2026-10 }
+    package: { size: 16 oz, price: 3.21, source: shelf, date: 2026-10 }
   salsa-verde:
     name: jarred salsa verde
     aliases: [green salsa, tomatillo salsa]
     replaces: making the salsa
     grams: { cup: 250 }
-    package: { size: 16 oz, price: 2.89, source: estimate, date: 2026-11 }
+    package: { size: 16 oz, price: 3.81, source: shelf, date: 2026-09 }
   pico-de-gallo:
     name: store-bought pico de gallo
     aliases: [fresh salsa]
@@ -22,30 +22,30 @@ ingredients:
     name: store-bought guacamole
     replaces: making the guacamole
     grams: { cup: 235 }
-    package: { size: 8 oz, price: 3.69, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 3.07, source: shelf, date: 2026-10 }
   queso-dip:
     name: jarred queso dip
     aliases: [salsa con queso, nacho cheese, nacho cheese sauce, white queso dip]
     replaces: making the cheese sauce
     allergens: [milk, soy]
     grams: { cup: 250 }
-    package: { size: 15 oz, price: 3.91, source: shelf, date: 2026-09 }
+    package: { size: 15 oz, price: 3.98, source: shelf, date: 2026-09 }
   cheese-sauce:
     name: jarred cheddar cheese sauce
     replaces: making the cheese sauce
     allergens: [milk, soy]
     grams: { cup: 250 }
-    package: { size: 15 oz, price: 3.49, source: estimate, date: 2026-11 }
+    package: { size: 15 oz, price: 3.65, source: shelf, date: 2026-09 }
   taco-sauce:
     replaces: making the sauce
     grams: { cup: 255 }
-    package: { size: 8 oz, price: 1.99, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.94, source: shelf, date: 2026-09 }
   red-enchilada-sauce:
     aliases: [enchilada sauce]
     replaces: making the sauce
     allergens: [wheat, soy]
     grams: { cup: 245 }
-    package: { size: 10 oz, price: 2.34, source: shelf, date: 2026-09 }
+    package: { size: 10 oz, price: 2.4, source: shelf, date: 2026-09 }
   green-enchilada-sauce:
     replaces: making the sauce
     allergens: [wheat, soy]

@@ -5,31 +5,32 @@ ingredients:
     aliases: [prawns]
     allergens: [shellfish]
     grams: { each: 14, cup: 190 }
-    package: { size: 1 lb, price: 9.78, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 10, source: shelf, date: 2026-10 }
   cooked-shrimp:
+    replaces: peeling and cooking the shrimp
     allergens: [shellfish]
     grams: { each: 10, cup: 145 }
-    package: { size: 12 oz, price: 7.99, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 6.99, source: shelf, date: 2026-10 }
   salmon:
     name: salmon fillet
     aliases: [Atlantic salmon]
     allergens: [fish]
     safeTemperatureF: 145
     grams: { each: 170 }
-    package: { size: 12 oz, price: 8.6, source: estimate, date: 2026-11 }
+    package: { size: 12 oz, price: 8.87, source: shelf, date: 2026-10 }
   cod:
     name: cod fillet
     aliases: [white fish, firm white fish, haddock, Pacific cod]
     allergens: [fish]
     safeTemperatureF: 145
-    grams: { each: 150 }
+    grams: { each: 116 }
     package: { size: 1 lb, price: 10.49, source: estimate, date: 2026-11 }
   tilapia:
     name: tilapia fillet
     allergens: [fish]
     safeTemperatureF: 145
     grams: { each: 115 }
-    package: { size: 1 lb, price: 6.62, source: shelf, date: 2026-10 }
+    package: { size: 1 lb, price: 6.77, source: shelf, date: 2026-10 }
   catfish:
     name: catfish fillet
     allergens: [fish]
@@ -64,10 +65,10 @@ ingredients:
     aliases: [lox]
     allergens: [fish]
     grams: { slice: 20, cup: 140 }
-    package: { size: 4 oz, price: 6.49, source: estimate, date: 2026-11 }
+    package: { size: 4 oz, price: 5.73, source: shelf, date: 2026-10 }
   imitation-crab:
     aliases: [crab sticks, surimi, imitation crab meat, imitation crab sticks, kani]
-    allergens: [egg, fish, shellfish, wheat]
+    allergens: [egg, fish, shellfish, wheat, soy]
     grams: { each: 20, cup: 140 }
     package: { size: 8 oz, price: 2.99, source: estimate, date: 2026-11 }
   crab-meat:
@@ -103,6 +104,6 @@ ingredients:
   korean-fish-cakes:
     name: Korean fish cakes
     aliases: [eomuk, odeng, fish cake sheets]
-    allergens: [egg, fish, wheat, soy]
+    allergens: [egg, fish, shellfish, wheat, soy]
     grams: { sheet: 50, each: 50 }
     package: { size: 14 oz, price: 4.99, source: estimate, date: 2026-11 }

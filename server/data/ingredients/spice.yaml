@@ -4,17 +4,17 @@ ingredients:
     aliases: [table salt, sea salt, iodized salt]
     group: pantry
     grams: { cup: 292 }
-    package: { size: 26 oz, price: 0.99, source: shelf, date: 2026-10 }
+    package: { size: 26 oz, price: 1.02, source: shelf, date: 2026-10 }
   kosher-salt:
     aliases: [flaky salt, flaky sea salt]
     group: pantry
     grams: { cup: 240 }
-    package: { size: 3 lb, price: 4.19, source: shelf, date: 2026-09 }
+    package: { size: 3 lb, price: 4.19, source: estimate, date: 2026-11 }
   black-pepper:
     aliases: [pepper]
     group: pantry
     grams: { cup: 110 }
-    package: { size: 3 oz, price: 3.71, source: shelf, date: 2026-09 }
+    package: { size: 3 oz, price: 3.8, source: shelf, date: 2026-09 }
   black-peppercorns:
     aliases: [peppercorns]
     grams: { cup: 140, each: 0.05 }
@@ -30,14 +30,14 @@ ingredients:
   garlic-powder:
     aliases: [granulated garlic]
     grams: { cup: 150 }
-    package: { size: 3.4 oz, price: 2.66, source: shelf, date: 2026-09 }
+    package: { size: 3.4 oz, price: 2.72, source: shelf, date: 2026-09 }
   garlic-salt:
     grams: { cup: 240 }
-    package: { size: 5.25 oz, price: 1.79, source: estimate, date: 2026-11 }
+    package: { size: 5.25 oz, price: 3.43, source: shelf, date: 2026-09 }
   onion-powder:
     aliases: [granulated onion]
     grams: { cup: 115 }
-    package: { size: 3.25 oz, price: 1.29, source: shelf, date: 2026-10 }
+    package: { size: 3.25 oz, price: 1.32, source: shelf, date: 2026-10 }
   paprika:
     aliases: [sweet paprika]
     grams: { cup: 110 }
@@ -45,7 +45,7 @@ ingredients:
   smoked-paprika:
     aliases: [pimentón]
     grams: { cup: 110 }
-    package: { size: 2.5 oz, price: 2.83, source: shelf, date: 2026-09 }
+    package: { size: 2.5 oz, price: 2.83, source: estimate, date: 2026-11 }
   cayenne:
     name: cayenne pepper
     aliases: [ground red pepper, cayenne powder]
@@ -53,7 +53,7 @@ ingredients:
     package: { size: 2.25 oz, price: 2.49, source: estimate, date: 2026-11 }
   chili-powder:
     grams: { cup: 128 }
-    package: { size: 3 oz, price: 2.31, source: shelf, date: 2026-10 }
+    package: { size: 3 oz, price: 2.36, source: shelf, date: 2026-10 }
   ancho-chile-powder:
     aliases: [ground ancho, ancho powder]
     grams: { cup: 120 }
@@ -74,11 +74,11 @@ ingredients:
   red-pepper-flakes:
     aliases: [crushed red pepper, chile flakes, red chile flakes]
     grams: { cup: 86 }
-    package: { size: 1.75 oz, price: 2.17, source: shelf, date: 2026-09 }
+    package: { size: 1.75 oz, price: 2.21, source: shelf, date: 2026-09 }
   ground-cumin:
     aliases: [cumin, cumin powder]
     grams: { cup: 100 }
-    package: { size: 2.5 oz, price: 2.01, source: shelf, date: 2026-10 }
+    package: { size: 2.5 oz, price: 2.05, source: shelf, date: 2026-10 }
   cumin-seeds:
     aliases: [whole cumin, jeera]
     grams: { cup: 100 }
@@ -103,10 +103,10 @@ ingredients:
   ground-cinnamon:
     aliases: [cinnamon, cinnamon powder]
     grams: { cup: 125 }
-    package: { size: 2.5 oz, price: 1.34, source: shelf, date: 2026-09 }
+    package: { size: 2.5 oz, price: 1.37, source: shelf, date: 2026-09 }
   cinnamon-stick:
     grams: { each: 3 }
-    package: { size: 0.75 oz, price: 2.99, source: estimate, date: 2026-11 }
+    package: { size: 0.75 oz, price: 3.48, source: shelf, date: 2026-10 }
   ground-cloves:
     grams: { cup: 100 }
     package: { size: 0.9 oz, price: 3.29, source: estimate, date: 2026-11 }
@@ -131,7 +131,7 @@ ingredients:
   nutmeg:
     name: ground nutmeg
     grams: { cup: 106 }
-    package: { size: 1.5 oz, price: 2.6, source: shelf, date: 2026-10 }
+    package: { size: 1.5 oz, price: 2.66, source: shelf, date: 2026-10 }
   allspice:
     name: ground allspice
     grams: { cup: 91 }
@@ -164,18 +164,18 @@ ingredients:
   dried-oregano:
     aliases: [oregano, Mexican oregano]
     grams: { cup: 48 }
-    package: { size: 0.87 oz, price: 1.59, source: estimate, date: 2026-11 }
+    package: { size: 0.87 oz, price: 1.24, source: shelf, date: 2026-10 }
   dried-basil:
-    grams: { cup: 40 }
+    grams: { cup: 34 }
     package: { size: 0.8 oz, price: 1.49, source: estimate, date: 2026-11 }
   dried-thyme:
     aliases: [thyme]
     grams: { cup: 48 }
-    package: { size: 0.75 oz, price: 2.29, source: estimate, date: 2026-11 }
+    package: { size: 0.75 oz, price: 2.32, source: shelf, date: 2026-09 }
   dried-parsley:
     aliases: [parsley flakes]
     grams: { cup: 24 }
-    package: { size: 0.4 oz, price: 1.39, source: estimate, date: 2026-11 }
+    package: { size: 0.4 oz, price: 1.17, source: shelf, date: 2026-10 }
   dried-dill:
     aliases: [dill weed]
     grams: { cup: 48 }
@@ -194,7 +194,7 @@ ingredients:
     name: Italian seasoning
     aliases: [Italian herbs, Italian herb blend, Italian seasoning blend]
     grams: { cup: 48 }
-    package: { size: 0.95 oz, price: 1.98, source: shelf, date: 2026-10 }
+    package: { size: 0.95 oz, price: 2.03, source: shelf, date: 2026-10 }
   garam-masala:
     grams: { cup: 100 }
     package: { size: 1.7 oz, price: 4.29, source: estimate, date: 2026-11 }
@@ -221,6 +221,7 @@ ingredients:
     grams: { cup: 120 }
     package: { size: 3.5 oz, price: 2.99, source: estimate, date: 2026-11 }
   chaat-masala:
+    allergens: [wheat]
     grams: { cup: 140 }
     package: { size: 3.5 oz, price: 2.49, source: estimate, date: 2026-11 }
   asafoetida:
@@ -238,7 +239,7 @@ ingredients:
     package: { size: 2 oz, price: 3.99, source: estimate, date: 2026-11 }
   zaatar:
     name: za'atar
-    allergens: [sesame]
+    allergens: [wheat, sesame]
     grams: { cup: 110 }
     package: { size: 2 oz, price: 4.29, source: estimate, date: 2026-11 }
   ground-annatto:
@@ -253,14 +254,14 @@ ingredients:
   seasoned-salt:
     aliases: [seasoning salt]
     grams: { cup: 230 }
-    package: { size: 8 oz, price: 2.49, source: estimate, date: 2026-11 }
+    package: { size: 8 oz, price: 2.28, source: shelf, date: 2026-10 }
   shichimi-togarashi:
     aliases: [togarashi]
     allergens: [sesame]
     grams: { cup: 100 }
     package: { size: 0.52 oz, price: 2.99, source: estimate, date: 2026-11 }
   furikake:
-    allergens: [fish, soy, sesame]
+    allergens: [egg, fish, wheat, soy, sesame]
     grams: { cup: 100 }
     package: { size: 1.7 oz, price: 4.29, source: estimate, date: 2026-11 }
   msg:

@@ -75,6 +75,19 @@ describe('ingredient table', () => {
     expect(selectIds((row) => convertToGrams(row, 1, unit) !== null)).not.toEqual([]);
   });
 
+  // Edible grams and refuse percentages are from USDA's Standard Reference, Release 28.
+  it.each([
+    ['lime', 'each', 67, 16],
+    ['jalapeno', 'each', 14, 8],
+    ['mango', 'each', 336, 29],
+    ['avocado', 'each', 136, 33],
+    ['basil', 'cup', 24, 36],
+    ['flour', 'cup', 125, 0],
+  ] as const)('gives %s the purchased weight of one %s', (id, unit, edibleGrams, refusePercent) => {
+    const expectedGrams = edibleGrams / (1 - refusePercent / 100);
+    expect(table.getById(id).gramsPerUnit[unit] / expectedGrams).toBeCloseTo(1, 1);
+  });
+
   it('gives 165°F for poultry and a safe temperature for other raw meat except bacon', () => {
     expect(selectIds((row) => row.category === 'poultry' && row.safeTemperatureF !== 165)).toEqual([]);
     expect(
@@ -106,6 +119,18 @@ describe('ingredient table', () => {
     expect(selectIds((row) => pattern.test(row.name) && !row.allergens.includes(allergen))).toEqual([]);
   });
 
+  it.each([
+    ['korean-rice-cakes', 'wheat'],
+    ['spring-roll-wrapper', 'milk'],
+    ['japanese-curry-roux', 'peanuts'],
+    ['ramen-noodles', 'egg'],
+    ['canned-tuna', 'soy'],
+    ['frozen-potstickers', 'shellfish'],
+    ['breadcrumbs', 'sesame'],
+  ] as const)('gives %s the allergen %s, which its name does not imply', (id, expectedAllergen) =>
+    expect(table.getById(id).allergens).toContain(expectedAllergen),
+  );
+
   it.each(
     splitNames(`soy sauce, fish sauce, oyster sauce, hoisin, miso, gochujang, hot sauce, ketchup, mustard,
     mayonnaise, tomato paste, tahini, chicken broth, spaghetti, cheddar, canned tomatoes, black beans,
@@ -116,7 +141,8 @@ describe('ingredient table', () => {
 
   it.each(
     splitNames(`marinara, Pad Thai sauce, red curry paste, salsa, taco seasoning, pancake mix, pizza dough,
-    naan, ranch dressing, rotisserie chicken, microwave rice, frozen potstickers`),
+    naan, ranch dressing, rotisserie chicken, microwave rice, frozen potstickers, cooked shrimp,
+    Italian breadcrumbs`),
   )('marks %s as a shortcut', (name) => {
     expect(table.findByName(name)).toMatchObject({ isShortcut: true, group: 'grab' });
   });
