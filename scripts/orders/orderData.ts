@@ -9,7 +9,7 @@ export interface OrderItem {
   modifiers: string[];
 }
 
-export interface Charge {
+interface Charge {
   label: string;
   cents: number;
   struckCents?: number;

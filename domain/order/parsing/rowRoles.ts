@@ -1,4 +1,3 @@
-import { sumCents } from '../../money';
 import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
 import {
