@@ -2,8 +2,8 @@ defaults: { category: produce }
 ingredients:
   onion:
     aliases: [yellow onion, brown onion, Spanish onion]
-    grams: { each: 200, cup: 178, slice: 20 }
-    package: { size: 1 each, price: 0.5, source: usda, date: '2023' }
+    grams: { each: 167, cup: 178, slice: 20 }
+    package: { size: 1 each, price: 0.42, source: usda, date: '2023' }
   white-onion:
     grams: { each: 167, cup: 178, slice: 20 }
     package: { size: 1 each, price: 0.59, source: estimate, date: 2026-11 }
@@ -27,7 +27,7 @@ ingredients:
     package: { size: 1 each, price: 1.5, source: estimate, date: 2026-11 }
   garlic:
     aliases: [garlic clove, clove garlic, garlic bulb]
-    grams: { clove: 4, each: 4, head: 50, cup: 156 }
+    grams: { clove: 3.4, each: 3.4, head: 50, cup: 156 }
     package: { size: 1 head, price: 0.69, source: estimate, date: 2026-11 }
   ginger:
     name: fresh ginger

@@ -12,11 +12,11 @@ test.each`
   ${'egg'}          | ${4}   | ${'each'}  | ${'Large Eggs'}     | ${'dairy'}   | ${'12 ct'}             | ${3}   | ${1}         | ${1}
   ${'egg'}          | ${13}  | ${'each'}  | ${'Large Eggs'}     | ${'dairy'}   | ${'12 ct'}             | ${3}   | ${2}         | ${3.25}
   ${'egg yolk'}     | ${4}   | ${'each'}  | ${'Large Eggs'}     | ${'dairy'}   | ${'12 ct'}             | ${3}   | ${1}         | ${1}
-  ${'garlic'}       | ${5}   | ${'clove'} | ${'Garlic'}         | ${'produce'} | ${'1 ct'}              | ${0.5} | ${1}         | ${0.2}
+  ${'garlic'}       | ${5}   | ${'clove'} | ${'Garlic'}         | ${'produce'} | ${'1 ct'}              | ${0.5} | ${1}         | ${0.17}
   ${'scallion'}     | ${4}   | ${'each'}  | ${'Green Onions'}   | ${'produce'} | ${'each'}              | ${1.1} | ${1}         | ${0.6}
   ${'lime'}         | ${2.5} | ${'each'}  | ${'Fresh Limes'}    | ${'produce'} | ${'1 ct'}              | ${0.4} | ${3}         | ${1}
   ${'lime'}         | ${500} | ${'each'}  | ${'Fresh Limes'}    | ${'produce'} | ${'1 ct'}              | ${0.4} | ${99}        | ${200}
-  ${'onion'}        | ${2}   | ${'each'}  | ${'Yellow Onions'}  | ${'produce'} | ${'3 lb'}              | ${3.4} | ${1}         | ${1}
+  ${'onion'}        | ${2}   | ${'each'}  | ${'Yellow Onions'}  | ${'produce'} | ${'3 lb'}              | ${3.4} | ${1}         | ${0.83}
   ${'strawberries'} | ${6}   | ${'each'}  | ${'Strawberries'}   | ${'produce'} | ${'1 ct'}              | ${4}   | ${1}         | ${null}
   ${'hot dog'}      | ${4}   | ${'each'}  | ${'Hot Dogs'}       | ${'meat'}    | ${'2 pk / 16 oz'}      | ${8}   | ${1}         | ${expect.any(Number)}
   ${'milk'}         | ${2}   | ${'cup'}   | ${'Whole Milk'}     | ${'dairy'}   | ${'1/2 gal'}           | ${2}   | ${1}         | ${0.5}

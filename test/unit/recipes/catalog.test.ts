@@ -46,6 +46,8 @@ test.each([
   ['14" Pepperoni Pizza', 'Pepperoni Pizza'],
   ['12 inch Meatball Sub', 'Meatball Sub'],
   ['Cheeseburger and Fries', 'Cheeseburger'],
+  ['Classic Combo Specialty Pizza', 'Supreme Pizza'],
+  ['Pepperoni Pizza Combo', 'Pepperoni Pizza'],
   ['Carne Asada Fries', 'Carne Asada Fries'],
   ['Carne Asada with Fries', 'Carne Asada'],
   ['Fried Chicken and Dumplings', undefined],

@@ -68,7 +68,7 @@ variants:
   supreme:
     title: Supreme Pizza
     dishCategory: supreme-pizza
-    keywords: [supreme, deluxe, combination, works]
+    keywords: [supreme, deluxe, combination, combo, works]
     fragments:
       prepareToppings: <sliceVegetables> <brownSausage>
       toppings: >-
