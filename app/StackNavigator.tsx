@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '@/hooks/usePalette';
 import type { StackParamList } from '@/lib/navigation';
+import { activateDoubleTapGuard } from '@/stores/doubleTapGuardStore';
 import { GroceryConnectionScreen } from './cart/GroceryConnectionScreen';
 import { SendToCartScreen } from './cart/SendToCartScreen';
 import { ImportReviewScreen } from './import/ImportReviewScreen';
@@ -22,7 +23,10 @@ export function StackNavigator() {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: activateDoubleTapGuard }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TypeDish" component={TypeDishScreen} />
         <Stack.Screen name="ImportReview" component={ImportReviewScreen} />

@@ -10,14 +10,15 @@ import { adjustableClock } from './standIns/adjustableClock';
 import { createBrowserServices } from './standIns/browserServices';
 import { fakeBilling } from './standIns/fakeBilling';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3001';
+const defaultApiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3001';
 
 if (Platform.OS !== 'web') {
-  const services = { ...createDeviceServices(apiUrl), billing: fakeBilling, clock: adjustableClock };
+  const services = { ...createDeviceServices(defaultApiUrl), billing: fakeBilling, clock: adjustableClock };
   registerRootComponent(() => createElement(App, { services }));
 } else if (location.pathname === `/${SIGN_IN_RETURN_PATH}`) {
   maybeCompleteAuthSession();
 } else {
-  const services = createBrowserServices(new URLSearchParams(location.search).get('api') ?? apiUrl);
-  registerRootComponent(() => createElement(BrowserPreview, { services }));
+  const apiUrl = new URLSearchParams(location.search).get('api') ?? defaultApiUrl;
+  const services = createBrowserServices(apiUrl);
+  registerRootComponent(() => createElement(BrowserPreview, { services, apiUrl }));
 }

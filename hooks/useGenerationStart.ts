@@ -5,14 +5,18 @@ import { canGenerateRecipe, getMembershipStatus } from '@/domain/membership';
 import { toCents } from '@/domain/money';
 import type { DishChoice } from '@/domain/order/orderImport';
 import {
+  applyRequestedOrder,
   createGenerationRequest,
   findDuplicateRecipe,
   type GenerationRequest,
 } from '@/domain/recipe/generationRequest';
 import type { Recipe } from '@/domain/recipe/savedRecipe';
 import type { CookingStyle } from '@/domain/recipe/schema';
+import { openRecipeAboveTabs } from '@/lib/navigation';
+import { setClockTime } from '@/stores/deviceStatusStore';
 import { useMembershipStore } from '@/stores/membershipStore';
-import { getRecipes } from '@/stores/recipeStore';
+import { getRecipes, updateImportRecipes } from '@/stores/recipeStore';
+import { clearTypedDishFields } from '@/stores/typedDishStore';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
 import { useStackNavigation } from './useStackNavigation';
@@ -33,7 +37,10 @@ export function useGenerationStart() {
 
   const startGeneration = (request: GenerationRequest) => {
     dismiss();
-    const isAllowed = canGenerateRecipe(getMembershipStatus(entitlement, clock.now()), freeRecipesUsed);
+    // The Paywall reads the stored clock time, so it must agree with this check.
+    const now = clock.now();
+    setClockTime(now);
+    const isAllowed = canGenerateRecipe(getMembershipStatus(entitlement, now), freeRecipesUsed);
     if (isAllowed) navigation.navigate('Generating', { request });
     else navigation.navigate('Paywall', { request });
   };
@@ -41,11 +48,19 @@ export function useGenerationStart() {
   const checkForDuplicate = (request: GenerationRequest) => {
     const recipe = findDuplicateRecipe(getRecipes(), request)?.recipe;
     if (!recipe) return startGeneration(request);
-    const openRecipe = () => {
+    const openRecipe = async () => {
       dismiss();
-      navigation.navigate('RecipeDetail', { recipeId: recipe.id });
+      await updateImportRecipes(recipe.importId, (saved) => applyRequestedOrder(saved, request));
+      if (request.orderImport.source === 'typed') clearTypedDishFields();
+      openRecipeAboveTabs(navigation, recipe.id);
     };
-    setPrompt({ type: 'duplicate', recipe, openRecipe, dismiss, confirm: () => startGeneration(request) });
+    setPrompt({
+      type: 'duplicate',
+      recipe,
+      openRecipe,
+      dismiss,
+      confirm: () => startGeneration({ ...request, allowsDuplicate: true }),
+    });
   };
 
   const submitDish = (

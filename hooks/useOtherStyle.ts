@@ -1,5 +1,5 @@
 import { createOtherStyleRequest, getOtherStyle } from '@/domain/recipe/generationRequest';
-import { findOtherStyle, setServings, type SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { copyServingsAndTicks, findOtherStyle, type SavedRecipe } from '@/domain/recipe/savedRecipe';
 import { updateRecipe, useRecipeStore } from '@/stores/recipeStore';
 import { useGenerationStart } from './useGenerationStart';
 import { useStackNavigation } from './useStackNavigation';
@@ -8,13 +8,14 @@ import { useStackNavigation } from './useStackNavigation';
 export function useOtherStyle(saved: SavedRecipe) {
   const navigation = useStackNavigation();
   const { startGeneration } = useGenerationStart();
-  const otherVersion = useRecipeStore(({ recipes }) => findOtherStyle(recipes, saved.recipe));
+  const storedVersion = useRecipeStore(({ recipes }) => findOtherStyle(recipes, saved.recipe));
+  const otherVersion = storedVersion && copyServingsAndTicks(storedVersion, saved);
 
-  /** Switches to the other version at the current servings, or generates it when it is not saved. */
+  /** Switches to the other version with the current servings and ticks, or generates it when it is not saved. */
   const openOtherStyle = async () => {
     if (!otherVersion) return startGeneration(createOtherStyleRequest(saved));
     const recipeId = otherVersion.recipe.id;
-    await updateRecipe(recipeId, (version) => setServings(version, saved.recipe.servings));
+    await updateRecipe(recipeId, (version) => copyServingsAndTicks(version, saved));
     navigation.setParams({ recipeId });
   };
 

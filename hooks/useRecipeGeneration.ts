@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { GenerationRequest } from '@/domain/recipe/generationRequest';
 import { ApiFailure, type ApiFailureCode } from '@/lib/api/httpClient';
-import { replaceRoutes } from '@/lib/navigation';
+import { openRecipeAboveTabs } from '@/lib/navigation';
 import { generateRecipe, RecipeWriteError } from '@/stores/recipeGeneration';
 import { useServices } from './useServices';
 import { useStackNavigation } from './useStackNavigation';
@@ -46,11 +46,7 @@ export function useRecipeGeneration(initialRequest: GenerationRequest) {
       onLivePricingStart: () => setIsPricingLive(true),
     }).then(
       (recipeId) => {
-        if (signal.aborted) return;
-        replaceRoutes(navigation, (routes) => [
-          ...routes.slice(0, 1),
-          { name: 'RecipeDetail', params: { recipeId } },
-        ]);
+        if (!signal.aborted) openRecipeAboveTabs(navigation, recipeId);
       },
       (error: unknown) => {
         if (!signal.aborted) setFailure(describeFailure(error));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { GroceryLocation } from '@/domain/api/groceryApi';
 import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
 import { hasFailureCode } from '@/lib/api/httpClient';
-import { requestLivePriceUpdate } from '@/lib/grocery/livePricing';
+import { requestLivePrices } from '@/lib/grocery/livePricing';
 import { updateRecipe } from '@/stores/recipeStore';
 import { showToast } from '@/stores/toastStore';
 import { useServices } from './useServices';
@@ -14,9 +14,14 @@ export function useRepricing(saved: SavedRecipe) {
   return useMutation({
     mutationFn: async (location: GroceryLocation) => {
       showToast(t('generation.pricingLive', { store: location.name }), 'info');
-      const applyPrices = await requestLivePriceUpdate(httpClient, saved, location);
-      if (await updateRecipe(saved.recipe.id, applyPrices))
-        showToast(t('recipe.repriced', { store: location.name }));
+      const { applyPrices, hasFailedSearch } = await requestLivePrices(
+        httpClient,
+        saved.ingredients,
+        location,
+      );
+      if (!(await updateRecipe(saved.recipe.id, applyPrices))) return;
+      if (hasFailedSearch) showToast(t('cart.searchFailed'), 'error');
+      else showToast(t('recipe.repriced', { store: location.name }));
     },
     onError: (error) =>
       showToast(t(hasFailureCode(error, 'offline') ? 'common.noConnection' : 'grocery.unavailable'), 'error'),

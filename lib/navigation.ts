@@ -34,3 +34,9 @@ export function replaceRoutes(
     return CommonActions.reset({ routes, index: routes.length - 1 });
   });
 }
+
+export const openRecipeAboveTabs = (navigation: StackNavigation, recipeId: string) =>
+  replaceRoutes(navigation, (routes) => [
+    ...routes.slice(0, 1),
+    { name: 'RecipeDetail', params: { recipeId } },
+  ]);

@@ -7,6 +7,7 @@ import { useMembershipStore } from './membershipStore';
 import { useProfileStore } from './profileStore';
 import { countRecordedFreeRecipes, useRecipeStore } from './recipeStore';
 import { unlockEarnedBadges, useSavingsStore } from './savingsStore';
+import { clearTypedDishFields } from './typedDishStore';
 import { enqueueWrite } from './writeQueue';
 
 interface HydrationState {
@@ -52,5 +53,6 @@ export const eraseAllData = (secureStorage: SecureStorage) =>
     await removeToken(secureStorage);
     await eraseRecords();
     closeImport();
+    clearTypedDishFields();
     await hydrateStores();
   });

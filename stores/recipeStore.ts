@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { resolveCartDraft, type CartDraft } from '@/domain/grocery/cartDraft';
 import { FREE_RECIPE_LIMIT } from '@/domain/membership';
-import { setDeliveredPrice, type SavedRecipe } from '@/domain/recipe/savedRecipe';
+import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
 import { removeRecipeRecord, writeRecord } from '@/lib/storage/records';
 import { getProfile, useProfileStore } from './profileStore';
 import { enqueueWrite } from './writeQueue';
@@ -54,12 +54,13 @@ export const updateCartDraft = (recipeId: string, applyChange: (draft: CartDraft
     cartDraft: applyChange(resolveCartDraft(saved.cartDraft, saved.recipe.servings)),
   }));
 
-/** Sets the delivered price on both styles of an import. */
-export async function updateDeliveredPrice(importId: string, priceCents: number, deliveryServings: number) {
+/** Applies the change to both styles of an import. */
+export async function updateImportRecipes(
+  importId: string,
+  applyChange: (saved: SavedRecipe) => SavedRecipe,
+) {
   const writes = getRecipes()
     .filter(({ recipe }) => recipe.importId === importId)
-    .map(({ recipe }) =>
-      updateRecipe(recipe.id, (saved) => setDeliveredPrice(saved, priceCents, deliveryServings)),
-    );
+    .map(({ recipe }) => updateRecipe(recipe.id, applyChange));
   return (await Promise.all(writes)).every(Boolean);
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { activateDoubleTapGuard } from './doubleTapGuardStore';
 
 /** The sheets that start an import. They are global because Home, the tab bar and Import Review open them. */
 export type EntrySheet = 'addDish' | 'screenshotHelp' | 'photoAccessDenied';
@@ -17,11 +18,16 @@ export const closeEntrySheet = () => useSheetStore.setState({ entrySheet: null }
 
 /** Records an open sheet and returns the function that removes the record. */
 export function registerOpenSheet(closeSheet: () => void) {
-  useSheetStore.setState(({ closeCallbacks }) => ({ closeCallbacks: [...closeCallbacks, closeSheet] }));
-  return () =>
+  const setIsOpen = (isOpen: boolean) => {
+    activateDoubleTapGuard();
     useSheetStore.setState(({ closeCallbacks }) => ({
-      closeCallbacks: closeCallbacks.filter((callback) => callback !== closeSheet),
+      closeCallbacks: isOpen
+        ? [...closeCallbacks, closeSheet]
+        : closeCallbacks.filter((callback) => callback !== closeSheet),
     }));
+  };
+  setIsOpen(true);
+  return () => setIsOpen(false);
 }
 
 export const closeAllSheets = () =>

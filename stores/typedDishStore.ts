@@ -1,12 +1,13 @@
 import { createStore } from 'zustand';
+import type { CookingStyle } from '@/domain/recipe/schema';
 
-const EMPTY_FIELDS = { name: '', price: '' };
+type TypedDishFields = Partial<{ name: string; price: string; servings: number; cookingStyle: CookingStyle }>;
 
-/** The Type dish fields. They outlive the screen, so leaving it loses no typed text. */
-const typedDishStore = createStore(() => EMPTY_FIELDS);
+/** The Type dish fields. They outlive the screen, so leaving it loses nothing. */
+const typedDishStore = createStore<TypedDishFields>(() => ({}));
 
 export const getTypedDishFields = typedDishStore.getState;
 
-export const setTypedDishFields = (fields: Partial<typeof EMPTY_FIELDS>) => typedDishStore.setState(fields);
+export const setTypedDishFields = (fields: TypedDishFields) => typedDishStore.setState(fields);
 
-export const clearTypedDishFields = () => setTypedDishFields(EMPTY_FIELDS);
+export const clearTypedDishFields = () => typedDishStore.setState({}, true);

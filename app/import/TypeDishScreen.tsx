@@ -17,7 +17,7 @@ import { createTypedDishChoice, getPresetDeliveryServings } from '@/domain/order
 import { servingsSchema } from '@/domain/recipe/schema';
 import { useGenerationStart } from '@/hooks/useGenerationStart';
 import { useProfile } from '@/hooks/useProfile';
-import { getTypedDishFields, setTypedDishFields } from '@/stores/typedDishStore';
+import { clearTypedDishFields, getTypedDishFields, setTypedDishFields } from '@/stores/typedDishStore';
 
 const typedDishFormSchema = z.object({
   name: dishNameSchema,
@@ -29,19 +29,28 @@ export function TypeDishScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   const { prompt, submitDish } = useGenerationStart();
-  const [cookingStyle, setCookingStyle] = useState(profile.cookingStyle);
+  const [cookingStyle, setCookingStyle] = useState(getTypedDishFields().cookingStyle ?? profile.cookingStyle);
   const form = useForm({
     resolver: zodResolver(typedDishFormSchema),
     defaultValues: {
-      ...getTypedDishFields(),
+      name: '',
+      price: '',
       servings: getPresetDeliveryServings(1, profile.defaultServings),
+      ...getTypedDishFields(),
     },
   });
-  const [nameText, priceText] = useWatch({ control: form.control, name: ['name', 'price'] });
-  useEffect(() => setTypedDishFields({ name: nameText, price: priceText }), [nameText, priceText]);
+  const [nameText, priceText, deliveryServings] = useWatch({
+    control: form.control,
+    name: ['name', 'price', 'servings'],
+  });
+  useEffect(() => {
+    // An empty form is not retained, so that it follows later changes to the profile.
+    if (nameText === '' && priceText === '') clearTypedDishFields();
+    else setTypedDishFields({ name: nameText, price: priceText, servings: deliveryServings, cookingStyle });
+  }, [nameText, priceText, deliveryServings, cookingStyle]);
 
-  const submitForm = form.handleSubmit(({ name, price, servings }) =>
-    submitDish(createTypedDishChoice(name, price), { cookingStyle, deliveryServings: servings }),
+  const submitForm = form.handleSubmit(({ name, price }) =>
+    submitDish(createTypedDishChoice(name, price), { cookingStyle, deliveryServings }),
   );
 
   return (

@@ -18,7 +18,7 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScreenLayout, ScrollContent } from '@/components/shared/ScreenLayout';
 import { setServings } from '@/domain/recipe/savedRecipe';
 import { useSavedRecipe } from '@/hooks/useSavedRecipe';
-import type { ScreenProps } from '@/lib/navigation';
+import { replaceRoutes, type ScreenProps } from '@/lib/navigation';
 import { updateRecipe } from '@/stores/recipeStore';
 
 /** Distance from the top of the comparison card to its home cost row. */
@@ -33,8 +33,8 @@ export function RecipeDetailScreen({ route, navigation }: ScreenProps<'RecipeDet
   const [openSheet, setOpenSheet] = useState<RecipeSheet | null>(null);
 
   useEffect(() => {
-    if (!saved) navigation.goBack();
-  }, [saved, navigation]);
+    if (!saved) replaceRoutes(navigation, (routes) => routes.filter(({ key }) => key !== route.key));
+  }, [saved, navigation, route.key]);
   if (!saved) return null;
 
   return (

@@ -37,11 +37,11 @@ export function BasketReview({ recipeId, basket, draft, location, onRetryMatchin
   const earlierSubmission = isSending || draft.submission === 'unsent' ? null : draft.submission;
   const needsSignIn = outcome === 'sessionExpired';
   const submitBasket = async () => {
-    if (!needsSignIn || (await signIn(location.banner))) sendItems(basket.items);
+    if (!needsSignIn || (await signIn(location.banner))) await sendItems(basket.items);
   };
   return (
     <>
-      <ScrollContent bottomInset={0}>
+      <ScrollContent bottomInset={0} isDisabled={isSending}>
         <Card className="px-4 pb-4 pt-1">
           <ListRow icon="map-pin" title={location.name} description={location.address} />
           <FilterChipGroup
@@ -62,7 +62,7 @@ export function BasketReview({ recipeId, basket, draft, location, onRetryMatchin
       </ScrollContent>
       <ActionBar>
         {outcome && outcome !== 'unconfirmed' ? (
-          <Notice tone="error" message={t(`cart.failures.${outcome}`)} />
+          <Notice tone="error" message={t(`cart.outcomes.${outcome}`)} />
         ) : (
           earlierSubmission && (
             <Notice message={t(`cart.submissions.${earlierSubmission}`)}>

@@ -17,7 +17,7 @@ export function CartSentView({ basket, location }: { basket: Basket; location: G
       <ScrollContent bottomInset={0}>
         <StatusView
           illustration={<IconTile icon="shopping-cart" tone="accent" size={96} />}
-          title={t('cart.sentTitle')}
+          title={t('cart.outcomes.sent')}
           message={t('cart.sentMessage', { count: basket.items.length, chain: location.chainName })}
         />
         <UnmatchedItemsCard lines={basket.unmatchedLines} />

@@ -26,7 +26,7 @@ export function ImportFailureView({ reason, totalCents }: ImportFailure) {
   const { t } = useTranslation();
   const { showScreenshotHelp, openTypeDish } = useOrderImport();
   const typeDishWithTotal = () => {
-    if (totalCents) setTypedDishFields({ price: formatPriceText(totalCents) });
+    setTypedDishFields({ price: formatPriceText(totalCents) });
     openTypeDish();
   };
   return (

@@ -35,7 +35,7 @@ export function ReviewForm({ draft }: { draft: ReviewDraft }) {
   const price = getDraftDeliveredPrice(draft);
   const cookingStyle = draft.cookingStyle ?? profile.cookingStyle;
   const deliveryServings =
-    draft.overrides.deliveryServings ??
+    selectedItem?.overrides?.deliveryServings ??
     getPresetDeliveryServings(selectedItem?.quantity ?? 1, profile.defaultServings);
   const findValidationError = () => {
     if (!selectedItem) return t('review.noItemSelected');

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { OrderImport } from '@/domain/order/orderImport';
-import { createNextDishDraft } from '@/domain/order/reviewDraft';
+import { useNextDishDraft } from '@/hooks/useNextDishDraft';
 import { openReviewDraft } from '@/stores/importStore';
 import { Card } from '../shared/Card';
 import { ListRow } from '../shared/ListRow';
 
 export function OtherOrderItemsCard({ orderImport }: { orderImport: OrderImport }) {
   const { t } = useTranslation();
-  const draft = createNextDishDraft(orderImport);
+  const draft = useNextDishDraft(orderImport);
   if (!draft) return null;
   const description = t('recipe.otherItems', {
     count: draft.items.length - 1,

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PRICE_CONFIRMATION_THRESHOLD_CENTS, requiredPriceSchema } from '@/domain/inputRules';
 import { toCents } from '@/domain/money';
-import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { setDeliveredPrice, type SavedRecipe } from '@/domain/recipe/savedRecipe';
 import { servingsSchema } from '@/domain/recipe/schema';
-import { updateDeliveredPrice } from '@/stores/recipeStore';
+import { updateImportRecipes } from '@/stores/recipeStore';
 import { formatPriceText, PriceField, ServingsField } from '../forms/FormFields';
 import { FormSheet } from '../forms/FormSheet';
 import { HighPriceSheet } from '../forms/HighPriceSheet';
@@ -26,7 +26,10 @@ export function PaidPriceSheet({
     const needsConfirmation =
       values.price > PRICE_CONFIRMATION_THRESHOLD_CENTS && values !== unconfirmedValues;
     setUnconfirmedValues(needsConfirmation ? values : null);
-    return !needsConfirmation && updateDeliveredPrice(recipe.importId, values.price, values.servings);
+    return (
+      !needsConfirmation &&
+      updateImportRecipes(recipe.importId, (saved) => setDeliveredPrice(saved, values.price, values.servings))
+    );
   };
   const confirmPrice = async () => {
     if (unconfirmedValues && (await savePrice(unconfirmedValues))) onClose();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createNextDishDraft } from '@/domain/order/reviewDraft';
 import { getGroceryLocation } from '@/domain/profile';
 import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
+import { useNextDishDraft } from '@/hooks/useNextDishDraft';
 import { useOtherStyle } from '@/hooks/useOtherStyle';
 import { useProfile } from '@/hooks/useProfile';
 import { useRepricing } from '@/hooks/useRepricing';
@@ -29,7 +29,7 @@ export function RecipeSheets({ saved, openSheet, onChangeSheet }: RecipeSheetsPr
   const location = getGroceryLocation(useProfile());
   const { mutate: repriceRecipe } = useRepricing(saved);
   const { otherStyle, otherVersion, openOtherStyle } = useOtherStyle(saved);
-  const nextDishDraft = createNextDishDraft(saved.orderImport);
+  const nextDishDraft = useNextDishDraft(saved.orderImport);
   const closeSheet = () => onChangeSheet(null);
   const switchStyle = () => {
     closeSheet();

@@ -17,10 +17,9 @@ import { describeTimeAndSteps, formatDuration } from './recipeLabels';
 const countShortcuts = ({ ingredients }: SavedRecipe) =>
   ingredients.filter(({ isShortcut }) => isShortcut).length;
 
-function describeDifference(t: TFunction, easy: SavedRecipe, scratch: SavedRecipe, servings: number): string {
+function describeDifference(t: TFunction, easy: SavedRecipe, scratch: SavedRecipe): string {
   const extraMinutes = scratch.recipe.totalMinutes - easy.recipe.totalMinutes;
-  const extraCents =
-    calculateComparison(scratch, servings).homeCostCents - calculateComparison(easy, servings).homeCostCents;
+  const extraCents = calculateComparison(scratch).homeCostCents - calculateComparison(easy).homeCostCents;
   const costDirection = extraCents === 0 ? 'same' : extraCents > 0 ? 'more' : 'less';
   const cost = t(`twoWays.cost.${costDirection}`, { amount: formatMoney(Math.abs(extraCents)) });
   return extraMinutes > 0
@@ -28,7 +27,6 @@ function describeDifference(t: TFunction, easy: SavedRecipe, scratch: SavedRecip
     : t('twoWays.costOnly', { cost });
 }
 
-/** Both versions are compared at the servings of the open one. */
 function StyleSwitch({
   saved,
   other,
@@ -39,7 +37,7 @@ function StyleSwitch({
   onSwitch(): void;
 }) {
   const { t } = useTranslation();
-  const { servings, cookingStyle } = saved.recipe;
+  const { cookingStyle } = saved.recipe;
   const versions = cookingStyle === 'easy' ? ([saved, other] as const) : ([other, saved] as const);
   return (
     <>
@@ -53,7 +51,7 @@ function StyleSwitch({
           >
             <StyleLabel cookingStyle={version.recipe.cookingStyle} />
             <AppText variant="heading" className="pt-1">
-              {formatMoney(calculateComparison(version, servings).homeCostCents)}
+              {formatMoney(calculateComparison(version).homeCostCents)}
             </AppText>
             <MutedText variant="caption">{describeTimeAndSteps(version.recipe)}</MutedText>
             <MutedText variant="caption">
@@ -62,7 +60,7 @@ function StyleSwitch({
           </OptionCard>
         ))}
       </View>
-      <MutedText variant="caption">{describeDifference(t, ...versions, servings)}</MutedText>
+      <MutedText variant="caption">{describeDifference(t, ...versions)}</MutedText>
     </>
   );
 }

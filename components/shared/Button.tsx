@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { activateDoubleTapGuard } from '@/stores/doubleTapGuardStore';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONES } from './tones';
@@ -44,7 +45,10 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => {
+        activateDoubleTapGuard();
+        onPress();
+      }}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${sizeClassName} ${tone.className} ${isDisabled ? 'opacity-50' : ''} ${className}`}
     >
       {isLoading ? (

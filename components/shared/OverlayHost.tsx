@@ -2,6 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSheetStore } from '@/stores/sheetStore';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastView } from './ToastView';
 
 /** Draws sheets and toasts above `children`, and hides `children` from screen readers while a sheet is open. */
@@ -15,6 +16,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
         </View>
       </PortalProvider>
       <ToastView />
+      <DoubleTapGuard />
     </>
   );
 }

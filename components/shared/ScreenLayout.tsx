@@ -2,7 +2,6 @@ import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '@/lib/theme/tokens';
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** The root of a screen. It shrinks above the keyboard, so that the action bar stays reachable. */
 export const ScreenLayout = ({ children }: PropsWithChildren) => (
@@ -15,8 +14,9 @@ export const ScreenLayout = ({ children }: PropsWithChildren) => (
 export function ScrollContent({
   children,
   bottomInset,
+  isDisabled = false,
   ...scrollViewProps
-}: ScrollViewProps & { bottomInset?: number }) {
+}: ScrollViewProps & { bottomInset?: number; isDisabled?: boolean }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
@@ -25,6 +25,7 @@ export function ScrollContent({
       {...scrollViewProps}
     >
       <View className="grow gap-3 px-5 py-4">{children}</View>
+      {isDisabled && <View className="absolute inset-0 bg-background opacity-50" />}
     </ScrollView>
   );
 }
@@ -38,7 +39,6 @@ export function ActionBar({ children, isFlat = false }: PropsWithChildren<{ isFl
       style={[!isFlat && SHADOWS.actionBar, { paddingBottom: Math.max(bottom, 16) }]}
     >
       {children}
-      <DoubleTapGuard />
     </View>
   );
 }

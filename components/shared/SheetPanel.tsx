@@ -7,7 +7,6 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { MOTION_DURATION_MS } from '@/lib/theme/tokens';
 import { AppText } from './AppText';
 import type { BottomSheetProps } from './BottomSheet';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -88,7 +87,6 @@ export function SheetPanel({
         </Animated.View>
       </KeyboardAvoidingView>
       {overlay}
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -21,19 +21,19 @@ function applyMatch(
 
 /**
  * Prices `saved` from `matches`, which are for the amounts at base servings. An ingredient without a priced
- * match returns to its regional estimate. The delivery range does not change.
+ * match returns to its regional estimate, unless its search failed at the same store. The
+ * delivery range does not change.
  */
 export function applyLivePrices(
   saved: SavedRecipe,
   matches: readonly IngredientMatch[],
   storeName: string,
 ): SavedRecipe {
-  const ingredients = saved.ingredients.map((ingredient) =>
-    applyMatch(
-      ingredient,
-      matches.find(({ ingredientId }) => ingredientId === ingredient.id),
-    ),
-  );
+  const ingredients = saved.ingredients.map((ingredient) => {
+    const match = matches.find(({ ingredientId }) => ingredientId === ingredient.id);
+    const retainsPrice = match?.status === 'failed' && storeName === saved.recipe.priceStoreName;
+    return retainsPrice ? ingredient : applyMatch(ingredient, match);
+  });
   const hasLivePrice = ingredients.some(({ priceSource }) => priceSource === 'live');
   return {
     ...saved,

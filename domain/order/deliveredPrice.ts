@@ -1,6 +1,9 @@
 import { scaleCents, sumCents } from '../money';
 import type { ParsedOrder } from './types';
 
+/** Fees, tax and tip above both this and the item sum mean that the screenshot omits items. */
+const MAX_SMALL_ORDER_FEES_CENTS = 20_00;
+
 export type DeliveredPrice =
   | { basis: 'shareOfTotal'; cents: number; lineTotalCents: number }
   | { basis: 'lineTotal' | 'orderTotal' | 'entered'; cents: number }
@@ -20,9 +23,10 @@ export function calculateDeliveredPrice(order: ParsedOrder, itemIndex: number): 
   if (!totalCents) return { basis: 'lineTotal', cents: lineTotalCents };
 
   // A subtotal below the item's own price is wrong, and would make the share exceed the total.
-  const itemsCents =
-    subtotalCents !== null && subtotalCents >= lineTotalCents
-      ? subtotalCents
-      : sumCents(items.map((item) => item.lineTotalCents ?? 0));
+  const hasSubtotal = subtotalCents !== null && subtotalCents >= lineTotalCents;
+  const itemsCents = hasSubtotal ? subtotalCents : sumCents(items.map((item) => item.lineTotalCents ?? 0));
+  const hasMissingItems =
+    !hasSubtotal && totalCents - itemsCents > Math.max(itemsCents, MAX_SMALL_ORDER_FEES_CENTS);
+  if (hasMissingItems) return { basis: 'lineTotal', cents: lineTotalCents };
   return { basis: 'shareOfTotal', cents: scaleCents(lineTotalCents, totalCents, itemsCents), lineTotalCents };
 }

@@ -2,43 +2,69 @@ import { formatMoney } from '../money';
 import type { CookingStyle } from '../recipe/schema';
 import { calculateDeliveredPrice, type DeliveredPrice } from './deliveredPrice';
 import { buildDishName, selectMainItemIndex } from './mainDish';
-import { createTypedDishChoice, type DishChoice, type ImportSource, type OrderImport } from './orderImport';
+import { createTypedDishChoice, type DishChoice, type ImportSource } from './orderImport';
 import { CURRENCY_SYMBOLS, type ParsedItem, type ParsedOrder } from './types';
+
+/** Values that the user entered for an item, in place of the derived ones. */
+interface ItemOverrides {
+  dishName?: string;
+  deliveredPriceCents?: number | null;
+  deliveryServings?: number;
+}
 
 /** A parsed order with the user's corrections and choices. */
 export interface ReviewDraft extends ParsedOrder {
+  items: (ParsedItem & { overrides?: ItemOverrides })[];
   source: ImportSource;
   /** Index of the dish to cook, or -1 when `items` is empty. */
   selectedIndex: number;
   cookingStyle?: CookingStyle;
   hasCorrections?: boolean;
-  /** Values entered for the selected item. They replace the derived values until the selection changes. */
-  overrides: { dishName?: string; deliveredPriceCents?: number | null; deliveryServings?: number };
 }
 
 export const createReviewDraft = (order: ParsedOrder, source: ImportSource): ReviewDraft => ({
   ...order,
   source,
   selectedIndex: selectMainItemIndex(order.items),
-  overrides: {},
 });
 
-/** Reopens the reviewed order with its next main dish selected. Null when the order has no other item. */
-export function createNextDishDraft({ order, restaurant, source }: OrderImport): ReviewDraft | null {
-  if (!order || order.items.length < 2) return null;
+/**
+ * Reopens the reviewed order with the main dish among the items that `savedImports` have not chosen yet.
+ * Returns null when the order has no such item.
+ */
+export function createNextDishDraft(
+  { order, restaurant, source, rawText }: DishChoice,
+  savedImports: readonly DishChoice[],
+): ReviewDraft | null {
+  if (!order) return null;
   const items = order.items.map((item) => ({ ...item, isUncertain: false }));
-  const otherItems = [...items.slice(order.selectedIndex + 1), ...items.slice(0, order.selectedIndex)];
-  const selectedIndex = (order.selectedIndex + 1 + selectMainItemIndex(otherItems)) % items.length;
-  return { ...order, items, restaurant, source, selectedIndex, uncertainFields: [], overrides: {} };
+  const chosenIndexes = savedImports
+    .filter((other) => other.rawText === rawText)
+    .map((other) => other.order?.selectedIndex);
+  const remainingItems = items.filter((_, index) => !chosenIndexes.includes(index));
+  const nextItem = remainingItems[selectMainItemIndex(remainingItems)];
+  if (!nextItem) return null;
+  return { ...order, items, restaurant, source, selectedIndex: items.indexOf(nextItem), uncertainFields: [] };
 }
 
-export const selectItem = (draft: ReviewDraft, selectedIndex: number): ReviewDraft =>
-  selectedIndex === draft.selectedIndex ? draft : { ...draft, selectedIndex, overrides: {} };
-
-export const setOverrides = (draft: ReviewDraft, overrides: ReviewDraft['overrides']): ReviewDraft => ({
+export const selectItem = (draft: ReviewDraft, selectedIndex: number): ReviewDraft => ({
   ...draft,
-  overrides: { ...draft.overrides, ...overrides },
+  selectedIndex,
 });
+
+/** Sets overrides on the selected item. A value equal to the derived one is not kept, so it follows later edits. */
+export function setOverrides(draft: ReviewDraft, changes: ItemOverrides): ReviewDraft {
+  const items = draft.items.map((item, index) => {
+    if (index !== draft.selectedIndex) return item;
+    const overrides = { ...item.overrides, ...changes };
+    if (overrides.dishName === buildDishName(item)) delete overrides.dishName;
+    if (overrides.deliveredPriceCents === calculateDeliveredPrice(draft, index).cents) {
+      delete overrides.deliveredPriceCents;
+    }
+    return { ...item, overrides };
+  });
+  return { ...draft, items };
+}
 
 /** Replaces the item at `itemIndex`, or appends and selects it when `itemIndex` is the item count. */
 export function saveItem(
@@ -47,15 +73,21 @@ export function saveItem(
   item: Omit<ParsedItem, 'isUncertain'>,
 ): ReviewDraft {
   const items = [...draft.items];
-  items[itemIndex] = { ...item, isUncertain: false };
-  return selectItem({ ...draft, items }, itemIndex === draft.items.length ? itemIndex : draft.selectedIndex);
+  const previousItem = items[itemIndex];
+  const overrides = { ...previousItem?.overrides };
+  if (previousItem && buildDishName(previousItem) !== buildDishName(item)) delete overrides.dishName;
+  items[itemIndex] = { ...item, overrides, isUncertain: false };
+  return { ...draft, items, selectedIndex: previousItem ? draft.selectedIndex : itemIndex };
 }
 
 export function removeItem(draft: ReviewDraft, itemIndex: number): ReviewDraft {
   const items = draft.items.filter((_, index) => index !== itemIndex);
-  return itemIndex === draft.selectedIndex
-    ? { ...draft, items, selectedIndex: selectMainItemIndex(items), overrides: {} }
-    : { ...draft, items, selectedIndex: draft.selectedIndex - Number(itemIndex < draft.selectedIndex) };
+  const shiftedIndex = draft.selectedIndex - Number(itemIndex < draft.selectedIndex);
+  return {
+    ...draft,
+    items,
+    selectedIndex: itemIndex === draft.selectedIndex ? selectMainItemIndex(items) : shiftedIndex,
+  };
 }
 
 const confirmField = (draft: ReviewDraft, field: ParsedOrder['uncertainFields'][number]): ReviewDraft => ({
@@ -72,13 +104,13 @@ export const setOrderAmount = (
   cents: number | null,
 ): ReviewDraft => confirmField({ ...draft, [`${field}Cents`]: cents }, field);
 
-export function getDraftDishName({ items, selectedIndex, overrides }: ReviewDraft): string {
+export function getDraftDishName({ items, selectedIndex }: ReviewDraft): string {
   const item = items[selectedIndex];
-  return overrides.dishName ?? (item ? buildDishName(item) : '');
+  return item ? (item.overrides?.dishName ?? buildDishName(item)) : '';
 }
 
 export function getDraftDeliveredPrice(draft: ReviewDraft): DeliveredPrice {
-  const cents = draft.overrides.deliveredPriceCents;
+  const cents = draft.items[draft.selectedIndex]?.overrides?.deliveredPriceCents;
   if (cents === undefined) return calculateDeliveredPrice(draft, draft.selectedIndex);
   return cents === null ? { basis: 'unknown', cents } : { basis: 'entered', cents };
 }

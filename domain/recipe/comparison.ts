@@ -12,16 +12,17 @@ export interface CostComparison {
   extraCostCents: number;
 }
 
-export function calculateComparison(
-  { recipe, ingredients }: Pick<SavedRecipe, 'recipe' | 'ingredients'>,
-  servings = recipe.servings,
-): CostComparison {
+export function calculateComparison({
+  recipe,
+  ingredients,
+}: Pick<SavedRecipe, 'recipe' | 'ingredients'>): CostComparison {
+  const { servings } = recipe;
   const deliveryScale = { servings, baseServings: recipe.deliveryServings };
   const lowCents = toCents(recipe.deliveryLow);
   const highCents = toCents(recipe.deliveryHigh);
   // Both bounds round half a cent up, so rounding the midpoint down returns exactly the delivered price.
   const deliveryMidCents = scaleCentsToServings(Math.floor((lowCents + highCents) / 2), deliveryScale);
-  const homeCostCents = calculateHomeCostCents(ingredients, { servings, baseServings: recipe.baseServings });
+  const homeCostCents = calculateHomeCostCents(ingredients, recipe);
   return {
     deliveryLowCents: scaleCentsToServings(lowCents, deliveryScale),
     deliveryHighCents: scaleCentsToServings(highCents, deliveryScale),

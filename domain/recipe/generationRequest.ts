@@ -1,10 +1,11 @@
+import pluralize from 'pluralize';
 import type { RecipeResponse } from '../api/recipeApi';
 import { toCents } from '../money';
 import type { OrderImport } from '../order/orderImport';
 import { normalizeText } from '../text';
 import { calculateHomeCostCents } from './costs';
 import { calculateDeliveryRange } from './deliveryRange';
-import type { Recipe, SavedRecipe } from './savedRecipe';
+import { copyServingsAndTicks, setDeliveredPrice, type SavedRecipe } from './savedRecipe';
 import type { CookingStyle } from './schema';
 
 export interface GenerationRequest {
@@ -13,7 +14,10 @@ export interface GenerationRequest {
   baseServings: number;
   /** Servings at which the recipe opens. */
   servings: number;
-  inheritedDelivery?: Pick<Recipe, 'deliveryLow' | 'deliveryHigh' | 'deliveryServings'>;
+  /** The saved other style, whose delivery range and ticks the new recipe takes over. */
+  otherVersion?: Pick<SavedRecipe, 'recipe' | 'ingredients'>;
+  /** True after the user chose to generate a dish again although it is saved. */
+  allowsDuplicate?: boolean;
 }
 
 export function createGenerationRequest(
@@ -28,59 +32,108 @@ export function createGenerationRequest(
 export const getOtherStyle = (cookingStyle: CookingStyle): CookingStyle =>
   cookingStyle === 'easy' ? 'scratch' : 'easy';
 
-export function createOtherStyleRequest({ recipe, orderImport }: SavedRecipe): GenerationRequest {
-  const { cookingStyle, baseServings, servings, deliveryLow, deliveryHigh, deliveryServings } = recipe;
+export function createOtherStyleRequest({
+  recipe,
+  ingredients,
+  orderImport,
+}: SavedRecipe): GenerationRequest {
+  const { cookingStyle, baseServings, servings } = recipe;
   return {
     orderImport,
     cookingStyle: getOtherStyle(cookingStyle),
     baseServings,
     servings,
-    inheritedDelivery: { deliveryLow, deliveryHigh, deliveryServings },
+    otherVersion: { recipe, ingredients },
   };
 }
 
-/** Returns `request` for another dish. It keeps the price paid, and has its own OrderImport. */
-export const replaceRequestedDish = (
+const listNameWords = (dishName: string) =>
+  normalizeText(dishName)
+    .split(' ')
+    .filter((word) => word.length > 2 && word !== 'and' && word !== 'with')
+    .map(pluralize.singular);
+
+/** Returns `request` for another dish, with its own OrderImport. An unrelated dish does not keep the price paid. */
+export function replaceRequestedDish(
   request: GenerationRequest,
   dishName: string,
   importId: string,
-): GenerationRequest => ({
-  ...request,
-  orderImport: { ...request.orderImport, id: importId, dishName },
-  inheritedDelivery: undefined,
-});
+): GenerationRequest {
+  const { orderImport, cookingStyle, baseServings, servings } = request;
+  const isRelatedDish = listNameWords(dishName).some((word) =>
+    listNameWords(orderImport.dishName).includes(word),
+  );
+  const deliveredPrice = isRelatedDish ? orderImport.deliveredPrice : null;
+  return {
+    orderImport: { ...orderImport, id: importId, dishName, deliveredPrice },
+    cookingStyle,
+    baseServings,
+    servings,
+  };
+}
 
+function applyRequestedPrice(
+  saved: SavedRecipe,
+  { orderImport, baseServings }: GenerationRequest,
+): SavedRecipe {
+  const { deliveredPrice } = orderImport;
+  return deliveredPrice === null ? saved : setDeliveredPrice(saved, toCents(deliveredPrice), baseServings);
+}
+
+/** `applyLivePrices` runs first, because the estimated delivery range depends on the home cost. */
 export function createSavedRecipe(
   request: GenerationRequest,
   response: RecipeResponse,
   now: Date,
+  applyLivePrices = (saved: SavedRecipe) => saved,
 ): SavedRecipe {
-  const { orderImport, servings, inheritedDelivery } = request;
-  const { recipe, ingredients } = response;
-  const deliveredPriceCents =
-    orderImport.deliveredPrice === null ? null : toCents(orderImport.deliveredPrice);
-  const baseScale = { servings: recipe.baseServings, baseServings: recipe.baseServings };
-  return {
+  const { orderImport, servings, otherVersion } = request;
+  const { baseServings } = response.recipe;
+  const saved = applyLivePrices({
     recipe: {
-      ...recipe,
-      ...calculateDeliveryRange(deliveredPriceCents, calculateHomeCostCents(ingredients, baseScale)),
-      deliveryServings: recipe.baseServings,
-      ...inheritedDelivery,
+      ...response.recipe,
+      deliveryServings: baseServings,
       importId: orderImport.id,
       servings,
       priceStoreName: null,
       createdAt: now.toISOString(),
     },
-    ingredients,
+    ingredients: response.ingredients,
     orderImport,
     freeRecipeNumber: 0,
     cartDraft: null,
-  };
+  });
+  if (otherVersion) {
+    const { deliveryLow, deliveryHigh, deliveryServings } = otherVersion.recipe;
+    return copyServingsAndTicks(
+      { ...saved, recipe: { ...saved.recipe, deliveryLow, deliveryHigh, deliveryServings } },
+      otherVersion,
+    );
+  }
+  const homeCostCents = calculateHomeCostCents(saved.ingredients, { servings: baseServings, baseServings });
+  return applyRequestedPrice(
+    { ...saved, recipe: { ...saved.recipe, ...calculateDeliveryRange(null, homeCostCents) } },
+    request,
+  );
 }
 
-/** Finds a saved recipe with the dish and style of `request`. */
-export function findDuplicateRecipe(recipes: readonly SavedRecipe[], request: GenerationRequest) {
-  const dishName = normalizeText(request.orderImport.dishName);
+/** Gives an already saved recipe the order and the price of `request`, where it has them. */
+export function applyRequestedOrder(saved: SavedRecipe, request: GenerationRequest): SavedRecipe {
+  const { id, deliveredPrice } = saved.orderImport;
+  const orderImport = request.orderImport.order
+    ? { ...request.orderImport, id, deliveredPrice }
+    : saved.orderImport;
+  return applyRequestedPrice({ ...saved, orderImport }, request);
+}
+
+/** Finds a saved recipe with the style of `request` and the name `requestedName`. */
+export function findDuplicateRecipe(
+  recipes: readonly SavedRecipe[],
+  request: GenerationRequest,
+  requestedName = request.orderImport.dishName,
+) {
+  if (request.allowsDuplicate) return undefined;
+  const dishName = normalizeText(requestedName);
   return recipes.find(
     ({ recipe, orderImport }) =>
       recipe.cookingStyle === request.cookingStyle &&

@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { normalizeText } from '../text';
 import type { SavedRecipe } from './savedRecipe';
 import { COOKING_STYLES } from './schema';
@@ -32,11 +33,17 @@ export function searchRecipes(
     cookedRecipeIds,
   }: { query: string; filter: HistoryFilter; cookedRecipeIds: Pick<Set<string>, 'has'> },
 ): SavedRecipe[] {
-  const queryWords = normalizeText(query).split(' ').filter(Boolean);
+  // Counted ingredients are stored in the singular and displayed in the plural.
+  const queryWordForms = normalizeText(query)
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => [word, pluralize.singular(word) || word]);
   const passesFilter = ({ recipe }: SavedRecipe) =>
     filter === 'all' ||
     (filter === 'cooked' ? cookedRecipeIds.has(recipe.id) : recipe.cookingStyle === filter);
   return recipes.filter(
-    (saved) => passesFilter(saved) && queryWords.every((word) => getSearchText(saved).includes(word)),
+    (saved) =>
+      passesFilter(saved) &&
+      queryWordForms.every((forms) => forms.some((form) => getSearchText(saved).includes(form))),
   );
 }

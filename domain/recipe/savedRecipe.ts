@@ -56,5 +56,23 @@ export const setDeliveredPrice = (
   orderImport: { ...saved.orderImport, deliveredPrice: toDollars(priceCents) },
 });
 
-export const findOtherStyle = (recipes: readonly SavedRecipe[], { importId, cookingStyle }: Recipe) =>
-  recipes.find(({ recipe }) => recipe.importId === importId && recipe.cookingStyle !== cookingStyle);
+/** Gives `target` the servings of `source`, and its ticks for the ingredients that they share. */
+export const copyServingsAndTicks = (
+  target: SavedRecipe,
+  source: Pick<SavedRecipe, 'recipe' | 'ingredients'>,
+): SavedRecipe => ({
+  ...setServings(target, source.recipe.servings),
+  ingredients: target.ingredients.map((ingredient) => ({
+    ...ingredient,
+    haveIt: source.ingredients.find(({ name }) => name === ingredient.name)?.haveIt ?? ingredient.haveIt,
+  })),
+});
+
+/** Finds the other style from the same import, or else one of the same dish that was generated separately. */
+export function findOtherStyle(recipes: readonly SavedRecipe[], { importId, title, cookingStyle }: Recipe) {
+  const candidates = recipes.filter(({ recipe }) => recipe.cookingStyle !== cookingStyle);
+  return (
+    candidates.find(({ recipe }) => recipe.importId === importId) ??
+    candidates.find(({ recipe }) => recipe.title === title)
+  );
+}

@@ -1,6 +1,6 @@
 import type { CartRequest, StoreToken } from '@/domain/api/groceryApi';
 import { requestCartAddition, requestTokenRefresh } from '../api/groceryApi';
-import { hasFailureCode } from '../api/httpClient';
+import { ApiFailure, hasFailureCode } from '../api/httpClient';
 import type { Services } from '../services';
 import { readToken, removeToken, writeToken } from './tokenStorage';
 
@@ -16,6 +16,8 @@ async function rotateToken({ httpClient, secureStorage }: CartServices, rejected
   if (storedToken && storedToken.accessToken !== rejectedToken.accessToken) return storedToken;
   try {
     const token = await requestTokenRefresh(httpClient, rejectedToken.refreshToken);
+    // The user can disconnect or erase all data while the refresh is in flight.
+    if (!(await readToken(secureStorage))) throw new ApiFailure('store_session_expired');
     await writeToken(secureStorage, token);
     return token;
   } catch (error) {

@@ -2,19 +2,23 @@ import type { AxiosInstance } from 'axios';
 import type { GroceryLocation } from '@/domain/api/groceryApi';
 import { applyLivePrices } from '@/domain/grocery/livePrices';
 import type { SavedRecipe } from '@/domain/recipe/savedRecipe';
+import type { Ingredient } from '@/domain/recipe/schema';
 import { createMatchRequest, requestMatches } from '../api/groceryApi';
 
-/** Requests live prices for `saved` and returns a function that applies them to its latest state. */
-export async function requestLivePriceUpdate(
+/** `applyPrices` is a function, so that it can be applied to the recipe's latest state. */
+export async function requestLivePrices(
   httpClient: AxiosInstance,
-  saved: SavedRecipe,
+  ingredients: readonly Ingredient[],
   location: GroceryLocation,
   options: Parameters<typeof requestMatches>[2] = {},
 ) {
   const matches = await requestMatches(
     httpClient,
-    createMatchRequest(location.storeLocationId, saved.ingredients),
+    createMatchRequest(location.storeLocationId, ingredients),
     options,
   );
-  return (latest: SavedRecipe) => applyLivePrices(latest, matches, location.name);
+  return {
+    applyPrices: (latest: SavedRecipe) => applyLivePrices(latest, matches, location.name),
+    hasFailedSearch: matches.some(({ status }) => status === 'failed'),
+  };
 }

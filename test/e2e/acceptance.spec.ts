@@ -1,4 +1,5 @@
 import { createProfileRecords } from '@/scripts/preview/AppDriver';
+import { scrollToTop } from '@/scripts/screenshots/scenario';
 import { expect, openFixedRecipe, readClipboard, readFreeRecipesUsed, readRecords, test } from './fixtures';
 
 test('main path: a real screenshot becomes a priced recipe and a saving that survives a reload', async ({
@@ -110,6 +111,7 @@ test('acceptance 7: ticking a $2.50 item lowers the home cost by $2.50', async (
   await openFixedRecipe(app, fixedBackend);
   await page.getByRole('checkbox', { name: 'Rice noodles 6 oz $2.50' }).click();
   await expect(page.getByTestId('home-cost')).toHaveText('$5.50');
+  await scrollToTop(app.getHeading('Ingredients'));
   await expect(app.getText('Home cost $5.50')).toBeInViewport();
 });
 

@@ -1,4 +1,5 @@
 import { MEMBER_SETTINGS } from '@/scripts/preview/AppDriver';
+import { pauseRequests } from '@/scripts/screenshots/scenario';
 import { expect, readClipboard, readRecords, readStorage, test } from './fixtures';
 
 const SEND_BUTTON = /items to cart$/;
@@ -83,6 +84,17 @@ test.describe('with a connected store', () => {
     await reopenCartAfterRestart(app);
     await expect(app.getText('Check your cart before sending them again')).toBeVisible();
     expect((await readCart(app)).map(({ quantity }) => quantity)).toEqual(Array(lineCount).fill(1));
+  });
+
+  test('a send that outlives its screen cannot be repeated, and reports its outcome', async ({ app }) => {
+    const resumeSend = await pauseRequests(app, '**/store/cart');
+    await app.tapButton(SEND_BUTTON);
+    await app.tapButton('Back');
+    await app.tapButton('Send to cart');
+    await expect(app.getButton(SEND_BUTTON)).toBeDisabled();
+    await app.tapButton('Back');
+    resumeSend();
+    await expect(app.getText(SUCCESS_HEADING)).toBeVisible();
   });
 
   test('offline and bad server credentials add nothing and keep the session', async ({ app, page }) => {

@@ -105,7 +105,7 @@ test('corrections update the delivered price and survive the Paywall', async ({ 
   await app.tapButton('Save');
   await expect(app.getText("Doesn't add up")).toBeVisible();
   await editField(app, /^Subtotal/, 'Amount', '30');
-  await editField(app, /^Total/, 'Amount', '$45');
+  await editField(app, /^Total:/, 'Amount', '$45');
   await expect(app.getText('Adds up')).toBeVisible();
   await app.getOption(/^From scratch/).click();
 

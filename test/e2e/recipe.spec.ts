@@ -96,7 +96,7 @@ test('a double tap records one CookEvent, and Undo removes it but not the badge'
   await app.getButton('Mark cooked').dblclick({ position: { x: 30, y: 28 }, delay: 40 });
   await expect(app.getHeading('You saved $16.10')).toBeVisible();
   expect(await readRecords(page, 'cookEvents')).toHaveLength(1);
-  await app.tapButton('Undo');
+  await app.getButton('Undo').dblclick({ delay: 40 });
   await expect(app.getButton('Mark cooked')).toBeEnabled();
   expect(await readRecords(page, 'cookEvents')).toEqual([]);
   expect(await readRecords(page, 'badges')).toContainEqual({
@@ -148,5 +148,22 @@ test('deleting the open recipe returns to Home and uses no free recipe', async (
   await expect(app.getHeading('Delete this recipe?')).toBeVisible();
   await app.tapButton('Delete recipe');
   await expect(app.getHeading('Share a delivery screenshot to start')).toBeVisible();
+  expect(await readFreeRecipesUsed(page)).toBe(1);
+});
+
+test('a saved dish opens with the new price and uses no free recipe, however it is spelled', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp();
+  await app.generateRecipe('Pad Thai');
+  await app.tapButton('Back');
+  await app.submitTypedDish('PAD THAI', '24.10');
+  await app.tapButton('Open saved recipe');
+  await expect(app.getText('Paid $24.10 for 2 servings')).toBeVisible();
+  await app.tapButton('Back');
+  await app.generateRecipe('pad tai', '30');
+  await expect(app.getText('Paid $30.00 for 2 servings')).toBeVisible();
+  expect(await readRecords(page, 'recipe')).toHaveLength(1);
   expect(await readFreeRecipesUsed(page)).toBe(1);
 });

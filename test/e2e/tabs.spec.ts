@@ -21,6 +21,7 @@ test('History searches, filters and deletes offline, and keeps the total', async
   for (const [query, expectedTitle] of [
     ['  PÂD  thai', /Pad Thai/],
     ['tidepool poke', /Poke Bowl/],
+    ['limes eggs', /Pad Thai/],
     ['mozzarella', /Pizza/],
   ]) {
     await app.getField('Search recipes').fill(query);

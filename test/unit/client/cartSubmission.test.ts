@@ -74,3 +74,14 @@ test.each([
   expect(await submitCart(services, REQUEST)).toBe(expectedOutcome);
   expect(services.state.calls.slice(2)).toEqual(['save token', 'Bearer fresh']);
 });
+
+test('a refresh does not restore a token that was removed while it was in flight', async () => {
+  const services = createServices();
+  const { request } = services.httpClient;
+  services.httpClient.request = async (config) => {
+    if (config.url === '/store/token/refresh') await services.secureStorage.removeItem();
+    return request(config);
+  };
+  expect(await submitCart(services, REQUEST)).toBe('sessionExpired');
+  expect(services.state.storedValue).toBeNull();
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatAmountWithName } from '@/domain/recipe/amounts';
 import { renderStepText } from '@/domain/recipe/stepTemplate';
 import { UNITS } from '@/domain/recipe/units';

@@ -73,3 +73,8 @@ test('applyLivePrices restores the estimate of an item that the next store lacks
   const live = applyLivePrices(SAVED, [createMatch(shrimp, createProduct('A', 9))], 'Store One');
   expect(applyLivePrices(live, [], 'Store Two')).toEqual(SAVED);
 });
+
+test('applyLivePrices keeps a live price whose search failed at the same store', () => {
+  const live = applyLivePrices(SAVED, [createMatch(shrimp, createProduct('A', 9))], 'Store One');
+  expect(applyLivePrices(live, [{ ingredientId: shrimp.id, status: 'failed' }], 'Store One')).toEqual(live);
+});

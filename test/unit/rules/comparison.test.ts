@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateComparison } from '@/domain/recipe/comparison';
 import { calculateCheckoutCents } from '@/domain/recipe/costs';
 import {
@@ -6,6 +6,7 @@ import {
   createOtherStyleRequest,
   createSavedRecipe,
   findDuplicateRecipe,
+  replaceRequestedDish,
 } from '@/domain/recipe/generationRequest';
 import { setDeliveredPrice, setServings, toggleHaveIt } from '@/domain/recipe/savedRecipe';
 import { createFixedRecipeResponse, createFixedSavedRecipe } from '../../support/fixedRecipe';
@@ -31,7 +32,9 @@ test('deliveryMid equals the price paid at the servings that it fed, and the sav
       fc.integer({ min: 1, max: 2000_00 }),
       fc.integer({ min: 1, max: 12 }),
       (priceCents, servings) => {
-        expect(calculateComparison(setDeliveredPrice(saved, priceCents, servings), servings)).toMatchObject({
+        expect(
+          calculateComparison(setServings(setDeliveredPrice(saved, priceCents, servings), servings)),
+        ).toMatchObject({
           deliveryMidCents: priceCents,
           savingCents: Math.max(0, priceCents - 4_00 * servings),
           extraCostCents: Math.max(0, 4_00 * servings - priceCents),
@@ -89,4 +92,35 @@ test('findDuplicateRecipe ignores case and accents but not the style', () => {
   const orderImport = { dishName: 'pad THAÏ' };
   expect(findDuplicateRecipe([saved], { orderImport, cookingStyle: 'easy' })).toBe(saved);
   expect(findDuplicateRecipe([saved], { orderImport, cookingStyle: 'scratch' })).toBeUndefined();
+});
+
+test('the other style takes over the ticks of shared ingredients', () => {
+  const easy = createFixedSavedRecipe();
+  const request = createOtherStyleRequest(toggleHaveIt(easy, easy.ingredients[1].id));
+  expect(
+    calculateComparison(createSavedRecipe(request, createFixedRecipeResponse(request), new Date()))
+      .homeCostCents,
+  ).toBe(5_50);
+});
+
+test('the estimated range of a new recipe uses its live prices', () => {
+  const request = { orderImport: createFixedSavedRecipe(null).orderImport, baseServings: 2, servings: 2 };
+  const applyPrices = (saved) => ({
+    ...saved,
+    ingredients: saved.ingredients.map((ingredient) => ({ ...ingredient, unitCost: 1 })),
+  });
+  expect(
+    createSavedRecipe(request, createFixedRecipeResponse(), new Date(), applyPrices).recipe,
+  ).toMatchObject({ deliveryLow: 14, deliveryHigh: 20 });
+});
+
+test.each([
+  ['Duck Taco', 'Chicken Tacos', 89],
+  ['Bouillabaisse', 'Cheeseburger', null],
+  ['Surf and Turf', 'Mac and Cheese', null],
+])('replacing %s with %s gives deliveredPrice %p', (dishName, suggestion, expectedPrice) => {
+  expect(
+    replaceRequestedDish({ orderImport: { dishName, deliveredPrice: 89 } }, suggestion, 'id').orderImport
+      .deliveredPrice,
+  ).toBe(expectedPrice);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { dishNameSchema, requiredPriceSchema, typedPriceSchema, zipSchema } from '@/domain/inputRules';
 import { formatMoney, formatSavings, parseTypedAmountCents, toCents, toDollars } from '@/domain/money';
 

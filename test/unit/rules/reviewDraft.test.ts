@@ -6,6 +6,7 @@ import {
   createReviewedDishChoice,
   getDraftDishName,
   removeItem,
+  saveItem,
   selectItem,
   setOrderAmount,
   setOverrides,
@@ -35,6 +36,8 @@ test.each([
   [{ totalCents: 20_20 }, 'shareOfTotal', 9_20],
   [{ items: [ORDER.items[0]], subtotalCents: null, totalCents: 24_10 }, 'shareOfTotal', 24_10],
   [{ totalCents: null }, 'lineTotal', 18_40],
+  [{ items: [ORDER.items[1]], subtotalCents: null }, 'lineTotal', 5_00],
+  [{ items: [ORDER.items[1]], subtotalCents: null, totalCents: 16_00 }, 'shareOfTotal', 16_00],
   [{ totalCents: 0 }, 'lineTotal', 18_40],
   [{ items: [createItem('Pad Thai', null)] }, 'orderTotal', 52_92],
   [{ items: [createItem('Pad Thai', null), createItem('Green Curry', null)] }, 'unknown', null],
@@ -72,8 +75,23 @@ test('removeItem keeps the selected dish, or selects the next main dish', () => 
 test('createNextDishDraft carries corrections over and skips the drink', () => {
   const corrected = setOrderAmount(DRAFT, 'total', 50_00);
   expect(corrected.uncertainFields).toEqual([]);
-  expect(createNextDishDraft(createReviewedDishChoice(corrected))).toMatchObject({
-    totalCents: 50_00,
-    selectedIndex: 2,
+  const firstChoice = createReviewedDishChoice(corrected);
+  const secondDraft = createNextDishDraft(firstChoice, [firstChoice]);
+  expect(secondDraft).toMatchObject({ totalCents: 50_00, selectedIndex: 2 });
+  const secondChoice = createReviewedDishChoice(secondDraft);
+  expect(createNextDishDraft(secondChoice, [firstChoice, secondChoice]).selectedIndex).toBe(1);
+});
+
+test('an override survives selecting another item', () => {
+  const draft = selectItem(selectItem(setOverrides(DRAFT, { deliveredPriceCents: 30_00 }), 2), 0);
+  expect(createReviewedDishChoice(draft).deliveredPrice).toBe(30);
+});
+
+test('a value saved unchanged follows later corrections, and a renamed item drops its dish name', () => {
+  const draft = setOverrides(DRAFT, { deliveredPriceCents: 24_10, dishName: 'Tofu Pad Thai' });
+  const corrected = saveItem(setOrderAmount(draft, 'total', 80_00), 0, createItem('Pad See Ew', 18_40));
+  expect(createReviewedDishChoice(corrected)).toMatchObject({
+    dishName: 'Pad See Ew',
+    deliveredPrice: 36.44,
   });
 });

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sumCents } from '@/domain/money';
 import {
   calculateBadgeProgress,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createOtherStyleRequest } from '@/domain/recipe/generationRequest';
 import { setServings } from '@/domain/recipe/savedRecipe';
 import { writeRecord } from '@/lib/storage/records';
@@ -20,7 +20,11 @@ function runGeneration({
 } = {}) {
   useMembershipStore.setState({ entitlement });
   const services = { httpClient: { request: respond }, clock: { now: () => new Date() } };
-  return generateRecipe(services, createOtherStyleRequest(createFixedSavedRecipe()), { signal });
+  return generateRecipe(
+    services,
+    { ...createOtherStyleRequest(createFixedSavedRecipe()), allowsDuplicate: true },
+    { signal },
+  );
 }
 
 const ACTIONS = {
