@@ -8,7 +8,7 @@ import { DishPicture } from './DishPicture';
 import { ActionBar, ScreenLayout } from './ScreenLayout';
 
 /** Height that the header, the sheet's content and the action bar need; the pictures get the rest. */
-const RESERVED_HEIGHT = 600;
+const RESERVED_HEIGHT = 630;
 
 interface GradientLayoutProps {
   header: ReactNode;
@@ -28,7 +28,7 @@ export function GradientLayout({
   const { top, bottom } = useSafeAreaInsets();
   const pictureHeight = Math.max(
     90,
-    Math.min(200, useSafeAreaFrame().height - top - bottom - RESERVED_HEIGHT),
+    Math.min(250, useSafeAreaFrame().height - top - bottom - RESERVED_HEIGHT),
   );
   const plateSize = Math.max(150, pictureHeight * 1.15);
 

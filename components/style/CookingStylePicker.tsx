@@ -39,7 +39,9 @@ function CompactStyleOption({ cookingStyle, ...optionProps }: StyleOptionProps) 
   return (
     <OptionCard {...optionProps} className="flex-1 gap-0.5 py-2.5 pl-3 pr-1">
       <StyleLabel cookingStyle={cookingStyle} />
-      <MutedText variant="caption">{t(`styles.${cookingStyle}.description`)}</MutedText>
+      <MutedText variant="caption" className="pr-2">
+        {t(`styles.${cookingStyle}.description`)}
+      </MutedText>
     </OptionCard>
   );
 }

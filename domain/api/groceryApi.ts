@@ -6,7 +6,7 @@ import { UNITS } from '../recipe/units';
 /** Schemas of the `/store/…` routes. Each route can also fail with `store_unavailable` or `rate_limited`. */
 
 export const MAX_MATCH_INGREDIENT_COUNT = 40;
-export const MAX_CART_ITEM_COUNT = 50;
+const MAX_CART_ITEM_COUNT = 50;
 export const MAX_CART_QUANTITY = 99;
 export const CART_MODALITIES = ['pickup', 'delivery'] as const;
 
@@ -161,5 +161,4 @@ export type MatchIngredient = z.infer<typeof matchIngredientSchema>;
 export type MatchRequest = z.infer<typeof matchRequestSchema>;
 export type GroceryProduct = z.infer<typeof groceryProductSchema>;
 export type IngredientMatch = z.infer<typeof ingredientMatchSchema>;
-export type CartModality = (typeof CART_MODALITIES)[number];
 export type CartRequest = z.infer<typeof cartRequestSchema>;

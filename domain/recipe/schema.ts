@@ -15,14 +15,7 @@ export const ALLERGENS = [
   'sesame',
 ] as const;
 /** `category_median` is the rough estimate for an ingredient that the price table lacks. */
-export const INGREDIENT_PRICE_SOURCES = [
-  'live',
-  'bls',
-  'usda',
-  'shelf',
-  'estimate',
-  'category_median',
-] as const;
+const INGREDIENT_PRICE_SOURCES = ['live', 'bls', 'usda', 'shelf', 'estimate', 'category_median'] as const;
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
 
@@ -58,7 +51,7 @@ export const ingredientSchema = z.object({
   hasKnownAllergens: z.boolean(),
 });
 
-export const stepDetailSchema = z.object({
+const stepDetailSchema = z.object({
   section: z.string().nullable(),
   durationMinutes: z.number().nonnegative().nullable(),
   template: z.string().min(1),
@@ -92,5 +85,3 @@ export type CookingStyle = (typeof COOKING_STYLES)[number];
 export type IngredientGroup = (typeof INGREDIENT_GROUPS)[number];
 export type Allergen = (typeof ALLERGENS)[number];
 export type Ingredient = z.infer<typeof ingredientSchema>;
-export type StepDetail = z.infer<typeof stepDetailSchema>;
-export type GeneratedRecipe = z.infer<typeof generatedRecipeSchema>;

@@ -2,7 +2,7 @@ import { sumCents, toCents } from '../money';
 import { shiftMonth, toMonth } from './calendar';
 import type { CookEvent } from './cookEvent';
 
-export const CHART_MONTH_COUNT = 12;
+const CHART_MONTH_COUNT = 12;
 
 export interface MonthlySavings {
   month: string;
