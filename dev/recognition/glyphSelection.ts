@@ -1,11 +1,6 @@
-import {
-  calculateMedian,
-  getBottom,
-  getRight,
-  measureHorizontalGap,
-  measureVerticalOverlap,
-} from '@/domain/order/geometry';
+import { getBottom, getRight, measureHorizontalGap, measureVerticalOverlap } from '@/domain/order/geometry';
 import type { TextFrame } from '@/domain/order/types';
+import { calculateMedian } from '@/domain/statistics';
 import type { EdgeComponent } from './edgeComponents';
 import { createSpatialIndex } from './spatialIndex';
 

@@ -62,7 +62,7 @@ function isPhoto(image: GrayImage, frame: TextFrame): boolean {
 export function detectLineFrames(image: GrayImage): TextFrame[] {
   const components = findEdgeComponents(image);
   const glyphHeight = estimateGlyphHeight(components);
-  if (glyphHeight === 0) return [];
+  if (Number.isNaN(glyphHeight)) return [];
 
   const continuesWord = (word: TextFrame, glyph: TextFrame) =>
     measureHorizontalGap(word, glyph) <=

@@ -1,5 +1,6 @@
-import { calculateMedian, getBottom, getRight } from '@/domain/order/geometry';
+import { getBottom, getRight } from '@/domain/order/geometry';
 import type { TextFrame } from '@/domain/order/types';
+import { calculateMedian } from '@/domain/statistics';
 import { cropImage, type GrayImage } from './grayImage';
 
 const CROP_MARGIN = 2;

@@ -24,7 +24,3 @@ export function mergeFrames(first: TextFrame, second: TextFrame): TextFrame {
     height: Math.max(getBottom(first), getBottom(second)) - top,
   };
 }
-
-/** Returns 0 for an empty list. */
-export const calculateMedian = (values: readonly number[]): number =>
-  [...values].sort((left, right) => left - right)[values.length >> 1] ?? 0;

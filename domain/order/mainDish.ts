@@ -2,6 +2,7 @@ import { MAX_DISH_NAME_LENGTH } from '../inputRules';
 import { cleanDishName } from '../recipe/dishName';
 import { capitalizeFirstLetter, normalizeText } from '../text';
 import type { ParsedItem } from './types';
+import { BOWL_KINDS, GENERIC_BOWL_PATTERN } from './vocabulary/dishes';
 import {
   COURSE_PATTERNS,
   MAIN_WITH_SIDE_PATTERN,
@@ -35,28 +36,46 @@ export function selectMainItemIndex(items: readonly ParsedItem[]): number {
   return rankedItems[0]?.index ?? -1;
 }
 
-function findProteinChoice(modifiers: readonly string[]): string | undefined {
+/** Returns the normalized options that were chosen, without notes, removals and side orders. */
+function listChosenOptions(modifiers: readonly string[]): string[] {
+  const isChosen = (modifier: string) =>
+    !NOTE_PATTERN.test(modifier) &&
+    !/^ ?(?:allerg|remov|no\b|without|exclu|hold|side|extra|add)/i.test(modifier);
   return modifiers
-    .filter(
-      (modifier) =>
-        !NOTE_PATTERN.test(modifier) &&
-        !/^(?:allerg|remov|no\b|without|exclu|hold|side|extra|add)/i.test(modifier),
-    )
+    .filter(isChosen)
     .flatMap((modifier) => modifier.split(/[,·•]/))
-    .map((modifier) => normalizeText(modifier.replace(/^.*:|\(.*\)|[+$£€]+ ?[\d.]+/g, '')))
-    .map((modifier) => PROTEIN_CHOICE_PATTERN.exec(modifier)?.[1])
-    .find(Boolean);
+    .filter(isChosen)
+    .map((modifier) => normalizeText(modifier.replace(/^.*:|\(.*\)|[+$£€]+ ?[\d.]+/g, '')));
+}
+
+const findProteinChoice = (options: readonly string[]) =>
+  options.map((option) => PROTEIN_CHOICE_PATTERN.exec(option)?.[1]).find(Boolean);
+
+const capitalizeWords = (text: string) => text.replace(/\w+/g, capitalizeFirstLetter);
+
+/** Adds the kind to a name such as "Steak Bowl" when at least two options, one of which can be rice, indicate it. */
+function addBowlKind(name: string, options: readonly string[]): string {
+  const match = GENERIC_BOWL_PATTERN.exec(normalizeText(name));
+  if (!match) return name;
+  const minOptionCount = options.some((option) => /^(?:white |brown )?rice$/.test(option)) ? 1 : 2;
+  const [kind] = BOWL_KINDS.map(({ name: kindName, pattern }) => ({
+    kindName,
+    optionCount: options.filter((option) => pattern.test(option)).length,
+  })).sort((first, second) => second.optionCount - first.optionCount);
+  if (!kind || kind.optionCount < minOptionCount) return name;
+  return capitalizeWords(`${match[1] ?? ''} ${kind.kindName} Bowl`).trim();
 }
 
 /** Returns the name to request a recipe for: "Pad Thai" with the modifier "Tofu" becomes "Tofu Pad Thai". */
 export function buildDishName(item: Pick<ParsedItem, 'name' | 'modifiers'>): string {
-  const cleanName = cleanDishName(item.name);
+  const options = listChosenOptions(item.modifiers);
+  const cleanName = addBowlKind(cleanDishName(item.name), options);
   const acceptsProtein =
     cleanName !== '' &&
     !PROTEIN_PATTERN.test(normalizeText(cleanName)) &&
     COURSE_RANKS[classifyCourse(item.name)] >= COURSE_RANKS.side;
-  const protein = acceptsProtein ? findProteinChoice(item.modifiers) : undefined;
-  const dishName = protein ? `${protein.replace(/\w+/g, capitalizeFirstLetter)} ${cleanName}` : cleanName;
+  const protein = acceptsProtein ? findProteinChoice(options) : undefined;
+  const dishName = protein ? `${capitalizeWords(protein)} ${cleanName}` : cleanName;
   if (dishName.length <= MAX_DISH_NAME_LENGTH) return dishName;
   const wordEndIndex = dishName.lastIndexOf(' ', MAX_DISH_NAME_LENGTH);
   return dishName.slice(0, wordEndIndex > 0 ? wordEndIndex : MAX_DISH_NAME_LENGTH);

@@ -10,6 +10,7 @@ import { findRestaurant } from './parsing/restaurant';
 import { groupLinesIntoRows } from './parsing/rowGrouping';
 import { parseRow } from './parsing/rowParsing';
 import { assignRowRoles } from './parsing/rowRoles';
+import { repairRupeeSigns } from './parsing/rupeeRepair';
 import { extractSummary } from './parsing/summary';
 import { layOutText } from './parsing/textLayout';
 import { normalizeLines } from './parsing/textRepair';
@@ -49,7 +50,7 @@ function parseColumn(lines: readonly TextLine[], format: AmountFormat): ParsedOr
 
 /** Parses the recognized lines of an order screen, in any order. A field that is not on the screen is null. */
 export function parseOrder(lines: readonly TextLine[]): ParsedOrder {
-  const pageLines = tightenFrames(normalizeLines(lines));
+  const pageLines = tightenFrames(repairRupeeSigns(normalizeLines(lines)));
   const format = detectAmountFormat(pageLines);
   const panelLines = selectOrderPanel(pageLines, format);
   const panelOrder = panelLines && parseColumn(panelLines, format);

@@ -8,7 +8,7 @@ import { format, resolveConfig } from 'prettier';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
 import { toCents, toDollars } from '@/domain/money';
-import { calculateMedian } from '@/server/pricing/categoryMedians';
+import { calculateMedian } from '@/domain/statistics';
 import {
   listIngredientFiles,
   loadIngredientTable,

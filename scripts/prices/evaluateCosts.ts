@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Quantity } from '@/domain/recipe/amounts';
 import { getDefaultHaveIt } from '@/domain/recipe/costs';
 import { UNITS } from '@/domain/recipe/units';
-import { calculateMedian } from '@/server/pricing/categoryMedians';
+import { calculateMedian } from '@/domain/statistics';
 import { loadIngredientTable } from '@/server/pricing/ingredientTable';
 import { priceIngredient } from '@/server/pricing/priceIngredient';
 import { loadInflationFactors } from './inflation';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 import type { Unit } from '@/domain/recipe/units';
-import { calculateMedian } from '@/server/pricing/categoryMedians';
+import { calculateMedian } from '@/domain/statistics';
 import type { IngredientRow } from '@/server/pricing/ingredientTable';
 import { convertToGrams, FLUID_OUNCES_PER_CUP } from '@/server/pricing/unitConversion';
 import type { GetInflationFactor } from './inflation';

@@ -1,14 +1,8 @@
 import type { Unit } from '@/domain/recipe/units';
+import { calculateMedian } from '@/domain/statistics';
 import type { IngredientCategory, IngredientRow } from './ingredientRow';
 import type { IngredientTable } from './ingredientTable';
 import { convertToGrams } from './unitConversion';
-
-/** Returns NaN when `values` is empty. */
-export function calculateMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((a, b) => a - b);
-  const middleIndex = (sortedValues.length - 1) / 2;
-  return ((sortedValues[Math.floor(middleIndex)] ?? NaN) + (sortedValues[Math.ceil(middleIndex)] ?? NaN)) / 2;
-}
 
 /** Returns the median of `selectValue` over `category`, or over the whole table when it is null for every row there. */
 export function calculateCategoryMedian(

@@ -88,8 +88,10 @@ const countLines = (lines: readonly TextLine[], pattern: RegExp) =>
 
 export function detectAmountFormat(lines: readonly TextLine[]): AmountFormat {
   const decimalCount = countLines(lines, /\d[.,]\d\d$/);
+  const bareCount = decimalCount - countLines(lines, /[$£€₹] ?[\d,]+[.,]\d\d$/);
   return {
-    hasSymbol: countLines(lines, /[$£€₹] ?[\d,]+[.,]\d\d$/) > decimalCount / 2,
+    // Some screens print the symbol in the summary only.
+    hasSymbol: bareCount < Math.min(decimalCount / 2, Math.max(3, decimalCount / 4)),
     hasDecimals:
       decimalCount >= Math.max(1, countLines(lines, /[$£€] ?\d+$/)) && countLines(lines, /₹|\bRs\b/) === 0,
   };

@@ -7,10 +7,13 @@ function splitIntoBlocks(rows: readonly OrderRow[]): OrderRow[][] {
   const blocks: OrderRow[][] = [];
   rows.forEach((row, index) => {
     const previous = rows[index - 1];
+    const next = rows[index + 1];
+    // A price that is raised above its name is as far from the previous item as that name is.
+    const textRow = row.label === '' && next && measureLinePitch(row, next) < 0.7 ? next : row;
     const isTight =
       previous?.role === 'content' &&
       row.role === 'content' &&
-      measureLinePitch(previous, row) <= MAX_TIGHT_PITCH;
+      measureLinePitch(previous, textRow) <= MAX_TIGHT_PITCH;
     if (isTight) blocks[blocks.length - 1]?.push(row);
     else blocks.push([row]);
   });
@@ -20,13 +23,16 @@ function splitIntoBlocks(rows: readonly OrderRow[]): OrderRow[][] {
 function describeBlock(block: readonly OrderRow[]) {
   const textRows = block.filter((row) => row.label !== '');
   const [first, second] = textRows;
-  const last = textRows[textRows.length - 1];
+  // A unit price under the name is one of the lines against which the price is centered.
+  const last = block
+    .filter((row) => row.label || (row.price && first && row.frame.left < getRight(first.frame)))
+    .pop();
   const [pricedRow, otherPricedRow] = block
     .filter(isPriced)
     .filter(
       (row) => !row.price.isInline && row.price.frame.left > (first?.frame.left ?? 0) + 5 * row.font.size,
     );
-  if (!first || !second || !last || !pricedRow || otherPricedRow) return null;
+  if (!first || !last || !pricedRow || otherPricedRow) return null;
   const { price } = pricedRow;
   if (price.frame.left < getRight(first.frame)) return null;
 
@@ -35,25 +41,35 @@ function describeBlock(block: readonly OrderRow[]) {
     pricedRow.label === '' ||
     pricedRow.font.size < 0.96 * first.font.size ||
     isModifierText(pricedRow) ||
-    isWrappedLine(first, second, price.frame.left);
-  const isMidway = Math.abs(offset) < 0.35 && first.font.size < 1.3 * price.fontSize;
+    (second !== undefined && isWrappedLine(first, second, price.frame.left));
+  // A larger row above a name that has its price's size is a heading.
+  const hasOwnName =
+    pricedRow.label !== '' && pricedRow.font.size > 0.95 * price.fontSize && !isModifierText(pricedRow);
+  const mayBeName = first.font.size < (hasOwnName ? 1.1 * pricedRow.font.size : 1.3 * price.fontSize);
+  const isMidway = second !== undefined && Math.abs(offset) < 0.35 && mayBeName;
+  // A price that is stacked with a quantity lands between the item's lines, or beside a smaller one.
+  const isBesideDetails =
+    pricedRow.label === ''
+      ? measureLinePitch(pricedRow, first) < 0.9 && measureLinePitch(last, pricedRow) < 0.9
+      : !pricedRow.hasLeadingQuantity &&
+        pricedRow.font.size < 0.92 * Math.min(price.fontSize, first.font.size);
+  // The name's row holds a stepper, or a struck-through price that was not read.
+  const isBelowQuantity =
+    isUnderName &&
+    first.quantity !== null &&
+    pricedRow.quantity === null &&
+    (pricedRow === second || pricedRow.label !== '');
   return {
     first,
     pricedRow,
     isMidway,
     isCentered: isMidway && isUnderName,
     isTopAligned: pricedRow === first && offset < -0.45,
-    // The name's row holds a struck-through price that was not read.
-    isDisplaced:
-      isUnderName &&
-      !first.price &&
-      first.quantity !== null &&
-      pricedRow === second &&
-      second.quantity === null,
+    isDisplaced: !first.price && price.sign === '' && (isBelowQuantity || (isBesideDetails && mayBeName)),
   };
 }
 
-/** Where a list centers each price and quantity against the item's lines, moves them to the first line. */
+/** Moves a price and a quantity that are set beside an item's later lines to its first line. */
 export function moveCenteredPricesToNames(rows: readonly OrderRow[]): OrderRow[] {
   const blocks = splitIntoBlocks(rows).map((block) => ({ block, layout: describeBlock(block) }));
   const countBlocks = (alignment: 'isCentered' | 'isTopAligned') =>
@@ -70,11 +86,13 @@ export function moveCenteredPricesToNames(rows: readonly OrderRow[]): OrderRow[]
     );
     const nameRow: OrderRow = {
       ...first,
+      left: Math.min(first.left, quantityRow?.left ?? Infinity),
       rightLimit,
       price: pricedRow.price,
       quantity: quantityRow?.quantity ?? null,
       hasLeadingQuantity:
-        quantityRow !== undefined && (quantityRow.hasLeadingQuantity || quantityRow.label === ''),
+        quantityRow !== undefined &&
+        (quantityRow.hasLeadingQuantity || (quantityRow.label === '' && quantityRow.left < first.left)),
     };
     const detailRows = block
       .filter((row) => row !== first && row.label !== '')

@@ -1,5 +1,6 @@
 /** Recognizers report no font size, so it is estimated from a frame and typical sans-serif glyph metrics. */
-import { calculateMedian, getBottom } from '../geometry';
+import { calculateMedian } from '../../statistics';
+import { getBottom } from '../geometry';
 import type { TextLine } from '../types';
 
 const ADVANCE_GROUPS: readonly (readonly [string, number])[] = [
@@ -61,13 +62,21 @@ export function estimateFontMetrics({ text, frame }: TextLine): FontMetrics {
   };
 }
 
+/** Gives a part of `line` its own frame. The part can be shorter than the line, which may have a "(" or a "$". */
+export function createLineSegment(line: TextLine, text: string, left: number, pixelsPerEm: number): TextLine {
+  const { baseline, sizeFromHeight } = estimateFontMetrics(line);
+  const { ascent, descent } = estimateTextExtent(text);
+  const [top, height] = [baseline - ascent * sizeFromHeight, (ascent + descent) * sizeFromHeight];
+  return { text, frame: { left, top, width: pixelsPerEm * estimateTextWidth(text), height } };
+}
+
 /** Returns the characters from `startIndex` to `endIndex` with their estimated frame. */
 export function sliceLine(line: TextLine, startIndex: number, endIndex = line.text.length): TextLine {
   const { text, frame } = line;
   const pixelsPerEm = frame.width / estimateTextWidth(text);
   const slicedText = text.slice(startIndex, endIndex);
   const left = frame.left + pixelsPerEm * estimateTextWidth(text.slice(0, startIndex));
-  return { text: slicedText, frame: { ...frame, left, width: pixelsPerEm * estimateTextWidth(slicedText) } };
+  return createLineSegment(line, slicedText, left, pixelsPerEm);
 }
 
 const LINE_BOX_EXTENT = { ascent: 0.79, descent: 0.21 };

@@ -2,7 +2,7 @@ import { sumCents } from '../../money';
 import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
 import { normalizeText } from '../../text';
 import { CONTROL_PATTERN, MENU_CATEGORY_PATTERN, NOTE_PATTERN } from '../vocabulary/screen';
-import { MAX_ITEM_PITCH, type ItemBlock } from './itemBlocks';
+import { isModifierCaption, MAX_ITEM_PITCH, type ItemBlock } from './itemBlocks';
 import { isModifierText, isWrappedLine } from './lineWrapping';
 import { hasMultiplier, measureIndent, measureLinePitch, type OrderRow, type Price } from './orderRow';
 import { hasContactDetail, isPersonName } from './personalData';
@@ -36,15 +36,20 @@ function selectNameRows({ nameRow, followingRows, price }: ItemBlock, pageRight:
     ...controlLefts.filter((left) => left > nameRight),
   );
   let upperRow = nameRow;
-  for (const row of nearbyRows) {
+  for (const [index, row] of nearbyRows.entries()) {
     // A base price in parentheses can end a name, but any other inline price marks a modifier.
     const isModifierPrice =
       row.price && (row.price.sign || (row.price.isInline && !row.price.isParenthesized));
     if (row.price && row.price !== price && (isModifierPrice || row.label === '')) break;
-    if (row.label === '' || row.frame.left + row.frame.width < nameRow.left) continue;
+    if (row.label === '' || row.frame.left + row.frame.width < nameRow.left || row.frame.left > nameRight)
+      continue;
     const isText =
       row.role === 'content' || (row.role === 'interface' && !CONTROL_PATTERN.test(row.normalizedLabel));
-    if (!isText || nameRows.length === MAX_NAME_LINE_COUNT || !isWrappedLine(upperRow, row, rightLimit))
+    if (
+      !isText ||
+      nameRows.length === MAX_NAME_LINE_COUNT ||
+      !isWrappedLine(upperRow, row, rightLimit, nearbyRows[index + 1])
+    )
       break;
     nameRows.push((upperRow = row));
   }
@@ -61,12 +66,18 @@ function selectModifierRows(
     const pitch = measureLinePitch(upperRow, row);
     if (row.label !== '' && !nameRows.includes(row)) {
       if (row.frame.left + row.frame.width < nameRow.left) continue;
-      if (row.role !== 'content' || pitch > MAX_ITEM_PITCH || NOTE_PATTERN.test(row.label)) break;
+      if (
+        !(row.role === 'content' || isModifierCaption(row)) ||
+        pitch > MAX_ITEM_PITCH ||
+        NOTE_PATTERN.test(row.label)
+      )
+        break;
       // A section's or a participant's heading is set apart, and no smaller than the names.
       const isHeading =
-        (pitch > 1.9 || measureIndent(nameRow, row) < -1) && row.font.size > 0.95 * nameRow.font.size;
+        (pitch > 1.9 || (row.role === 'content' && measureIndent(nameRow, row) < -1)) &&
+        row.font.size > 0.95 * nameRow.font.size;
       if (isHeading && !isModifierText(row) && !row.price && measureIndent(nameRow, row) < 0.5) break;
-      modifierRows.push(row);
+      if (row.role === 'content') modifierRows.push(row);
     }
     upperRow = row;
   }
@@ -124,7 +135,12 @@ function buildItemDraft(block: ItemBlock, pageRight: number): ItemDraft {
 
 /** Reads the "2" of "2 Pad Thai" as a quantity when the list starts its rows with one, unlike "3 Birria Tacos". */
 function splitBareQuantities(drafts: readonly ItemDraft[]): ItemDraft[] {
-  const separated = drafts.find((draft) => draft.nameRow.hasLeadingQuantity);
+  const numbered = drafts.find((draft) => /^\d{1,2} /.test(draft.name));
+  // A name whose quantity was read apart or lost starts one quantity's width further right.
+  const followsQuantityColumn = ({ nameRow }: ItemDraft) =>
+    numbered !== undefined && Math.abs(measureIndent(numbered.nameRow, nameRow) - 1.6) < 0.8;
+  const separated =
+    drafts.find((draft) => draft.nameRow.hasLeadingQuantity) ?? drafts.find(followsQuantityColumn);
   const startsWithNumber = (draft: ItemDraft) =>
     draft.nameRow.hasLeadingQuantity || (draft.quantity === null && /^\d{1,2} /.test(draft.name));
   if (drafts.filter(startsWithNumber).length <= 0.67 * drafts.length && !separated) return [...drafts];

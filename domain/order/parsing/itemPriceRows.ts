@@ -3,7 +3,7 @@ import { LEADING_COUNT_PATTERN } from '../../recipe/dishName';
 import { getRight } from '../geometry';
 import { INSTRUCTION_PATTERN } from '../vocabulary/food';
 import { ITEM_COUNT_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
-import { isModifierText } from './lineWrapping';
+import { scoreDishWording } from './lineWrapping';
 import { isPriced, measureIndent, measureLinePitch, type OrderRow, type PricedRow } from './orderRow';
 
 /** More columns of prices than this are a grid of recommendations. */
@@ -28,7 +28,7 @@ function isSubordinate(row: PricedRow, itemRow: PricedRow | undefined): boolean 
   return (
     isFree ||
     sizeRatio < (lacksQuantity ? 0.93 : 0.88) ||
-    (lacksQuantity && isModifierText(row) && row.price.readings[0] <= MAX_MODIFIER_CENTS)
+    (lacksQuantity && scoreDishWording(row) < 0 && row.price.readings[0] <= MAX_MODIFIER_CENTS)
   );
 }
 
@@ -72,35 +72,42 @@ function selectRowsByArithmetic(rows: readonly OrderRow[], subtotalCents: number
   return sumCents(pricedRows.map((row) => row.price.readings[0])) === subtotalCents ? pricedRows : [];
 }
 
+/** Returns whether `lower` holds the second of an old and a new price. A modifier's own price has its label's size. */
+function arePricesStacked(upper: PricedRow, lower: PricedRow): boolean {
+  const isBesideModifier =
+    lower.font.size < 0.88 * lower.price.fontSize &&
+    lower.price.sign === '' &&
+    lower.price.readings[0] >= upper.price.readings[0] / 2;
+  return (
+    upper.role === 'content' &&
+    lower.role === 'content' &&
+    (lower.label === '' || isBesideModifier) &&
+    !upper.price.isInline &&
+    upper.price.readings[0] > 0 &&
+    measureLinePitch(upper, lower) < 1.9 &&
+    Math.abs(getRight(upper.price.frame) - getRight(lower.price.frame)) < lower.font.size
+  );
+}
+
 /** Merges an old price and the new price printed directly below it into one price. */
 export function mergeStackedPrices(rows: readonly OrderRow[]): OrderRow[] {
   const mergedRows: OrderRow[] = [];
   for (const row of rows) {
     const previous = mergedRows[mergedRows.length - 1];
-    const isStacked =
-      previous?.role === 'content' &&
-      row.role === 'content' &&
-      row.label === '' &&
-      measureLinePitch(previous, row) < 1.9;
-    if (
-      isStacked &&
-      previous.price &&
-      row.price &&
-      Math.abs(getRight(previous.price.frame) - getRight(row.price.frame)) < row.font.size &&
-      !previous.price.isInline
-    ) {
-      const [lower, higher] =
-        row.price.readings[0] < previous.price.readings[0]
-          ? [row.price, previous.price]
-          : [previous.price, row.price];
-      mergedRows[mergedRows.length - 1] = {
-        ...previous,
-        quantity: previous.quantity ?? row.quantity,
-        price: { ...previous.price, readings: [...lower.readings, ...higher.readings] },
-      };
-    } else {
+    if (!previous || !isPriced(previous) || !isPriced(row) || !arePricesStacked(previous, row)) {
       mergedRows.push(row);
+      continue;
     }
+    const [lower, higher] =
+      row.price.readings[0] < previous.price.readings[0]
+        ? [row.price, previous.price]
+        : [previous.price, row.price];
+    mergedRows[mergedRows.length - 1] = {
+      ...previous,
+      quantity: previous.quantity ?? row.quantity,
+      price: { ...previous.price, readings: [...lower.readings, ...higher.readings] },
+    };
+    if (row.label !== '') mergedRows.push({ ...row, price: null });
   }
   return mergedRows;
 }

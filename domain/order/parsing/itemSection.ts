@@ -1,3 +1,4 @@
+import { sumCents } from '../../money';
 import { normalizeText } from '../../text';
 import { ITEMS_HEADING_PATTERN, MENU_PAGE_PATTERN, ORDER_PAGE_PATTERN } from '../vocabulary/screen';
 import { hasMultiplier, type OrderRow } from './orderRow';
@@ -28,6 +29,16 @@ export function isMenuPage(rows: readonly OrderRow[]): boolean {
   );
 }
 
+/** Returns the rows below the total when their prices sum to the subtotal. */
+function selectRowsAfterSummary(rows: readonly OrderRow[], subtotalIndex: number): OrderRow[] | null {
+  const totalIndex = rows.findIndex((row, index) => index > subtotalIndex && row.role === 'total');
+  const laterRows = rows.slice(Math.max(subtotalIndex, totalIndex) + 1);
+  const pricesCents = laterRows.map(({ role, price }) =>
+    role === 'content' && price && !price.isInline ? price.readings[0] : 0,
+  );
+  return sumCents(pricesCents) === rows[subtotalIndex]?.price?.readings[0] ? laterRows : null;
+}
+
 /** Returns the rows that can hold items: those before the summary, or after it when it comes first. */
 export function selectItemSection(allRows: readonly OrderRow[]): OrderRow[] {
   const rows = removeUpsellSections(allRows);
@@ -45,7 +56,7 @@ export function selectItemSection(allRows: readonly OrderRow[]): OrderRow[] {
       ITEMS_HEADING_PATTERN.test(row.normalizedLabel) ||
       (row.role === 'content' && row.hasLeadingQuantity));
   const startIndex = rows.findIndex(startsItems);
-  if (startIndex < 0) return rows.slice(0, subtotalIndex);
+  if (startIndex < 0) return selectRowsAfterSummary(rows, subtotalIndex) ?? rows.slice(0, subtotalIndex);
   const section = rows.slice(startIndex);
   const firstItemIndex = section.findIndex((row) => isItemCandidate(row));
   const endIndex = section.findIndex((row, index) => index > firstItemIndex && row.role === 'total');

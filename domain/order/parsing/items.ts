@@ -6,8 +6,8 @@ import { splitIntoItemBlocks } from './itemBlocks';
 import { buildItemDrafts, type ItemDraft } from './itemDetails';
 import { listItemPriceRowSets, mergeStackedPrices } from './itemPriceRows';
 import { selectItemSection } from './itemSection';
-import { isModifierText } from './lineWrapping';
-import { hasMultiplier, type OrderRow } from './orderRow';
+import { isModifierText, scoreDishWording } from './lineWrapping';
+import { hasMultiplier, measureIndent, type OrderRow } from './orderRow';
 import { findReadingsWithSum } from './readingSearch';
 import type { OrderSummary } from './summary';
 import { repairGlyphs } from './textRepair';
@@ -28,7 +28,16 @@ const LINE_TOTAL_RULES: readonly ((cents: number, draft: ItemDraft) => number)[]
   (cents, { quantity, modifiersCents }) => (cents + modifiersCents) * (quantity ?? 1),
 ];
 
-function createItemList(drafts: readonly ItemDraft[], confirmedTotalsCents?: readonly number[]): ItemList {
+interface DraftSelection {
+  drafts: readonly ItemDraft[];
+  /** The line totals, when they sum to the subtotal. */
+  confirmedTotalsCents?: readonly number[];
+}
+
+function createItemList(
+  { drafts, confirmedTotalsCents }: DraftSelection,
+  rows: readonly OrderRow[],
+): ItemList {
   const items = drafts.map(({ nameRow, name, quantity, price, modifiers }, index) => ({
     name: repairGlyphs(name),
     quantity: quantity ?? 1,
@@ -40,22 +49,26 @@ function createItemList(drafts: readonly ItemDraft[], confirmedTotalsCents?: rea
         repairGlyphs(name) !== name ||
         isModifierText({ ...nameRow, isBulleted: false })),
   }));
-  return { items, top: drafts[0]?.nameRow.frame.top ?? Infinity };
+  const isCropped = startsWithCroppedItem(
+    drafts,
+    rows.find((row) => row.label.length > 2),
+  );
+  return { items: items.slice(isCropped ? 1 : 0), top: drafts[0]?.nameRow.frame.top ?? Infinity };
 }
 
-function matchAllDrafts(drafts: readonly ItemDraft[], subtotalCents: number): ItemList | null {
+function matchAllDrafts(drafts: readonly ItemDraft[], subtotalCents: number): DraftSelection | null {
   for (const calculateLineTotal of LINE_TOTAL_RULES) {
     const readingLists = drafts.map((draft) =>
       (draft.price?.readings ?? []).map((cents) => calculateLineTotal(cents, draft)),
     );
     const lineTotalsCents = findReadingsWithSum(readingLists, subtotalCents);
-    if (lineTotalsCents) return createItemList(drafts, lineTotalsCents);
+    if (lineTotalsCents) return { drafts, confirmedTotalsCents: lineTotalsCents };
   }
   return null;
 }
 
 /** Finds consecutive drafts that sum to the subtotal, which drops offers above and recommendations below them. */
-function matchConsecutiveDrafts(drafts: readonly ItemDraft[], subtotalCents: number): ItemList | null {
+function matchConsecutiveDrafts(drafts: readonly ItemDraft[], subtotalCents: number): DraftSelection | null {
   const startIndexesBySum = new Map([[0, 0]]);
   let runningCents = 0;
   for (let index = 0; index < drafts.length; index++) {
@@ -71,6 +84,19 @@ function matchConsecutiveDrafts(drafts: readonly ItemDraft[], subtotalCents: num
     startIndexesBySum.set(runningCents, index + 1);
   }
   return null;
+}
+
+/** Returns whether the first draft is what a crop left of an item: a modifier, in place of the name, at the top. */
+function startsWithCroppedItem([first, second]: readonly ItemDraft[], topRow: OrderRow | undefined): boolean {
+  if (!first?.price || !topRow) return false;
+  const { nameRow } = first;
+  const isAtTop =
+    topRow.role === 'content' &&
+    Math.abs(measureIndent(nameRow, topRow)) < 1 &&
+    topRow.font.size < 1.06 * nameRow.font.size;
+  const sizeRatio = nameRow.font.size / (second?.nameRow.font.size ?? first.price.fontSize);
+  const maxSizeRatio = scoreDishWording(nameRow) < 0 ? 0.95 : second ? 0.9 : 0.8;
+  return isAtTop && sizeRatio < (hasMultiplier(nameRow) ? Math.min(0.86, maxSizeRatio) : maxSizeRatio);
 }
 
 /** Reads the items. Among the plausible item lists, one that sums to the subtotal wins. */
@@ -99,8 +125,8 @@ export function extractItems(
   ];
   for (const [matchDrafts, subtotalCents] of attempts) {
     for (const drafts of candidates) {
-      const itemList = matchDrafts(drafts, subtotalCents);
-      if (itemList) return itemList;
+      const selection = matchDrafts(drafts, subtotalCents);
+      if (selection) return createItemList(selection, allRows);
     }
   }
   // Without prices, a number before a text is a quantity only on a screen that is known to be an order.
@@ -110,5 +136,5 @@ export function extractItems(
   const unpricedRows = rows.filter(
     (row) => row.role === 'content' && startsWithQuantity(row) && /\p{L}{3}/u.test(row.label),
   );
-  return createItemList(candidates[0] ?? buildDrafts(unpricedRows));
+  return createItemList({ drafts: candidates[0] ?? buildDrafts(unpricedRows) }, allRows);
 }

@@ -1,6 +1,7 @@
 import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
-import { INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
+import { DISH_ENDING_PATTERN, DISH_NOUN_PATTERN, TOPPING_PATTERN } from '../vocabulary/dishes';
+import { COURSE_PATTERNS, INSTRUCTION_PATTERN, OPTION_PATTERN } from '../vocabulary/food';
 import { NOTE_PATTERN } from '../vocabulary/screen';
 import { estimateTextWidth } from './fontMetrics';
 import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
@@ -21,22 +22,47 @@ export function isModifierText({ label, normalizedLabel, isBulleted }: OrderRow)
     INSTRUCTION_PATTERN.test(normalizedLabel) ||
     OPTION_PATTERN.test(normalizedLabel) ||
     NOTE_PATTERN.test(label) ||
-    /[,·•:|] /.test(label)
+    /[,·•:|»«] | \/ /.test(label)
+  );
+}
+
+/** Scores the row's wording from -1 for a modifier to 0.6 for a main dish. Unknown words score 0. */
+export function scoreDishWording(row: OrderRow): number {
+  if (isModifierText(row)) return -1;
+  if (TOPPING_PATTERN.test(row.normalizedLabel)) return -0.6;
+  const course = COURSE_PATTERNS.find(([, pattern]) => pattern.test(row.normalizedLabel))?.[0];
+  if (course) return course === 'main' ? 0.6 : 0.3;
+  return DISH_NOUN_PATTERN.test(row.normalizedLabel) ? 0.6 : 0;
+}
+
+/** Returns whether `row` and `nextRow` are entries of one list: set alike, with room left after `row`. */
+function startsList(row: OrderRow, nextRow: OrderRow | undefined, rightLimit: number): boolean {
+  if (nextRow?.role !== 'content' || nextRow.label === '') return false;
+  const firstWordWidth = estimateTextWidth(` ${nextRow.label.split(' ')[0]}`) * row.font.size;
+  return (
+    measureLinePitch(row, nextRow) <= MAX_TIGHT_PITCH &&
+    Math.abs(nextRow.left - row.left) < 0.4 * row.font.size &&
+    Math.abs(nextRow.font.size / row.font.size - 1) < 0.04 &&
+    rightLimit - getRight(row.frame) - firstWordWidth > 3 * row.font.size
   );
 }
 
 function scoreWording(upper: OrderRow, lower: OrderRow): number {
   if (/(?:[&,+/-]|\b(?:with|and|of|in|on|or|the|de|con|al|w)|\([^)]*)$/i.test(upper.label)) return 3;
   if (/^(?:[&(]|(?:and|with|in|of|on|over|de|con) |w\/)/.test(lower.label)) return 0.7;
-  let score = /\b(?:crispy|fried|grilled|spicy|roasted|baked|smoked|steamed|fresh|own)$/i.test(upper.label)
+  let score = /\b(?:crispy|(?:re)?fried|grilled|spicy|roasted|baked|smoked|steamed|fresh|own)$/i.test(
+    upper.label,
+  )
     ? 1.5
     : 0;
   if (NOTE_PATTERN.test(lower.label)) score -= 1.5;
   if (INSTRUCTION_PATTERN.test(normalizeText(lower.label.replace(/^with |\(.*/gi, '')))) score -= 2;
   if (OPTION_PATTERN.test(normalizeText(lower.label.split(',')[0] ?? ''))) score -= 0.6;
   if (/^(?:small|medium|large|regular|mild)\b|^\d+ ?k?cal/.test(lower.normalizedLabel)) score -= 1;
+  if (DISH_ENDING_PATTERN.test(upper.normalizedLabel) && TOPPING_PATTERN.test(lower.normalizedLabel))
+    score -= 1.8;
   if (upper.label.endsWith(')')) score -= 1;
-  if (/[,·•:] | [-+|*«»] /.test(lower.label) && !upper.label.includes(',')) score -= 1.3;
+  if (/[,·•:] | [-+|*«»¢®] /.test(lower.label) && !upper.label.includes(',')) score -= 1.3;
   if (isSentenceCase(lower.label) && !isSentenceCase(upper.label)) score -= 1.5;
   if (/\p{Ll}/u.test(lower.label) && !/\p{Ll}/u.test(upper.label)) score -= 1.5;
   return score;
@@ -46,7 +72,12 @@ function scoreWording(upper: OrderRow, lower: OrderRow): number {
  * Returns whether `lower` is the next line of the name in `upper`, and not a modifier. A wrapped line has the
  * same font, and its first word would not have fitted on the line above, which ends at `rightLimit`.
  */
-export function isWrappedLine(upper: OrderRow, lower: OrderRow, rightLimit: number): boolean {
+export function isWrappedLine(
+  upper: OrderRow,
+  lower: OrderRow,
+  rightLimit: number,
+  nextRow?: OrderRow,
+): boolean {
   const fontSize = upper.font.size;
   // A bare quantity is still a part of the label, and the gap after it widens the frame.
   const startsWithNumber = !upper.hasLeadingQuantity && /^\d{1,2} /.test(upper.label);
@@ -71,5 +102,7 @@ export function isWrappedLine(upper: OrderRow, lower: OrderRow, rightLimit: numb
     (lower.font.sizeFromHeight / upper.font.sizeFromHeight) ** (1 - widthWeight);
   const sizeScore =
     sizeRatio > 1.25 ? -3 : clampValue(isShort ? 20 * (sizeRatio - 0.93) : 30 * (sizeRatio - 0.95), -3, 1);
-  return fitScore + sizeScore + scoreWording(upper, lower) > 0.3;
+  // Where the modifiers have the name's size, an equal size is no evidence.
+  const fontScore = startsList(lower, nextRow, rightLimit) ? Math.min(sizeScore, -0.5) : sizeScore;
+  return fitScore + fontScore + scoreWording(upper, lower) > 0.3;
 }

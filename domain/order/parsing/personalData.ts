@@ -1,12 +1,7 @@
 /** The restaurant, items and modifiers are stored, so rows about people must never reach them. */
 import { normalizeText } from '../../text';
 import { measureHorizontalGap } from '../geometry';
-import {
-  BRAND_WORD_PATTERN,
-  COURSE_PATTERNS,
-  PROTEIN_PATTERN,
-  RESTAURANT_WORD_PATTERN,
-} from '../vocabulary/food';
+import { COURSE_PATTERNS, PROTEIN_PATTERN } from '../vocabulary/food';
 import {
   ADDRESS_PATTERN,
   CONTACT_DETAIL_PATTERN,
@@ -14,9 +9,11 @@ import {
   PERSON_MENTION_PATTERN,
   PERSONAL_LABEL_PATTERN,
 } from '../vocabulary/personal';
+import { BRAND_WORD_PATTERN, CHAIN_PATTERN, RESTAURANT_WORD_PATTERN } from '../vocabulary/restaurants';
 import { measureLinePitch, type OrderRow } from './orderRow';
 
 const FOOD_PATTERNS = [
+  CHAIN_PATTERN,
   RESTAURANT_WORD_PATTERN,
   PROTEIN_PATTERN,
   ...COURSE_PATTERNS.map(([, pattern]) => pattern),

@@ -1,91 +1,39 @@
+import { calculateMedian } from '../../statistics';
 import { normalizeText } from '../../text';
-import { calculateMedian } from '../geometry';
-import { BRAND_WORD_PATTERN, RESTAURANT_WORD_PATTERN } from '../vocabulary/food';
 import { PERSON_MENTION_PATTERN } from '../vocabulary/personal';
 import {
+  BRAND_WORD_PATTERN,
+  CHAIN_PATTERN,
+  RESTAURANT_WORD_PATTERN,
+  VENUE_PATTERN,
+} from '../vocabulary/restaurants';
+import {
+  CONTROL_PATTERN,
   ITEM_COUNT_PATTERN,
   MENU_CATEGORY_PATTERN,
   MENU_PAGE_PATTERN,
   ORDER_PAGE_PATTERN,
   PLATFORM_PATTERN,
+  STORE_DETAIL_PATTERN,
 } from '../vocabulary/screen';
 import { BANNER_PATTERN } from '../vocabulary/summary';
 import { isModifierText } from './lineWrapping';
 import { measureIndent, measureLinePitch, type OrderRow } from './orderRow';
-import { hasNameShape, isPersonName } from './personalData';
-import { extractRestaurantName, readParagraph } from './restaurantName';
+import { hasContactDetail, isPersonName } from './personalData';
+import { findIntroducedName } from './restaurantIntroduction';
+import { extractRestaurantName, isNameLine, readParagraph } from './restaurantName';
 
 const MIN_CERTAIN_SCORE = 1.5;
-
-/** Phrases that introduce the restaurant. Group 1 is the name, or is empty when the name is on the next row. */
-const INTRODUCTION_PATTERNS = [
-  /\b(?:order(?:ed|ing)?|cart|basket|bag|receipt|items?|delivery|delivered|pick(?:ed)? ?up|collect(?:ion)?|food|meal|confirmation)(?: #?\d\S*| for \S+(?: \S+)?)? from\b:? ?(.*)/i,
-  /\b(?:(?:^(?:your )?|for your )order (?:at|with)|your receipt for|(?:ordering|dining) (?:at|with)|for choosing|pick ?up at)\b:? ?(.*)/i,
-  /^(?:restaurant|store|merchant|vendor|sold by|(?:pick ?up |store )?location)(?: name)?(?:: ?(.*)|$)/i,
-  /^(.+?) (?:is (?:preparing|making|working on)|(?:has )?(?:received|confirmed|accepted)) your/i,
-  /^(?:Your|How was(?: your)?) ([A-Z].*?)(?: (?:order|receipt)\b|\?)/,
-  /(?:^welcome|\border (?:was|has been) sent) to (.+)/i,
-  /^(?:from|receipt for)\b:? ?(.*)/i,
-];
-
-/** A capitalized name, in group 1, ends at a lowercase word that is not a connective and is followed by more text. */
-const REST_OF_SENTENCE_PATTERN =
-  /^([A-Z\d].*?|[a-z]+) (?!(?:and|of|the|de|del|la|el|by|on|in|n|y|a|bar)\b)[a-z]+ (?!and )(?:[a-z\d#]|[A-Z][a-z]+,? \d).*/;
 
 interface RestaurantMatch {
   name: string;
   isUncertain: boolean;
 }
 
-const isNameLine = (row: OrderRow) =>
-  (row.role === 'content' && !/^\d{1,2} ?[x×]? /.test(row.text)) ||
-  /^(?:\d+\.?|restaurant\.?|[^(]*\))$/i.test(row.text);
-
-/** Returns the value of a label such as "Your cart from": the rest of its row, or else the next row. */
-function readLabelValue(rows: readonly OrderRow[], index: number): string | null {
-  const [row, nextRow] = [rows[index], rows[index + 1]];
-  if (!row) return null;
-  const restOfRow = row.text.slice(row.text.indexOf(row.label) + row.label.length).replace(/^\W+/, '');
-  const isNextRowValue =
-    nextRow &&
-    !nextRow.price &&
-    !PERSON_MENTION_PATTERN.test(normalizeText(nextRow.text)) &&
-    measureLinePitch(row, nextRow) < 3;
-  return (
-    (restOfRow.length > 3 ? extractRestaurantName(restOfRow) : null) ??
-    (isNextRowValue ? extractRestaurantName(readParagraph(rows, index + 1, isNameLine)) : null)
-  );
-}
-
-/** Some phrases introduce a customer, a sender or a courier as readily as a restaurant. */
-function introducesPerson(phrase: string, name: string): boolean {
-  if (/^receipt for (?!.* from\b)/i.test(phrase)) return hasNameShape(name);
-  return /^(?:from|deliver|your receipt for|how was|order .* sent)/i.test(phrase) && isPersonName(name);
-}
-
-function findIntroducedName(rows: readonly OrderRow[]): string | null {
-  for (const [index, row] of rows.entries()) {
-    if (row.role === 'upsellHeading' || row.price || BANNER_PATTERN.test(row.normalizedLabel)) continue;
-    for (const pattern of INTRODUCTION_PATTERNS) {
-      // A sentence can wrap before its phrase is complete. After the phrase, only the name continues.
-      const paragraph = readParagraph(
-        rows,
-        index,
-        (next) => !pattern.test(row.label) || isNameLine(next) || / (?:is|has|was|will)\b/.test(next.label),
-      );
-      const match = pattern.exec(paragraph);
-      if (!match) continue;
-      // A greeting can end with the customer's name.
-      const value = /^thank/i.test(paragraph)
-        ? match[1]?.replace(/, \p{L}+(?: \p{L}+)?[.!]?$/u, '')
-        : match[1];
-      const name = value
-        ? extractRestaurantName(value.replace(REST_OF_SENTENCE_PATTERN, '$1'))
-        : readLabelValue(rows, index);
-      if (name && !introducesPerson(match[0], name)) return name;
-    }
-  }
-  return null;
+function hasStoreDetails(row: OrderRow, next: OrderRow | undefined): boolean {
+  const subtitle =
+    next && measureLinePitch(row, next) < 1.9 && !/^.+ (?:view|add) /i.test(next.text) ? next.text : '';
+  return STORE_DETAIL_PATTERN.test(`${row.text.replace(row.label, '')} ${subtitle}`);
 }
 
 /** Scores how much the row looks like a restaurant's name, by its font, wording and neighbors. Negative rejects it. */
@@ -101,12 +49,14 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
   const features: readonly (readonly [boolean, number])[] = [
     [hasRestaurantWord, 1],
     [hasBrandWord, 0.5],
+    [CHAIN_PATTERN.test(normalizeText(name.replace(/ [(-].*/, ''))), 2.5],
+    [nextText !== '' && hasContactDetail(next?.text ?? ''), 0.5],
     [
       ITEM_COUNT_PATTERN.test(`${normalizeText(row.text)} ${nextText}`) ||
         /^items \d|^order details|^view (?:store|menu)|\d mi\b/.test(nextText),
       1.5,
     ],
-    [/add items|view (?:store|menu)/i.test(row.text), 1.5],
+    [hasStoreDetails(row, next), 1.5],
     // The subtitle of a title bar.
     [
       previous !== undefined &&
@@ -146,7 +96,13 @@ function scoreCandidate(rows: readonly OrderRow[], index: number, name: string, 
         !hasRestaurantWord,
       -2,
     ],
-    // Sentence case.
+    // The last line of a sentence, or sentence case.
+    [
+      /^\p{Ll}/u.test(name) &&
+        previous?.role === 'interface' &&
+        readParagraph(rows, index - 1, isNameLine) !== previous.label,
+      -3,
+    ],
     [/ \p{Ll}{4}.* \p{Ll}{3}| \p{Ll}{2,3} \p{Ll}{4}/u.test(name) && !hasRestaurantWord, -2.5],
     [/ \p{Ll}{4}/u.test(name), -1],
     // Icon debris.
@@ -167,6 +123,8 @@ function readCandidateName(rows: readonly OrderRow[], index: number, bodySize: n
     (row.role === 'interface' ||
       (row.role === 'personal' && !PERSON_MENTION_PATTERN.test(row.normalizedLabel))) &&
     / [^\p{L}\p{N}&] | \(/u.test(row.label);
+  const isNamedAfterPerson = isPersonName(row.label) && hasStoreDetails(row, rows[index + 1]);
+  if (isNamedAfterPerson && !/add items/i.test(row.text)) return row.label;
   if (row.role !== 'content' && !mayStartWithName) return null;
   const mayWrap =
     row.font.size > 1.08 * bodySize || row.label.length > 15 || /(?:[&-]|\([^)]*)$/.test(row.text);
@@ -174,11 +132,28 @@ function readCandidateName(rows: readonly OrderRow[], index: number, bodySize: n
   return name && !isPersonName(name.replace(/ \(.*/, '')) ? name : null;
 }
 
+/** Returns whether every row above the first item is set like a modifier, as when a crop cuts through an item. */
+function isHeaderCropped(rows: readonly OrderRow[], itemsTop: number): boolean {
+  const itemIndex = rows.findIndex((row) => row.frame.top >= itemsTop);
+  const itemRow = rows[itemIndex];
+  if (!itemRow) return false;
+  const isSetAsModifier = (row: OrderRow) =>
+    row.role === 'content' &&
+    row.font.size < 0.95 * itemRow.font.size &&
+    row.left > itemRow.left - 0.5 * row.font.size &&
+    measureIndent(itemRow, row) < 2.1 &&
+    ![VENUE_PATTERN, CHAIN_PATTERN].some((pattern) => pattern.test(row.normalizedLabel));
+  return rows
+    .slice(0, itemIndex)
+    .every((row) => row.label === '' || CONTROL_PATTERN.test(row.normalizedLabel) || isSetAsModifier(row));
+}
+
 /** Returns the restaurant: the name after an introducing phrase, or else the likeliest heading above `itemsTop`. */
 export function findRestaurant(allRows: readonly OrderRow[], itemsTop: number): RestaurantMatch | null {
   const rows = allRows.filter((row) => row.label.length > 2 || /\d\d|\p{Lu}\p{Ll}\b/u.test(row.text));
   const introducedName = findIntroducedName(rows);
   if (introducedName) return { name: introducedName, isUncertain: false };
+  if (isHeaderCropped(rows, itemsTop)) return null;
 
   const pricedRows = rows.filter((row) => row.price);
   const bodySize = calculateMedian((pricedRows.length > 2 ? pricedRows : rows).map((row) => row.font.size));

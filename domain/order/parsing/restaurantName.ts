@@ -17,16 +17,21 @@ export function extractRestaurantName(text: string): string | null {
   const [, beforeDash, afterDash] = /^(.+?) [-+.] (.+)$/.exec(firstPart) ?? [];
   const printedName = beforeDash && afterDash && isInterfaceText(afterDash) ? beforeDash : firstPart;
   const name = repairGlyphs(removeTrailingDebris(printedName)).replace(
-    /[.,]$| (?:order(?: #?\d+)?|receipt)$/i,
+    /[.,]$| (?:#\d+-\d+|order(?: #?\d+)?|receipt)$/i,
     '',
   );
   const brand = name.replace(/ \(.*\)$/, '');
   const isName =
     /\p{L}{2}/u.test(brand) &&
     name.length <= MAX_NAME_LENGTH &&
-    !/^[^(]*\)|[$£€₹] ?\d|^us\b|\.com\b/.test(name);
+    !/^[^(]*\)|[$£€₹] ?\d|^(?:us|our|this)\b|\.com\b/.test(name);
   return isName && !isInterfaceText(brand) && !hasContactDetail(brand) ? name : null;
 }
+
+/** Returns whether `row` can be a wrapped line of a restaurant's name. */
+export const isNameLine = (row: OrderRow): boolean =>
+  (row.role === 'content' && !/^\d{1,2} ?[x×]? /.test(row.text)) ||
+  /^(?:\d+\.?|restaurant\.?|[^(]*\))$/i.test(row.text);
 
 function continuesParagraph(text: string, upperRow: OrderRow, row: OrderRow): boolean {
   if (row.price || measureLinePitch(upperRow, row) > 1.65 || /[a-z]{3}[.!]$/.test(text)) return false;

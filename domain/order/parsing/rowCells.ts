@@ -1,8 +1,8 @@
 import { getRight, measureHorizontalGap, mergeFrames } from '../geometry';
 import type { TextLine } from '../types';
-import { CONTROL_PATTERN } from '../vocabulary/screen';
+import { CONTROL_PATTERN, PRICE_BADGE } from '../vocabulary/screen';
 import { findTrailingAmount, type Amount, type AmountFormat } from './amounts';
-import { estimateFontMetrics, estimateTextWidth, sliceLine } from './fontMetrics';
+import { createLineSegment, estimateFontMetrics, estimateTextWidth, sliceLine } from './fontMetrics';
 
 /** A part of a row: an amount, a quantity, or text when it has neither. */
 export interface Cell extends TextLine {
@@ -17,13 +17,15 @@ const FREE_AMOUNT: Amount = { readings: [0], sign: '', isParenthesized: false, i
 
 /** Each matches a quantity with its marks, and captures the number. */
 const QUANTITY_PATTERNS = [
-  /^[^\p{L}\p{N}#$]{0,3}([1-9]\d?)(?: ?[xX×%vV]{1,2})?[^\p{L}\p{N}".%]{0,3}$/u,
+  /^[^\p{L}\p{N}#$£€₹]{0,3}([1-9]\d?)(?: ?[xX×%vVwW]{1,2})?[^\p{L}\p{N}".%€]{0,3}$/u,
+  // A stepper whose delete icon is read as letters.
+  /^[^\d\s$£€₹]{1,3} ([1-9]\d?) ?-?\+$/,
   /^([1-9]) ?\.$/,
-  /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]|[$£€]|\d+(?: ?(?:pc|oz)|[/"])))|×|[*%@] )(?![Ll]arge$)/u,
+  /^(?:[^\p{L}\p{N}]{1,2})?([1-9]\d?) ?(?:[xX×]{1,2}(?: |(?=[A-Z][a-z]|[$£€₹]|\d+(?: ?(?:pc|oz)|[/".])))|×|[*%@] )(?![Ll]arge$)/u,
   /^([Il|T]) ?[x×](?: |$)/,
   /^(?:[x×] ?|[([])([1-9]\d?)(?:[)\]] | |$)/,
   /^X ?([1-9]\d?)$/,
-  /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?)\)?(?: ?[-·•*+|«»] ?| |$)/i,
+  /(?:^| )\(?(?:qty|quantity)[:.]? ?([1-9]\d?|[TIl|])(?:\)| ?[vw~▾⌄]{1,2})?(?: ?[-·•*+|«»] ?| |$)/i,
   / ([1-9]\d?) ?[@×](?= ?[$£€₹]?\d+\.)/,
   /(?:^| )[-=~] ?([1-9]\d?) ?\+(?: |$)/,
   / \(?[x×=*] ?([1-9]\d?)\)?(?=$| [$£€₹])/i,
@@ -32,6 +34,7 @@ const QUANTITY_PATTERNS = [
 /** Each matches up to the end of an amount that a note follows: "$8.25 • 870 Cal.", "Total $9.00 (incl. tax)". */
 const TEXT_BEFORE_NOTE_PATTERNS = [
   /^[$£€₹][\d,]+\.\d\d(?= ?[^\w\s$£€₹] ?\w| \(?\d+ ?k?cal)(?!.*(?:[$£€₹]|item|\bea))/i,
+  new RegExp(String.raw`^(?:[$£€₹][\d,]+\.\d\d|\d+[.,]\d\d ?€)(?= ${PRICE_BADGE}$)`, 'i'),
   /^(?:\w+ )?(?:(?:sub)?total|pay):? [$£€₹][\d,]+\.\d\d(?= [(a-z])/i,
 ];
 
@@ -68,7 +71,7 @@ function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
       break;
     const amountText = text.slice(match.startIndex);
     const left = getRight(line.frame) - pixelsPerEm * estimateTextWidth(line.text.slice(match.startIndex));
-    const frame = { ...line.frame, left, width: pixelsPerEm * estimateTextWidth(amountText) };
+    const { frame } = createLineSegment(line, amountText, left, pixelsPerEm);
     cells.unshift({
       text: amountText,
       frame: amountText === line.text ? line.frame : frame,
@@ -79,9 +82,7 @@ function splitAmounts(line: TextLine, format: AmountFormat): Cell[] {
     text = text.slice(0, match.startIndex).trimEnd();
   }
   if (cells.length === 0) return [line];
-  return text
-    ? [{ text, frame: { ...line.frame, width: pixelsPerEm * estimateTextWidth(text) } }, ...cells]
-    : cells;
+  return text ? [createLineSegment(line, text, line.frame.left, pixelsPerEm), ...cells] : cells;
 }
 
 function areAdjacentWords(left: TextLine, right: TextLine): boolean {
@@ -103,7 +104,8 @@ function joinAdjacentLines(lines: readonly TextLine[]): TextLine[] {
     const startsPhrase =
       /\p{L}{2}|\d["./]|\d{3}|^[$£€₹#]|[A-Z]\d/u.test(previous?.text ?? '') ||
       /^\d+ ?[x×]?$/.test(beforePrevious?.text ?? '');
-    const isSeparateCell = /^[-+]?[$£€₹]/.test(line.text) || CONTROL_PATTERN.test(line.text.toLowerCase());
+    const isSeparateCell =
+      /^[-+]?[$£€₹]|^[ouw]{1,2}(?: \d|$)/.test(line.text) || CONTROL_PATTERN.test(line.text.toLowerCase());
     if (previous && startsPhrase && !isSeparateCell && areAdjacentWords(previous, line)) {
       phrases[phrases.length - 1] = {
         text: `${previous.text} ${line.text}`,

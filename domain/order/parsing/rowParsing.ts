@@ -1,7 +1,7 @@
 import { normalizeText } from '../../text';
 import { getRight } from '../geometry';
 import type { TextLine } from '../types';
-import { CONTROL_PATTERN } from '../vocabulary/screen';
+import { CONTROL_PATTERN, PRICE_BADGE } from '../vocabulary/screen';
 import type { Amount, AmountFormat } from './amounts';
 import { estimateFontMetrics, sliceLine } from './fontMetrics';
 import type { OrderRow, Price } from './orderRow';
@@ -10,12 +10,21 @@ import { LEADING_DEBRIS_PATTERN, removeTrailingDebris } from './textRepair';
 
 type AmountCell = Cell & { amount: Amount };
 
+/** What an icon is read as, alone or beside a stepper's number. A unit can be the last line of a name. */
+const ICON_TEXT_PATTERN = /^(?:\d )?(?!oz|pc|ct|lb|ml|in|to)[a-z]{2}(?: \d)?$/;
+
+const PRICE_BADGE_PATTERN = new RegExp(`^${PRICE_BADGE}$`, 'i');
+
 const countLetters = (text: string) => text.replace(/\P{L}/gu, '').length;
 
 /** Returns the first text cell that is neither a button nor the debris of a thumbnail. */
 function selectLabelCell(cells: readonly Cell[]): Cell | undefined {
   const textCells = cells.filter(
-    (cell) => !cell.amount && !cell.quantity && /[\p{L}\p{N}][^\s]?[\p{L}\p{N}]|\(\w\)/u.test(cell.text),
+    (cell) =>
+      !cell.amount &&
+      !cell.quantity &&
+      !ICON_TEXT_PATTERN.test(cell.text) &&
+      /[\p{L}\p{N}][^\s]?[\p{L}\p{N}]|\(\w\)/u.test(cell.text),
   );
   if (textCells.length < 2) return textCells[0];
   const summaryCell = textCells.find((cell) => /^(?:\w+ )?(?:sub)?total:?$/i.test(cell.text));
@@ -77,7 +86,8 @@ export function parseRow(lines: readonly TextLine[], format: AmountFormat): Orde
     textCell &&
     amountCells.length > 0 &&
     /^(?:edit|remove|delete|modify|customi[sz]e)\b|^(?:(?:item )?price:?|\S\S)$/i.test(textCell.text);
-  const labelCell = isControl ? undefined : textCell;
+  const isBadge = cells[0]?.amount && PRICE_BADGE_PATTERN.test(textCell?.text ?? '');
+  const labelCell = isControl || isBadge ? undefined : textCell;
   const label = labelCell && trimLabel(labelCell);
   const price = selectPrice(amountCells, labelCell);
   const quantityCells = cells.filter((cell) => cell.quantity);
@@ -101,7 +111,7 @@ export function parseRow(lines: readonly TextLine[], format: AmountFormat): Orde
     normalizedLabel: normalizeText(label?.text ?? ''),
     frame: mainCell.frame,
     font,
-    left: (hasLeadingQuantity ? quantityCell : (labelCell ?? mainCell)).frame.left,
+    left: Math.min(quantityCell?.frame.left ?? Infinity, (labelCell ?? mainCell).frame.left),
     rightLimit:
       (labelCell &&
         cells.slice(cellsBefore.length + 1).find((cell) => !/^ \(?[x×]/i.test(cell.text))?.frame.left) ??

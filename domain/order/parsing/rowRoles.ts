@@ -7,7 +7,7 @@ import {
   UPSELL_HEADING_PATTERN,
 } from '../vocabulary/screen';
 import { BANNER_PATTERN, PAYMENT_PATTERN } from '../vocabulary/summary';
-import type { OrderRow, RowRole } from './orderRow';
+import { measureLinePitch, type OrderRow, type RowRole } from './orderRow';
 import { hasContactDetail, markPersonalNeighbors, mentionsPerson } from './personalData';
 import { joinLabelsWithPrices, markImpliedSummaryRows, removeItemTotalLabels } from './summaryInference';
 import { classifySummaryLabel } from './summaryLabels';
@@ -51,7 +51,8 @@ function classifyRow(row: OrderRow): RowRole {
   if (summaryRole) return summaryRole;
   if (!price && UPSELL_HEADING_PATTERN.test(normalizedLabel)) return 'upsellHeading';
   if (mentionsPerson(row)) return 'personal';
-  if (label.startsWith('"')) return 'content';
+  // A note and a unit price are lines of their item.
+  if (/^"|^[$£€₹][\d.]+ (?:each|ea)\.?$/.test(label)) return 'content';
   return isInterfaceText(label) || /\b\d{1,2}:\d\d/.test(label) ? 'interface' : 'content';
 }
 
@@ -71,11 +72,21 @@ function markColumnPrices(rows: readonly OrderRow[]): OrderRow[] {
   );
 }
 
+/** In a carousel, a name that wraps pushes its price one line below the other prices. */
+function markCarouselPrices(rows: readonly OrderRow[]): OrderRow[] {
+  return rows.map((row, index) => {
+    const adjoinsPriceList = [rows[index - 1], rows[index + 1]].some(
+      (other) => other?.isPriceList && Math.abs(measureLinePitch(other, row)) < 1.6,
+    );
+    return row.role === 'content' && adjoinsPriceList ? { ...row, role: 'interface' } : row;
+  });
+}
+
 /** Assigns each row its role, from its own text and then from its neighbors. */
 export function assignRowRoles(rows: readonly OrderRow[]): OrderRow[] {
   const classifiedRows = markColumnPrices(joinLabelsWithPrices(removeItemTotalLabels(rows))).map((row) => ({
     ...row,
     role: classifyRow(row),
   }));
-  return markPersonalNeighbors(markImpliedSummaryRows(classifiedRows));
+  return markPersonalNeighbors(markImpliedSummaryRows(markCarouselPrices(classifiedRows)));
 }

@@ -97,11 +97,16 @@ function findImpliedTotal(rows: readonly PricedRow[]): PricedRow | undefined {
   if (subtotalCents === undefined) return undefined;
   const laterRows = rows
     .slice(subtotalIndex + 1)
-    .filter((row) => row.role !== 'payment' && !row.isPriceList && !BANNER_PATTERN.test(row.normalizedLabel));
+    .filter(
+      (row) =>
+        (row.role !== 'payment' || /^pay\b/.test(row.normalizedLabel)) &&
+        !row.isPriceList &&
+        !BANNER_PATTERN.test(row.normalizedLabel),
+    );
   let runningCents = subtotalCents;
   for (const row of laterRows) {
     if (runningCents !== subtotalCents && getSignedCents(row) === runningCents) return row;
-    runningCents += getSignedCents(row);
+    if (row.role !== 'payment') runningCents += getSignedCents(row);
   }
   return laterRows.find(
     ({ normalizedLabel, price, quantity }) =>

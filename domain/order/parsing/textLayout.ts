@@ -16,6 +16,7 @@ const BLANK_LINE_PITCH = 0.7;
 const INDENT = 3;
 const PRICE_COLUMN_RIGHT = 300;
 const QUANTITY_COLUMN_PATTERN = /([\p{L})])(?:\t| {2,40}| \| )([1-9]\d?)(?:\t| {2}| \|)/u;
+const MIN_AMOUNT_LINE_COUNT = 4;
 const LITERAL_FORMAT = { hasSymbol: false, hasDecimals: false };
 
 interface TextRow {
@@ -23,12 +24,20 @@ interface TextRow {
   amount: string;
   indentWidth: number;
   followsBlankLine: boolean;
+  /** True when the label and the amount were on one line of the text. */
+  isSingleLine: boolean;
 }
 
 /** Shortens "Total $24.10 (incl. tax)" to its label and amount. A banner or a subtitle stays whole. */
 function removeRemarkAfterAmount(line: string): string {
   const entry = /^[^$£€₹]+ [$£€₹][\d,]+\.\d\d(?= (?!each|ea\b)[(\p{L}][^$£€₹]*$)/u.exec(line)?.[0];
   return entry && !BANNER_PATTERN.test(normalizeText(line)) ? entry : line;
+}
+
+/** Returns where the line's amount starts. A line with only an old and a new price is one amount. */
+function findAmountsIndex(line: string): number {
+  if (/^(?:free|[$£€₹][\d,.]+ [$£€₹][\d,.]+)$/i.test(line)) return 0;
+  return findTrailingAmount(line, LITERAL_FORMAT)?.startIndex ?? line.length;
 }
 
 function splitTextRows(text: string): TextRow[] {
@@ -47,8 +56,7 @@ function splitTextRows(text: string): TextRow[] {
       followsBlankLine = true;
       continue;
     }
-    const match = findTrailingAmount(line, LITERAL_FORMAT);
-    const startIndex = /^free$/i.test(line) ? 0 : (match?.startIndex ?? line.length);
+    const startIndex = findAmountsIndex(line);
     const label = line.slice(0, startIndex).trim();
     const amount = line.slice(startIndex).replace(label ? /^- / : /^$/, '');
     const previous = rows[rows.length - 1];
@@ -60,6 +68,7 @@ function splitTextRows(text: string): TextRow[] {
         label,
         amount,
         followsBlankLine,
+        isSingleLine: label !== '' && amount !== '',
         indentWidth: /^[ \t]*/.exec(rawLine)?.[0].replace(/\t/g, '  ').length ?? 0,
       });
     }
@@ -101,11 +110,26 @@ function selectPricedLabels(labelRows: readonly TextRow[], count: number): TextR
     .map(({ row }) => row);
 }
 
+/** Returns whether the two amounts after "2× Name" are its unit price and its line total. */
+function isUnitPriceAndTotal(labelRows: readonly TextRow[], amountRows: readonly TextRow[]): boolean {
+  const quantities = labelRows.flatMap(({ label }) => /^(\d+) ?[x×] /.exec(label)?.[1] ?? []);
+  const lastLabel = labelRows[labelRows.length - 1]?.label ?? '';
+  if (amountRows.length !== 2 || quantities.length !== 1 || classifySummaryLabel(lastLabel)) return false;
+  const [unitCents = NaN, totalCents] = amountRows.map(
+    ({ amount }) => findTrailingAmount(amount, LITERAL_FORMAT)?.amount.readings[0],
+  );
+  return unitCents * Number(quantities[0]) === totalCents;
+}
+
 /** Pairs a run of labels with the run of amounts after it, which is how text is copied from two columns. */
 function joinColumns(rows: readonly TextRow[]): TextRow[] {
   let labelRows: TextRow[] = [];
   let amountRows: TextRow[] = [];
   const joinRuns = () => {
+    if (amountRows[0] && isUnitPriceAndTotal(labelRows, amountRows)) {
+      amountRows[0].amount = '';
+      amountRows = [];
+    }
     const pricedLabels = amountRows.length > 1 ? selectPricedLabels(labelRows, amountRows.length) : [];
     amountRows.forEach((amountRow, index) => {
       const labelRow = pricedLabels[index];
@@ -123,6 +147,20 @@ function joinColumns(rows: readonly TextRow[]): TextRow[] {
   return joinedRows.filter((row) => row.label || row.amount);
 }
 
+/** Where every "2× Name" line is followed by its amount, every amount belongs to the line before it. */
+function joinAlternatingLines(rows: readonly TextRow[]): readonly TextRow[] {
+  const precedesAmount = (index: number) => rows[index]?.amount === '' && rows[index + 1]?.label === '';
+  const itemIndexes = rows.flatMap(({ label }, index) =>
+    /^(?:\d+ ?[x×]|1) \S/.test(label) && !isInterfaceText(label) ? index : [],
+  );
+  if (itemIndexes.length === 0 || !itemIndexes.every(precedesAmount)) return rows;
+  const isJoined = (index: number) => index >= (itemIndexes[0] ?? 0) && precedesAmount(index);
+  return rows.flatMap((row, index) => {
+    if (isJoined(index - 1)) return [];
+    return isJoined(index) ? { ...row, amount: rows[index + 1]?.amount ?? '' } : row;
+  });
+}
+
 function createLine(text: string, left: number, baseline: number): TextLine {
   const { ascent, descent } = estimateTextExtent(text);
   const [top, width, height] = [baseline - ascent, estimateTextWidth(text), ascent + descent];
@@ -138,14 +176,19 @@ function createLine(text: string, left: number, baseline: number): TextLine {
 }
 
 export function layOutText(text: string): TextLine[] {
-  const rows = joinColumns(splitTextRows(text));
+  const textRows = splitTextRows(text);
+  // Where the price column was copied to lines of its own, an amount after a label is a modifier's.
+  const hasAmountLines = textRows.filter((row) => row.label === '').length >= MIN_AMOUNT_LINE_COUNT;
+  const rows = joinAlternatingLines(joinColumns(textRows));
   const isDoubleSpaced = rows.slice(1).every((row) => row.followsBlankLine);
   let baseline = 0;
-  return rows.flatMap(({ label, amount, indentWidth, followsBlankLine }) => {
+  return rows.flatMap(({ label, amount, indentWidth, followsBlankLine, isSingleLine }) => {
     baseline += LINE_PITCH + (followsBlankLine && !isDoubleSpaced ? BLANK_LINE_PITCH : 0);
-    return [
-      createLine(label, INDENT * Math.min(4, Math.floor(indentWidth / 2)), baseline),
-      createLine(amount, PRICE_COLUMN_RIGHT - estimateTextWidth(amount), baseline),
-    ];
+    const labelLeft = INDENT * Math.min(4, Math.floor(indentWidth / 2));
+    const amountLeft =
+      hasAmountLines && isSingleLine
+        ? labelLeft + estimateTextWidth(`${label} `)
+        : PRICE_COLUMN_RIGHT - estimateTextWidth(amount);
+    return [createLine(label, labelLeft, baseline), createLine(amount, amountLeft, baseline)];
   });
 }

@@ -14,6 +14,9 @@ export function normalizeLineText(text: string): string {
       .replace(/[“”″]/g, '"')
       .replace(/[‐-―−]/g, '-')
       .replace(/^([$£€₹][\d,.]{1,10}) ((?:sub)?total)$/i, '$2 $1')
+      .replace(/(^|[ x×])[58](?=\$\d)/g, '$1')
+      .replace(/^(\d)(?=[A-Z][a-z]{3})/, '$1 ')
+      .replace(/^([12]x)(?=\d+ [A-Z])/, '$1 ')
       .replace(/(^| )[[|l1](?=tems?\b)/g, '$1I')
       .replace(/(?:[._·-] ?){4,}/g, (run: string, offset: number, line: string) =>
         /^\d{4}\b/.test(line.slice(offset + run.length, offset + run.length + 5)) ? '....' : ' ',
@@ -49,7 +52,7 @@ const GLYPH_REPAIRS: readonly (readonly [RegExp, string])[] = [
   [/([A-Za-z][a-z])[1|](?=[a-z])/g, '$1l'],
   [/([a-z]{2})\|/g, '$1l'],
   [/\b(Bow|Rol|Gril|Smal|Mea|Specia)[!\]I]/g, '$1l'],
-  [/(^|[ /(])[l|[](?=(?:ce|tal|nd|sl|mp|ri|dl)[a-z]*\b)/g, '$1I'],
+  [/(^|[ /(])[l|[](?=(?:ce|ke|zak|stan|tal|nd|sl|mp|ri|dl)[a-z]*\b)/g, '$1I'],
   [/([a-z]{2}[a-tv-z])l(ced?|talian)\b/g, '$1 I$2'],
 ];
 

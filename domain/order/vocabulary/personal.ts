@@ -18,7 +18,7 @@ export const CONTACT_DETAIL_PATTERN =
 
 const COURIER = joinTerms('dasher, driver, courier, rider, shopper, delivery (?:partner|person)');
 const PERSON_LABEL = joinTerms(`(?:deliver(?:ed|ing|y)?|ship(?:ped|ping)?|bill(?:ed)?|sent|sold) to,
-  (?:delivered|picked up|ordered|placed|served|added) by, (?:order|ordered|prepared|pickup|delivery|receipt) for,
+  (?:delivered|picked up|ordered|placed|served|added) by, (?:order|ordered|made|prepared|pickup|delivery|receipt) for,
   (?:delivery |billing |shipping |home )?address, (?:customer|guest|pickup|contact|recipient)(?: name| info| details),
   customer, recipient, server, cashier, (?:your )?${COURIER}(?: is| was)?`);
 

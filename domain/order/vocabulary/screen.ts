@@ -19,7 +19,8 @@ export const INTERFACE_WORDS =
   share shopping show special standard start status store submit subtotal successful summary support table takeaway
   takeout tax thank thanks the this time tip to today together tomorrow total track tracker tracking transaction type up
   upcoming update utensils view was way wifi with work yesterday you your
-  caviar chownow dashpass deliveroo doordash eat eats gmail grab grabfood grubhub postmates seamless skipthedishes swiggy
+  approved drive express hand hide issue our rapid thru unit
+  caviar chownow dashpass deliveroo doordash eat eats ezcater foodpanda gmail grab grabfood grubhub postmates seamless skipthedishes swiggy
   uber ubereats wolt zomato`);
 
 /** A button or link that shares a row with a name. */
@@ -28,19 +29,22 @@ export const CONTROL_PATTERN =
   add(?: more)?(?: items?)?, (?:view|see) \\w+, reorder, order again, (?:get )?help, close, back, done, cancel, share,
   call, rate(?: \\w+)?, clear(?: \\w+)?`);
 
+/** The source of a pattern for a badge beside a price. */
+export const PRICE_BADGE = joinTerms('popular, new, best ?seller, deal, \\d+% off');
+
 export const UPSELL_HEADING_PATTERN =
   createSearchPattern(`^(?:complement|complete|round out|finish|upgrade) your,
   (?:may|might|youll|youd) (?:also )?(?:like|love|enjoy|want), also (?:ordered|bought|added|liked?|order|got|try),
-  (?:frequently|often|usually) (?:bought|ordered|paired|added), (?:goes|go|pairs?) (?:well|great|best|it) with,
+  (?:frequently|often|usually) (?:bought|ordered|paired|added), (?:goes|go|pairs?) (?:well|great|best|it|nicely|perfectly)(?: with|$),
   ^recommend(?:ed|ations), ^suggest(?:ed|ions)(?! tip), ^(?:popular|add) (?:add ons|additions|extras|with|items? from),
   ^popular items, ^bundle items, (?:anything|something) (?:else|sweet|extra|to drink), forg[eo]t(?:ting)? (?:some|any)thing,
-  ^dont forget, ^before you (?:go|check ?out), ^last minute, ^more from, ^still hungry, ^craving, ^how about, ^why not,
+  ^dont (?:forget|miss), ^have you (?:seen|tried), ^try (?:something|these|our), ^add (?:a little|something), ^hungry for, ^(?:customers|others|people) (?:love|like), ^popular with, ^top picks, ^before you (?:go|check ?out), ^last minute, ^more from, ^still hungry, ^craving, ^how about, ^why not,
   ^make it a meal$, ^add (?:a|some) (?:drink|side|dessert)s?(?: or \\w+)?$, ^(?:offers|picked|deals|just) for you,
   ^savings corner, ^treat yourself, (?:want|like) to add, ^add to your order`);
 
 export const ITEMS_HEADING_PATTERN =
   createExactPattern(`(?:your |order |ordered )?items(?: ordered| you ordered)?(?: \\d+)?,
-  (?:your )?order (?:summary|details), your (?:order|receipt)`);
+  (?:your )?order (?:summary|details), your (?:order|receipt), what you ordered`);
 
 /** Names of carriers, browsers and ordering services that can head a screen. */
 export const PLATFORM_PATTERN =
@@ -48,6 +52,10 @@ export const PLATFORM_PATTERN =
   photos, slice, toast, square, clover, yelp`);
 
 export const ITEM_COUNT_PATTERN = createSearchPattern('\\d+ ?items?, ^items \\d+');
+
+/** Applies to printed text: what apps show beside or under a restaurant's name, and never under a person's. */
+export const STORE_DETAIL_PATTERN =
+  /\b(?:view (?:store|menu)|add items|dashpass$|open (?:until|now)|closes at|ratings|mins? to (?:home|work))|(?:^| )\${2,4}(?: |$)/i;
 
 /** Text that appears on a menu, item or search page. */
 export const MENU_PAGE_PATTERN =
