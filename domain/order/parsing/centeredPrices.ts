@@ -1,5 +1,5 @@
 import { getBottom, getCenterY, getRight } from '../geometry';
-import { isModifierText, isWrappedLine, MAX_TIGHT_PITCH } from './lineWrapping';
+import { isModifierText, isWrappedLine, MAX_TIGHT_PITCH, scoreDishWording } from './lineWrapping';
 import { isPriced, measureLinePitch, type OrderRow } from './orderRow';
 
 /** Splits rows into runs of closely spaced content. */
@@ -44,7 +44,7 @@ function describeBlock(block: readonly OrderRow[]) {
     (second !== undefined && isWrappedLine(first, second, price.frame.left));
   // A larger row above a name that has its price's size is a heading.
   const hasOwnName =
-    pricedRow.label !== '' && pricedRow.font.size > 0.95 * price.fontSize && !isModifierText(pricedRow);
+    pricedRow.label !== '' && pricedRow.font.size > 0.95 * price.fontSize && scoreDishWording(pricedRow) >= 0;
   const mayBeName = first.font.size < (hasOwnName ? 1.1 * pricedRow.font.size : 1.3 * price.fontSize);
   const isMidway = second !== undefined && Math.abs(offset) < 0.35 && mayBeName;
   // A price that is stacked with a quantity lands between the item's lines, or beside a smaller one.
