@@ -42,6 +42,7 @@ synonyms:
   chili: chile, chilli, chilly, chilies, chillies
   cashew: cashew nut
   eggplant: egg plant
+  gailan: chinese broccoli, gai lan, kai lan
   # American
   barbecue: bbq, barbeque, b b q, bar b q, bar b que
   burger: hamburger, hamburguesa

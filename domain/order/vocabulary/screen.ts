@@ -3,7 +3,7 @@ import { createExactPattern, createSearchPattern, createWordSet, joinTerms } fro
 
 /** Text that consists only of these words and numbers is a title, status, label or button. */
 export const INTERFACE_WORDS =
-  createWordSet(`a about accepted almost appetit bon congrats congratulations finalize good great heading hooray near nearby news set soon success there welcome what account active activity add added address again ago all am
+  createWordSet(`a about accepted almost appetit bon congrats congratulations finalize good great heading hooray near nearby news set shop soon success there welcome what account active activity add added address again ago all am
   amount an and another app apply are arrival arrive arrived arrives arriving as asap at back bag basket been being bill
   breakdown browse by call cancel canceled cancelled carryout cart carts change chat check checkout clear close code
   collection com complete completed confirm confirmation confirmed contact continue cooking copy coupon curbside current

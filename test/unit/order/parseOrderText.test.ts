@@ -134,3 +134,10 @@ test.each([
 ])('parseOrderText reads %s', (amount, currency, totalCents) => {
   expect(parseOrderText(`Curry ${amount}\nTotal ${amount}`)).toMatchObject({ currency, totalCents });
 });
+
+test.each([
+  ['The shop confirmed your order', null],
+  ['The Noodle Shop confirmed your order', 'The Noodle Shop'],
+])('parseOrderText reads %j as restaurant %p', (heading, expectedRestaurant) => {
+  expect(parseOrderText(`${heading}\nPad Thai $18.40\nTotal $24.10`).restaurant).toBe(expectedRestaurant);
+});

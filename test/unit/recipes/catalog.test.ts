@@ -48,6 +48,8 @@ test.each([
   ['Cheeseburger and Fries', 'Cheeseburger'],
   ['Classic Combo Specialty Pizza', 'Supreme Pizza'],
   ['Pepperoni Pizza Combo', 'Pepperoni Pizza'],
+  ['Special Pizza', 'Supreme Pizza'],
+  ['Chinese Broccoli Chicken', undefined],
   ['Carne Asada Fries', 'Carne Asada Fries'],
   ['Carne Asada with Fries', 'Carne Asada'],
   ['Fried Chicken and Dumplings', undefined],

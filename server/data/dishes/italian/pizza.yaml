@@ -68,7 +68,7 @@ variants:
   supreme:
     title: Supreme Pizza
     dishCategory: supreme-pizza
-    keywords: [supreme, deluxe, combination, combo, works]
+    keywords: [supreme, deluxe, combination, combo, special, works]
     fragments:
       prepareToppings: <sliceVegetables> <brownSausage>
       toppings: >-
