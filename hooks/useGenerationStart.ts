@@ -5,18 +5,17 @@ import { canGenerateRecipe, getMembershipStatus } from '@/domain/membership';
 import { toCents } from '@/domain/money';
 import type { DishChoice } from '@/domain/order/orderImport';
 import {
-  applyRequestedOrder,
   createGenerationRequest,
   findDuplicateRecipe,
   type GenerationRequest,
 } from '@/domain/recipe/generationRequest';
 import type { Recipe } from '@/domain/recipe/savedRecipe';
 import type { CookingStyle } from '@/domain/recipe/schema';
-import { openRecipeAboveTabs } from '@/lib/navigation';
+import { openAboveTabs } from '@/lib/navigation';
 import { setClockTime } from '@/stores/deviceStatusStore';
 import { useMembershipStore } from '@/stores/membershipStore';
-import { getRecipes, updateImportRecipes } from '@/stores/recipeStore';
-import { clearTypedDishFields } from '@/stores/typedDishStore';
+import { reuseSavedRecipes } from '@/stores/recipeGeneration';
+import { getRecipes } from '@/stores/recipeStore';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
 import { useStackNavigation } from './useStackNavigation';
@@ -50,9 +49,8 @@ export function useGenerationStart() {
     if (!recipe) return startGeneration(request);
     const openRecipe = async () => {
       dismiss();
-      await updateImportRecipes(recipe.importId, (saved) => applyRequestedOrder(saved, request));
-      if (request.orderImport.source === 'typed') clearTypedDishFields();
-      openRecipeAboveTabs(navigation, recipe.id);
+      await reuseSavedRecipes(recipe.importId, request);
+      openAboveTabs(navigation, 'RecipeDetail', { recipeId: recipe.id });
     };
     setPrompt({
       type: 'duplicate',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { readClipboard } from '@/lib/import/readClipboard';
-import { replaceRoutes } from '@/lib/navigation';
+import { openAboveTabs } from '@/lib/navigation';
 import { startImport } from '@/stores/importStore';
 import { closeEntrySheet, openEntrySheet } from '@/stores/sheetStore';
 import { showToast } from '@/stores/toastStore';
@@ -32,7 +32,7 @@ export function useOrderImport() {
 
     openTypeDish: () => {
       closeEntrySheet();
-      replaceRoutes(navigation, (routes) => [...routes.slice(0, 1), { name: 'TypeDish' }]);
+      openAboveTabs(navigation, 'TypeDish');
     },
   };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { GenerationRequest } from '@/domain/recipe/generationRequest';
 import { ApiFailure, type ApiFailureCode } from '@/lib/api/httpClient';
-import { openRecipeAboveTabs } from '@/lib/navigation';
+import { openAboveTabs } from '@/lib/navigation';
 import { generateRecipe, RecipeWriteError } from '@/stores/recipeGeneration';
 import { useServices } from './useServices';
 import { useStackNavigation } from './useStackNavigation';
@@ -46,7 +46,7 @@ export function useRecipeGeneration(initialRequest: GenerationRequest) {
       onLivePricingStart: () => setIsPricingLive(true),
     }).then(
       (recipeId) => {
-        if (!signal.aborted) openRecipeAboveTabs(navigation, recipeId);
+        if (!signal.aborted) openAboveTabs(navigation, 'RecipeDetail', { recipeId });
       },
       (error: unknown) => {
         if (!signal.aborted) setFailure(describeFailure(error));

@@ -35,8 +35,8 @@ export function replaceRoutes(
   });
 }
 
-export const openRecipeAboveTabs = (navigation: StackNavigation, recipeId: string) =>
-  replaceRoutes(navigation, (routes) => [
-    ...routes.slice(0, 1),
-    { name: 'RecipeDetail', params: { recipeId } },
-  ]);
+export const openAboveTabs = <Name extends keyof StackParamList>(
+  navigation: StackNavigation,
+  name: Name,
+  params?: StackParamList[Name],
+) => replaceRoutes(navigation, (routes) => [...routes.slice(0, 1), { name, params }]);

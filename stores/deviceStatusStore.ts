@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** `clockTime` is the time of the last clock change: startup, midnight or a return to the foreground. */
+/** `clockTime` is updated at startup, at midnight, on a return to the foreground and before a generation. */
 export const useDeviceStatusStore = create(() => ({ isOnline: true, clockTime: new Date() }));
 
 export const setIsOnline = (isOnline: boolean) => useDeviceStatusStore.setState({ isOnline });

@@ -26,18 +26,29 @@ interface GenerationOptions {
   onLivePricingStart(): void;
 }
 
+function clearSubmittedFields({ orderImport, otherVersion }: GenerationRequest) {
+  if (orderImport.source === 'typed' && !otherVersion) clearTypedDishFields();
+}
+
+/** Fulfills `request` with the saved recipes of `importId`, which take over its order and price. */
+export async function reuseSavedRecipes(importId: string, request: GenerationRequest) {
+  await updateImportRecipes(importId, (saved) => applyRequestedOrder(saved, request));
+  clearSubmittedFields(request);
+}
+
 /** Saves the recipe, or reuses a saved one that another spelling of the dish produced. Returns the recipe's id. */
 async function saveOrReuseRecipe(saved: SavedRecipe, request: GenerationRequest, now: Date): Promise<string> {
   const duplicate = findDuplicateRecipe(getRecipes(), request, saved.recipe.title)?.recipe;
   if (duplicate) {
     showToast(i18n.t('generation.reused'), 'info');
-    await updateImportRecipes(duplicate.importId, (version) => applyRequestedOrder(version, request));
+    await reuseSavedRecipes(duplicate.importId, request);
     return duplicate.id;
   }
   const isFreeRecipe = getMembershipStatus(useMembershipStore.getState().entitlement, now) !== 'active';
   if (!(await addRecipe(saved, { isFreeRecipe }))) {
     throw new RecipeWriteError(`Failed to write recipe ${saved.recipe.id}`);
   }
+  clearSubmittedFields(request);
   return saved.recipe.id;
 }
 
@@ -59,11 +70,5 @@ export async function generateRecipe(
   if (signal.aborted) throw new Error('Generation was canceled');
 
   const now = clock.now();
-  const recipeId = await saveOrReuseRecipe(
-    createSavedRecipe(request, response, now, livePrices?.applyPrices),
-    request,
-    now,
-  );
-  if (request.orderImport.source === 'typed' && !request.otherVersion) clearTypedDishFields();
-  return recipeId;
+  return saveOrReuseRecipe(createSavedRecipe(request, response, now, livePrices?.applyPrices), request, now);
 }

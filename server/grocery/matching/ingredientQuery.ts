@@ -1,9 +1,10 @@
+import { extractFoodWords } from '../../pricing/ingredientName';
 import type { IngredientRow, IngredientTable } from '../../pricing/ingredientTable';
 import { CATEGORIES_BY_MODIFIER } from '../../pricing/nameModifiers';
 import { resolveIngredientRow } from '../../pricing/unlistedIngredients';
 import type { MatchCategory } from './categoryRules';
 import { getMatchingRule, type MatchingRule } from './matchingRules';
-import { extractFoodWords, parseWordList, replacePhrases } from './productText';
+import { parseWordList, replacePhrases } from './productText';
 
 /** One name under which the ingredient can be sold. */
 export interface QueryPhrase {

@@ -1,5 +1,5 @@
 import { normalizeText } from '@/domain/text';
-import { parseIngredientName, tokenizeName } from '../../pricing/ingredientName';
+import { tokenizeName } from '../../pricing/ingredientName';
 
 /** Pairs of one word in recipes and its spelling on packages. */
 export const PACKAGE_SPELLINGS = new Map(
@@ -97,8 +97,6 @@ export const replacePhrases = (words: readonly string[]): string[] =>
   )
     .split(' ')
     .filter(Boolean);
-
-export const extractFoodWords = (name: string): string[] => parseIngredientName(name).foodWords;
 
 /** Returns the canonical form of each word of a whitespace-separated list. */
 export const parseWordList = (list = ''): string[] => list.split(/\s+/).flatMap(tokenizeName);

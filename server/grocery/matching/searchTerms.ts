@@ -1,8 +1,8 @@
 import pluralize from 'pluralize';
 import { normalizeText } from '@/domain/text';
-import { tokenizeName } from '../../pricing/ingredientName';
+import { extractFoodWords, tokenizeName } from '../../pricing/ingredientName';
 import { isProperSubset, type IngredientQuery, type QueryPhrase } from './ingredientQuery';
-import { extractFoodWords, PACKAGE_SPELLINGS } from './productText';
+import { PACKAGE_SPELLINGS } from './productText';
 
 /** Every search uses one of the 10,000 daily calls that all users share. */
 const MAX_TERM_COUNT = 3;

@@ -18,7 +18,7 @@ export const MODEL_SERVINGS = 4;
 
 export type ModelResult = CompiledRecipe | 'not_food';
 
-const textSchema = (maxLength: number) => z.string().overwrite(collapseWhitespace).max(maxLength);
+const createTextSchema = (maxLength: number) => z.string().overwrite(collapseWhitespace).max(maxLength);
 const minutesSchema = z
   .number()
   .positive()
@@ -26,15 +26,21 @@ const minutesSchema = z
 
 const modelOutputSchema = z.object({
   isFood: z.boolean(),
-  title: textSchema(MAX_DISH_NAME_LENGTH).min(1),
+  title: createTextSchema(MAX_DISH_NAME_LENGTH).min(1),
   dishCategory: z.enum(DISH_CATEGORIES).catch('other'),
   steps: z
-    .array(z.object({ section: textSchema(60), text: textSchema(1000).min(1), minutes: minutesSchema }))
+    .array(
+      z.object({
+        section: createTextSchema(60),
+        text: createTextSchema(1000).min(1),
+        minutes: minutesSchema,
+      }),
+    )
     .min(1)
     .max(20),
-  makes: z.array(textSchema(60)).max(20),
+  makes: z.array(createTextSchema(60)).max(20),
   unlistedIngredients: z
-    .array(z.object({ name: textSchema(60), category: z.enum(INGREDIENT_CATEGORIES) }))
+    .array(z.object({ name: createTextSchema(60), category: z.enum(INGREDIENT_CATEGORIES) }))
     .max(30),
   activeMinutes: minutesSchema,
   totalMinutes: minutesSchema,
